@@ -1,0 +1,130 @@
+import Decimal from "decimal.js";
+import { containsDate, getYear } from "../dates/calendarDates";
+import { formatDate } from "../dates/formatDates";
+import { sumDecimals } from "../hours/hours";
+import { allocateLeave, type CountableLeave, type LeavePortion } from "../leave/leaveAllocation";
+import { countDayParts } from "../leave/leaveDays";
+import type { Company } from "../model/company";
+import type { DateRange, IsoDate } from "../model/fields";
+import type { Allowance, LeaveType } from "../model/leave";
+import type { BalanceAdjustment, Membership } from "../model/membership";
+import { getEmploymentRange, type WorkCalendar } from "../schedules/workCalendar";
+import { calculateGrantedDays } from "./grants";
+import { findDateInLeaveYear, findLeaveYear, getLeaveYear } from "./leaveYears";
+
+export interface BalanceInput {
+  company: Pick<Company, "leaveYearStart">;
+  member: Pick<Membership, "employmentStart" | "employmentEnd" | "allowances" | "adjustments">;
+  leaveType: Pick<LeaveType, "id" | "allowance">;
+  /** All of the member's requests, of every type, because a request of another type can overlap. */
+  leaveRequests: readonly CountableLeave[];
+  calendar: Pick<WorkCalendar, "isWorkingDay">;
+}
+
+export interface BalanceLine {
+  kind: "carried" | "granted" | "adjustment" | "lapsed" | "taken" | "booked" | "pending";
+  label: string;
+  /** Negative when the line reduces the balance. */
+  days: Decimal;
+}
+
+/** Everything that affects one person's balance of one leave type in one leave year. */
+export interface Ledger {
+  leaveYear: DateRange;
+  allowance: Allowance;
+  employment: DateRange;
+  /** Negative when the previous year was overdrawn. */
+  carriedDays: Decimal;
+  adjustments: BalanceAdjustment[];
+  portions: LeavePortion[];
+}
+
+export interface Lapse {
+  /** The last day on which the carried days can be used. */
+  date: IsoDate;
+  days: Decimal;
+}
+
+export function countPortionDays(portions: readonly LeavePortion[]): Decimal {
+  return countDayParts(portions.map(({ part }) => part));
+}
+
+export function sumLines(lines: readonly BalanceLine[]): Decimal {
+  return sumDecimals(lines.map(({ days }) => days));
+}
+
+function countDaysUsedBy(ledger: Ledger, date: IsoDate): Decimal {
+  return countPortionDays(ledger.portions.filter((portion) => portion.date <= date));
+}
+
+/** Returns the carried days that no request uses in time. Carried days are spent first. */
+export function findLapse(ledger: Ledger): Lapse | null {
+  if (!ledger.allowance.carryOverExpiry) return null;
+  const date = findDateInLeaveYear(ledger.leaveYear, ledger.allowance.carryOverExpiry);
+  const days = ledger.carriedDays.minus(countDaysUsedBy(ledger, date));
+  return days.greaterThan(0) ? { date, days } : null;
+}
+
+/** Returns the lines that add up to the entitlement on `date`. */
+export function listEntitlementLines(ledger: Ledger, date: IsoDate): BalanceLine[] {
+  const { allowance, employment, leaveYear, carriedDays } = ledger;
+  const lines: BalanceLine[] = [];
+  if (!carriedDays.isZero()) {
+    const label = carriedDays.isNegative() ? "Overdrawn last year" : "Carried over";
+    lines.push({ kind: "carried", label, days: carriedDays });
+  }
+  lines.push({
+    kind: "granted",
+    label: allowance.accrual === "monthly" ? "Earned so far" : "Yearly allowance",
+    days: calculateGrantedDays(allowance, employment, leaveYear, date),
+  });
+  for (const adjustment of ledger.adjustments.filter((item) => item.date <= date)) {
+    const label = `${adjustment.reason} (${formatDate(adjustment.date, date)})`;
+    lines.push({ kind: "adjustment", label, days: new Decimal(adjustment.days) });
+  }
+  const lapse = findLapse(ledger);
+  if (lapse && lapse.date < date) {
+    const label = `Lapsed after ${formatDate(lapse.date, date)}`;
+    lines.push({ kind: "lapsed", label, days: lapse.days.negated() });
+  }
+  return lines;
+}
+
+/** Returns the entitlement on `date` less the leave up to and including `date`. */
+export function calculateDaysLeftOn(ledger: Ledger, date: IsoDate): Decimal {
+  return sumLines(listEntitlementLines(ledger, date)).minus(countDaysUsedBy(ledger, date));
+}
+
+/** Returns the ledger of the leave year that contains `date`, or null if no allowance applies. */
+export function buildLedger(input: BalanceInput, date: IsoDate): Ledger | null {
+  const { company, member, leaveType, leaveRequests, calendar } = input;
+  if (!leaveType.allowance) return null;
+  const personalAllowance = member.allowances.find(
+    ({ leaveTypeId }) => leaveTypeId === leaveType.id,
+  );
+  const { daysPerYear } = personalAllowance ?? leaveType.allowance;
+  const allowance = { ...leaveType.allowance, daysPerYear };
+  const lastYear = getYear(findLeaveYear(company.leaveYearStart, date).startDate);
+
+  let ledger: Ledger | null = null;
+  for (let year = allowance.firstYear; year <= lastYear; year += 1) {
+    const leaveYear = getLeaveYear(company.leaveYearStart, year);
+    const closingDays: Decimal = ledger
+      ? calculateDaysLeftOn(ledger, ledger.leaveYear.endDate)
+      : new Decimal(0);
+    ledger = {
+      leaveYear,
+      allowance,
+      employment: getEmploymentRange(member),
+      carriedDays: Decimal.min(closingDays, allowance.carryOverCapDays),
+      adjustments: member.adjustments.filter(
+        (adjustment) =>
+          adjustment.leaveTypeId === leaveType.id && containsDate(leaveYear, adjustment.date),
+      ),
+      portions: allocateLeave(leaveRequests, leaveYear, calendar.isWorkingDay).filter(
+        ({ request }) => request.leaveTypeId === leaveType.id,
+      ),
+    };
+  }
+  return ledger;
+}

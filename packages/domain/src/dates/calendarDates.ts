@@ -1,0 +1,84 @@
+import moment from "moment";
+import type { DateRange, IsoDate } from "../model/fields";
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+const ISO_DATE_FORMAT = "YYYY-MM-DD";
+
+// Dates are converted to day numbers, never to local instants, so no time zone affects a result.
+function toDayNumber(date: IsoDate): number {
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
+function fromDayNumber(dayNumber: number): IsoDate {
+  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  return fromDayNumber(toDayNumber(date) + dayCount);
+}
+
+/** Clamps to the last day of a shorter month. */
+export function addMonths(date: IsoDate, monthCount: number): IsoDate {
+  return moment.utc(date).add(monthCount, "months").format(ISO_DATE_FORMAT);
+}
+
+export function getYear(date: IsoDate): number {
+  return Number(date.slice(0, 4));
+}
+
+/** Sunday is 0. */
+export function getWeekday(date: IsoDate): number {
+  return new Date(date).getUTCDay();
+}
+
+/** Negative when `toDate` is before `fromDate`. */
+export function getDayDifference(fromDate: IsoDate, toDate: IsoDate): number {
+  return toDayNumber(toDate) - toDayNumber(fromDate);
+}
+
+export function getEarlierDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first < second ? first : second;
+}
+
+export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first > second ? first : second;
+}
+
+export function countDates(range: DateRange): number {
+  return Math.max(0, getDayDifference(range.startDate, range.endDate) + 1);
+}
+
+export function listDates(range: DateRange): IsoDate[] {
+  const firstDayNumber = toDayNumber(range.startDate);
+  return Array.from({ length: countDates(range) }, (_, index) =>
+    fromDayNumber(firstDayNumber + index),
+  );
+}
+
+export function containsDate(range: DateRange, date: IsoDate): boolean {
+  return range.startDate <= date && date <= range.endDate;
+}
+
+export function intersectRanges(first: DateRange, second: DateRange): DateRange | null {
+  const startDate = getLaterDate(first.startDate, second.startDate);
+  const endDate = getEarlierDate(first.endDate, second.endDate);
+  return startDate <= endDate ? { startDate, endDate } : null;
+}
+
+export function getWeekRange(date: IsoDate, weekStart: number): DateRange {
+  const startDate = addDays(date, -((getWeekday(date) - weekStart + 7) % 7));
+  return { startDate, endDate: addDays(startDate, 6) };
+}
+
+export function getMonthRange(date: IsoDate): DateRange {
+  return {
+    startDate: moment.utc(date).startOf("month").format(ISO_DATE_FORMAT),
+    endDate: moment.utc(date).endOf("month").format(ISO_DATE_FORMAT),
+  };
+}
+
+/** Orders dates and ids by code unit, so that every locale sorts them alike. */
+export function compareKeys(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

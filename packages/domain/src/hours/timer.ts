@@ -1,0 +1,26 @@
+import type { WorkedTime } from "../model/entry";
+import { splitInterval } from "./intervals";
+
+const MILLISECONDS_PER_HOUR = 3_600_000;
+const MAX_TIMER_MILLISECONDS = 24 * MILLISECONDS_PER_HOUR;
+
+/** A timer that has run longer than this raises a nudge. */
+export const LONG_TIMER_MILLISECONDS = 12 * MILLISECONDS_PER_HOUR;
+
+export type TimerStopPlan =
+  | { outcome: "save"; workedTimes: WorkedTime[] }
+  | { outcome: "too-short" }
+  | { outcome: "needs-correction"; cause: "over-24-hours" | "clock-went-back" };
+
+export function planTimerStop(
+  startedAt: number,
+  stoppedAt: number,
+  timeZone: string,
+): TimerStopPlan {
+  if (stoppedAt < startedAt) return { outcome: "needs-correction", cause: "clock-went-back" };
+  if (stoppedAt - startedAt > MAX_TIMER_MILLISECONDS) {
+    return { outcome: "needs-correction", cause: "over-24-hours" };
+  }
+  const workedTimes = splitInterval({ startAt: startedAt, endAt: stoppedAt }, timeZone);
+  return workedTimes.length > 0 ? { outcome: "save", workedTimes } : { outcome: "too-short" };
+}

@@ -1,0 +1,3 @@
+import type { OperationDefinitions } from "./definitions";
+
+export const importOperations = {} as const satisfies OperationDefinitions;

@@ -1,0 +1,3 @@
+import type { OperationDefinitions } from "./definitions";
+
+export const reportOperations = {} as const satisfies OperationDefinitions;
