@@ -1,0 +1,4 @@
+export * from "./colors";
+export * from "./mark";
+export * from "./scales";
+export * from "./statusTones";
