@@ -1,0 +1,21 @@
+import { createCallOperation, type CallOperation } from "./callOperation";
+import type { FirebaseConnection } from "./connection";
+import { createDatabase, type Database } from "./database";
+import { createSession, type Session } from "./session/session";
+
+export interface Client {
+  callOperation: CallOperation;
+  session: Session;
+  database: Database;
+}
+
+/** Call once for each connection. The client observes Firebase Auth for the life of the process. */
+export function createClient(connection: FirebaseConnection): Client {
+  const database = createDatabase(connection.createFirestore);
+  const callOperation = createCallOperation(connection);
+  return {
+    callOperation,
+    database,
+    session: createSession(connection.auth, database, callOperation),
+  };
+}
