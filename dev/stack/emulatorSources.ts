@@ -1,0 +1,77 @@
+import { cp, mkdir, readFile, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { bundleFunctions } from "../../scripts/bundleFunctions";
+import { resolveFromRoot } from "../../scripts/paths";
+import { getLoopbackUrl, getStackPorts, LOOPBACK_HOST } from "../addresses";
+import { getBuildDirectory } from "./settings";
+
+const RULES_PATH = resolveFromRoot("backend/firestore.rules");
+
+/** An input that an emulator watches in the build directory and reloads when it changes. */
+export interface EmulatorSource {
+  /** Returns text that differs whenever the source does. */
+  build: () => Promise<string>;
+  /** Copies the last build to where the emulator reads it. */
+  install: () => Promise<void>;
+  /** Matches the line that the Firebase CLI prints after reloading this source. */
+  reloadedPattern: RegExp;
+}
+
+export function listEmulatorSources(portBase: number): EmulatorSource[] {
+  const buildDirectory = getBuildDirectory(portBase);
+  const bundleDirectory = path.join(buildDirectory, "functions-bundle");
+  return [
+    {
+      build: () => readFile(RULES_PATH, "utf8"),
+      // The Firebase CLI refuses a rules file outside the directory of its firebase.json.
+      install: async () =>
+        writeFile(path.join(buildDirectory, "firestore.rules"), await readFile(RULES_PATH)),
+      reloadedPattern: /Rules updated/,
+    },
+    {
+      // Chunk names are content hashes, so index.js changes with any chunk.
+      build: async () => {
+        await bundleFunctions(resolveFromRoot("dev/functions/index.ts"), bundleDirectory);
+        return readFile(path.join(bundleDirectory, "index.js"), "utf8");
+      },
+      install: () =>
+        cp(bundleDirectory, path.join(buildDirectory, "functions"), { recursive: true }),
+      reloadedPattern: /Loaded functions definitions/,
+    },
+  ];
+}
+
+/** Empties the build directory and writes firebase.json and the functions' environment. */
+export async function writeEmulatorConfiguration(portBase: number): Promise<void> {
+  const ports = getStackPorts(portBase);
+  const host = LOOPBACK_HOST;
+  const configuration = {
+    firestore: { rules: "firestore.rules" },
+    functions: { source: "functions" },
+    emulators: {
+      auth: { host, port: ports.auth },
+      firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
+      functions: { host, port: ports.functions },
+      hub: { host, port: ports.hub },
+      logging: { host, port: ports.logging },
+      eventarc: { host, port: ports.eventarc },
+      tasks: { host, port: ports.tasks },
+      ui: { enabled: false },
+      // Each rules test file uses a project of its own.
+      singleProjectMode: false,
+    },
+  };
+  const environment = [
+    `HOURTIDE_BACK_OFFICE_URL=${getLoopbackUrl(ports.office)}`,
+    `HOURTIDE_MAILBOX_URL=${getLoopbackUrl(ports.mailbox)}`,
+  ];
+
+  const buildDirectory = getBuildDirectory(portBase);
+  await rm(buildDirectory, { recursive: true, force: true });
+  await mkdir(path.join(buildDirectory, "functions"), { recursive: true });
+  await writeFile(
+    path.join(buildDirectory, "firebase.json"),
+    JSON.stringify(configuration, null, 2),
+  );
+  await writeFile(path.join(buildDirectory, "functions/.env"), environment.join("\n"));
+}

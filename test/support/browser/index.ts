@@ -1,0 +1,5 @@
+export { expect } from "@playwright/test";
+export * from "../index";
+export * from "./expectAccessible";
+export * from "./fixtures";
+export * from "./signIn";

@@ -1,0 +1,31 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    maxWorkers: 2,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    teardownTimeout: 60_000,
+    expect: { poll: { timeout: 30_000 } },
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: "unit",
+          include: [
+            "{backend,dev,packages,scripts,web}/**/*.test.{ts,tsx}",
+            "test/production/**/*.test.ts",
+          ],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: "emulator",
+          include: ["test/{functions,rules,stored-data,sync}/**/*.test.ts"],
+          globalSetup: "test/support/vitestGlobalSetup.ts",
+        },
+      },
+    ],
+  },
+});
