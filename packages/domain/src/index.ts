@@ -1,5 +1,6 @@
 export * from "./access/access";
 export * from "./access/authority";
+export * from "./access/twoStepChallenge";
 export * from "./balances/balances";
 export * from "./balances/grants";
 export * from "./balances/leaveYears";

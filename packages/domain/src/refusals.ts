@@ -44,6 +44,8 @@ export const REFUSAL_MESSAGES = {
   "leave-too-long": "A request can cover at most 366 days.",
   "no-working-days": "Those dates have no working day.",
   "no-such-leave-type": "That type of time off is no longer offered.",
+  "already-requested":
+    "Your earlier attempt did arrive. Check your requests before you send another.",
   "cancel-date-outside-range": "Choose a date inside the request, after its first day.",
 
   "already-member": "Someone with this email address is already in the company.",

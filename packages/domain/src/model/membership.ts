@@ -13,7 +13,13 @@ import {
 } from "./fields";
 
 /** `users/{uid}`. Its address is the only one that Hourtide trusts. */
-export const userSchema = z.object({ id: idSchema, email: z.string(), displayName: z.string() });
+export const userSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  displayName: z.string(),
+  /** Absent until the first password is set. Each membership holds a copy. */
+  minAuthTime: z.int().nonnegative().optional(),
+});
 export type User = z.infer<typeof userSchema>;
 
 export const personalAllowanceSchema = z.object({

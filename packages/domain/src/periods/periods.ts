@@ -7,7 +7,7 @@ import {
   getMonthRange,
   getWeekRange,
 } from "../dates/calendarDates";
-import type { Company, Period } from "../model/company";
+import type { Company, Period, PeriodSettings } from "../model/company";
 import type { DateRange, IsoDate, Unstamped } from "../model/fields";
 
 const BIWEEK_DAY_COUNT = 14;
@@ -71,4 +71,13 @@ export function findPeriod<T extends Unstamped<Period>>(
   date: IsoDate,
 ): T | undefined {
   return periods.find((period) => !period.retired && containsDate(period, date));
+}
+
+/** Returns a rule whose first full period starts on the first `weekStart` day from `date` on. */
+export function createPeriodRule(
+  { periodType, weekStart }: PeriodSettings,
+  date: IsoDate,
+): PeriodRule {
+  const periodAnchorDate = getWeekRange(addDays(date, 6), weekStart).startDate;
+  return { periodType, weekStart, periodAnchorDate };
 }

@@ -33,3 +33,9 @@ export function totalHoursBy<T extends { hundredths: number }>(
       (first, second) => second.hundredths - first.hundredths || compareKeys(first.key, second.key),
     );
 }
+
+export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

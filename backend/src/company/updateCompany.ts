@@ -1,0 +1,77 @@
+import {
+  getWeekdayName,
+  type Company,
+  type OperationReply,
+  type ParsedRequest,
+  type PeriodType,
+  type Unstamped,
+} from "@hourtide/domain";
+import { listChanges, recordAuditEvent, type DisplayFields } from "../audit/auditLog";
+import { formatBoolean, formatMonthDay, formatSchedules } from "../audit/displayValues";
+import { runCompanyTransaction, type CompanyTransaction } from "../platform/companyStore";
+import type { MemberContext } from "../platform/handlers";
+
+const PERIOD_TYPE_LABELS: Record<PeriodType, string> = {
+  week: "Weekly",
+  biweek: "Every two weeks",
+  month: "Monthly",
+};
+
+interface CompanyChange {
+  /** Undefined for a new company. */
+  before: Company | undefined;
+  after: Unstamped<Company>;
+  summary: string;
+}
+
+function describeCompany(company: Unstamped<Company>): DisplayFields {
+  return {
+    Name: company.name,
+    "Time zone": company.timeZone,
+    Periods: PERIOD_TYPE_LABELS[company.periodType],
+    "Week starts on": getWeekdayName(company.weekStart),
+    "Leave year starts on": formatMonthDay(company.leaveYearStart),
+    "Default schedule": formatSchedules(company.schedules),
+    "Two-step sign-in": formatBoolean(company.requireTwoStep),
+  };
+}
+
+export function saveCompanyChange(
+  store: CompanyTransaction,
+  context: Pick<MemberContext, "actor" | "clock">,
+  { before, after, summary }: CompanyChange,
+): void {
+  store.saveCompany(after);
+  const changes = listChanges(before && describeCompany(before), describeCompany(after));
+  if (changes.length > 0)
+    recordAuditEvent(store, context, { category: "company", summary, changes });
+}
+
+/** Updates the company and, in the same transaction, the copies that its memberships hold. */
+export async function updateCompanyFields(
+  fields: Partial<Company>,
+  summary: string,
+  context: MemberContext,
+): Promise<void> {
+  await runCompanyTransaction(context.actor.companyId, async (store) => {
+    const before = await store.getCompany();
+    const after = { ...before, ...fields };
+    if (after.name !== before.name || after.requireTwoStep !== before.requireTwoStep) {
+      for (const { id } of await store.list("memberships")) {
+        store.update("memberships", id, {
+          companyName: after.name,
+          requireTwoStep: after.requireTwoStep,
+        });
+      }
+    }
+    saveCompanyChange(store, context, { before, after, summary });
+  });
+}
+
+export async function updateCompany(
+  { details }: ParsedRequest<"updateCompany">,
+  context: MemberContext,
+): Promise<OperationReply<"updateCompany">> {
+  await updateCompanyFields(details, "Changed the company's settings", context);
+  return {};
+}

@@ -1,0 +1,63 @@
+import {
+  formatDate,
+  MAX_ADJUSTMENT_COUNT,
+  RefusalError,
+  type OperationReply,
+  type ParsedRequest,
+} from "@hourtide/domain";
+import { listChanges, recordAuditEvent, type DisplayFields } from "../audit/auditLog";
+import { runCompanyTransaction } from "../platform/companyStore";
+import type { MemberContext } from "../platform/handlers";
+
+function describeAllowance(daysPerYear: number | null | undefined): DisplayFields {
+  return { "Days a year": String(daysPerYear ?? "Company default") };
+}
+
+export function setPersonAllowance(
+  { companyId, userId, leaveTypeId, daysPerYear }: ParsedRequest<"setPersonAllowance">,
+  context: MemberContext,
+): Promise<OperationReply<"setPersonAllowance">> {
+  return runCompanyTransaction(companyId, async (store) => {
+    const member = await store.get("memberships", userId);
+    const leaveType = await store.get("leaveTypes", leaveTypeId, "no-such-leave-type");
+    const previous = member.allowances.find((allowance) => allowance.leaveTypeId === leaveTypeId);
+    const allowances = member.allowances.filter((allowance) => allowance !== previous);
+    if (daysPerYear !== null) allowances.push({ leaveTypeId, daysPerYear });
+
+    store.update("memberships", userId, { allowances });
+    recordAuditEvent(store, context, {
+      category: "leave",
+      summary: `Set the ${leaveType.name} allowance of ${member.displayName}`,
+      changes: listChanges(
+        describeAllowance(previous?.daysPerYear),
+        describeAllowance(daysPerYear),
+      ),
+    });
+    return {};
+  });
+}
+
+export function addBalanceAdjustment(
+  { companyId, userId, adjustment }: ParsedRequest<"addBalanceAdjustment">,
+  context: MemberContext,
+): Promise<OperationReply<"addBalanceAdjustment">> {
+  return runCompanyTransaction(companyId, async (store) => {
+    const member = await store.get("memberships", userId);
+    if (member.adjustments.some(({ id }) => id === adjustment.id)) return {};
+    if (member.adjustments.length >= MAX_ADJUSTMENT_COUNT)
+      throw new RefusalError("too-many-adjustments");
+    const leaveType = await store.get("leaveTypes", adjustment.leaveTypeId, "no-such-leave-type");
+
+    store.update("memberships", userId, { adjustments: [...member.adjustments, adjustment] });
+    recordAuditEvent(store, context, {
+      category: "leave",
+      summary: `Adjusted the ${leaveType.name} balance of ${member.displayName}`,
+      reason: adjustment.reason,
+      changes: listChanges(undefined, {
+        Days: String(adjustment.days),
+        Date: formatDate(adjustment.date),
+      }),
+    });
+    return {};
+  });
+}

@@ -1,0 +1,51 @@
+import { RefusalError, type Membership, type PersonDetails } from "@hourtide/domain";
+import type { CompanyReader } from "../platform/companyStore";
+import { loadAdministrators, loadTeam } from "./owners";
+
+/** Checks the details that refer to other members. `before` is undefined for a new person. */
+export async function checkPersonDetails(
+  reader: CompanyReader,
+  before: Membership | undefined,
+  { supervisorId, employeeNumber }: PersonDetails,
+): Promise<void> {
+  if (supervisorId && supervisorId !== before?.supervisorId) {
+    if (supervisorId === before?.userId) throw new RefusalError("own-supervisor");
+    await getActiveSupervisor(reader, supervisorId);
+  }
+  if (employeeNumber && employeeNumber !== before?.employeeNumber) {
+    const holders = await reader.list("memberships", (query) =>
+      query.where("employeeNumber", "==", employeeNumber).limit(1),
+    );
+    if (holders.length > 0) throw new RefusalError("employee-number-taken");
+  }
+}
+
+export async function getActiveSupervisor(
+  reader: CompanyReader,
+  userId: string,
+): Promise<Membership> {
+  const supervisor = await reader.find("memberships", userId);
+  if (!supervisor?.active || supervisor.role !== "supervisor")
+    throw new RefusalError("invalid-supervisor");
+  return supervisor;
+}
+
+function isActiveAdministrator({ active, isAdministrator }: Membership): boolean {
+  return active && isAdministrator;
+}
+
+/** Checks that the company keeps an administrator and that no team reports to an employee. */
+export async function checkRoleChange(
+  reader: CompanyReader,
+  before: Membership,
+  after: Membership,
+): Promise<void> {
+  if (isActiveAdministrator(before) && !isActiveAdministrator(after)) {
+    const administrators = await loadAdministrators(reader);
+    if (administrators.length === 1) throw new RefusalError("last-administrator");
+  }
+  if (before.role === "supervisor" && after.role !== "supervisor") {
+    const team = await loadTeam(reader, before.userId);
+    if (team.some(({ active }) => active)) throw new RefusalError("supervisor-has-team");
+  }
+}

@@ -1,0 +1,3 @@
+import type { Handlers } from "../platform/handlers";
+
+export const reportHandlers: Handlers<"reports"> = {};

@@ -1,0 +1,32 @@
+import { saveAccount, saveHoliday, saveLeaveType, saveProject } from "./catalog/catalog";
+import { createCompany } from "./company/createCompany";
+import { disableTwoStep, enableTwoStep, sendTwoStepTestCode } from "./company/twoStepRule";
+import { updateCompany } from "./company/updateCompany";
+import { addPerson } from "./people/addPerson";
+import { addBalanceAdjustment, setPersonAllowance } from "./people/allowances";
+import { sendInvitations } from "./people/invitations";
+import { moveTeam } from "./people/moveTeam";
+import { setPersonActive, setPersonSchedules, updatePerson } from "./people/updatePerson";
+import { changePeriodSettings } from "./periods/changePeriodSettings";
+import type { Handlers } from "./platform/handlers";
+
+export const setupHandlers: Handlers<"setup"> = {
+  createCompany,
+  updateCompany,
+  changePeriodSettings,
+  sendTwoStepTestCode,
+  enableTwoStep,
+  disableTwoStep,
+  addPerson,
+  updatePerson,
+  setPersonActive,
+  sendInvitations,
+  moveTeam,
+  setPersonSchedules,
+  setPersonAllowance,
+  addBalanceAdjustment,
+  saveAccount,
+  saveProject,
+  saveLeaveType,
+  saveHoliday,
+};

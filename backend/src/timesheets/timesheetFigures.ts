@@ -1,0 +1,79 @@
+import {
+  applyDailyLimit,
+  calculatePayrollFigures,
+  createWorkCalendar,
+  formatDate,
+  getEarlierDate,
+  getLaterDate,
+  groupBy,
+  RefusalError,
+  splitIntoChunks,
+  sumHundredths,
+  summarizeDays,
+  type Membership,
+  type PayrollFigures,
+  type Timesheet,
+} from "@hourtide/domain";
+import { loadHolidays } from "../catalog/loadHolidays";
+import type { CompanyReader } from "../platform/companyStore";
+
+const MAX_IN_FILTER_VALUES = 30;
+
+export interface OwnedTimesheet {
+  owner: Membership;
+  timesheet: Timesheet;
+}
+
+/** @throws RefusalError "day-full" if the entries of a day add up to more than 24 h. */
+export async function loadTotalHundredths(
+  reader: CompanyReader,
+  { userId, periodId }: Timesheet,
+): Promise<number> {
+  const entries = await reader.list("timeEntries", (query) =>
+    query.where("userId", "==", userId).where("periodId", "==", periodId),
+  );
+  const { counted, excess } = applyDailyLimit(entries);
+  if (excess[0]) {
+    throw new RefusalError(
+      "day-full",
+      `${formatDate(excess[0].date)} has more than 24 hours. Fix that day first.`,
+    );
+  }
+  return sumHundredths(counted);
+}
+
+/** Returns the current payroll figures of submitted, approved or locked timesheets, by id. */
+export async function loadPayrollFigures(
+  reader: CompanyReader,
+  items: readonly OwnedTimesheet[],
+): Promise<Map<string, PayrollFigures>> {
+  if (items.length === 0) return new Map();
+  const startDate = items.map(({ timesheet }) => timesheet.startDate).reduce(getEarlierDate);
+  const endDate = items.map(({ timesheet }) => timesheet.endDate).reduce(getLaterDate);
+  const userIdChunks = splitIntoChunks(
+    [...new Set(items.map(({ owner }) => owner.userId))],
+    MAX_IN_FILTER_VALUES,
+  );
+  const [company, holidays, ...leaveChunks] = await Promise.all([
+    reader.getCompany(),
+    loadHolidays(reader, { startDate, endDate }),
+    ...userIdChunks.map((userIds) =>
+      reader.list("leaveRequests", (query) =>
+        query.where("userId", "in", userIds).where("endDate", ">=", startDate),
+      ),
+    ),
+  ]);
+  const leaveByUserId = groupBy(leaveChunks.flat(), ({ userId }) => userId);
+
+  return new Map(
+    items.map(({ owner, timesheet }) => {
+      const calendar = createWorkCalendar(company, owner, holidays);
+      const leaveRequests = leaveByUserId.get(owner.userId) ?? [];
+      const figures = calculatePayrollFigures(
+        summarizeDays(timesheet, { calendar, leaveRequests, entries: [] }),
+      );
+      // The entries cannot have changed since the submission that stored this total.
+      return [timesheet.id, { ...figures, workedHundredths: timesheet.totalHundredths }];
+    }),
+  );
+}
