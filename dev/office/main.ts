@@ -1,0 +1,4 @@
+import { startApp } from "../../web/src/startApp";
+import { connectBrowserToEmulators } from "../connectBrowserToEmulators";
+
+startApp(connectBrowserToEmulators);

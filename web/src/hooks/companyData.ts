@@ -1,0 +1,116 @@
+import {
+  fetchCompany,
+  refreshCollection,
+  type Client,
+  type SmallCollectionName,
+} from "@hourtide/client";
+import {
+  getDateInZone,
+  type CollectionRecords,
+  type Company,
+  type IsoDate,
+} from "@hourtide/domain";
+import {
+  usePrefetchQuery,
+  useQuery,
+  useQueryClient,
+  useSuspenseQueries,
+  useSuspenseQuery,
+  type UseQueryResult,
+  type UseSuspenseQueryOptions,
+} from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useClient } from "./useClient";
+import { useMembership } from "./useMembership";
+
+/**
+ * The second part of each query key, after the company id. "setup" is the company and its small
+ * collections. "activity" is everything else, such as timesheets, leave and reports.
+ */
+type QueryScope = "setup" | "activity";
+
+const SETUP_CACHE_MILLISECONDS = 60 * 60_000;
+
+function createCompanyOptions(client: Client, companyId: string): UseSuspenseQueryOptions<Company> {
+  return {
+    queryKey: [companyId, "setup", "company"],
+    queryFn: () => fetchCompany(client, companyId),
+    gcTime: SETUP_CACHE_MILLISECONDS,
+  };
+}
+
+function createCollectionOptions<Name extends SmallCollectionName>(
+  client: Client,
+  companyId: string,
+  collectionName: Name,
+): UseSuspenseQueryOptions<CollectionRecords[Name][]> {
+  return {
+    queryKey: [companyId, "setup", collectionName],
+    queryFn: ({ client: queryClient, queryKey }) =>
+      refreshCollection(
+        client,
+        companyId,
+        collectionName,
+        queryClient.getQueryData(queryKey) ?? [],
+      ),
+    gcTime: SETUP_CACHE_MILLISECONDS,
+  };
+}
+
+/** Suspends until the open company has loaded. */
+export function useCompany(): Company {
+  return useSuspenseQuery(createCompanyOptions(useClient(), useMembership().companyId)).data;
+}
+
+/** Returns today's date in the company's time zone. */
+export function useToday(): IsoDate {
+  return getDateInZone(Date.now(), useCompany().timeZone);
+}
+
+/** Suspends until the collection has loaded. Includes archived records, in no particular order. */
+export function useRecords<Name extends SmallCollectionName>(
+  collectionName: Name,
+): readonly CollectionRecords[Name][] {
+  const { companyId } = useMembership();
+  return useSuspenseQuery(createCollectionOptions(useClient(), companyId, collectionName)).data;
+}
+
+export function useRecordsById<Name extends SmallCollectionName>(
+  collectionName: Name,
+): ReadonlyMap<string, CollectionRecords[Name]> {
+  const records = useRecords(collectionName);
+  return useMemo(() => new Map(records.map((record) => [record.id, record])), [records]);
+}
+
+/** Loads the company and `collectionNames` in parallel. Suspending hooks alone load one by one. */
+export function usePreload(...collectionNames: SmallCollectionName[]): void {
+  const client = useClient();
+  const { companyId } = useMembership();
+  usePrefetchQuery(createCompanyOptions(client, companyId));
+  useSuspenseQueries({
+    queries: collectionNames.map((name) => createCollectionOptions(client, companyId, name)),
+  });
+}
+
+/** A query of the open company's activity. It does not suspend. */
+export function useActivityQuery<Data>(
+  key: readonly unknown[],
+  fetchData: (client: Client, companyId: string) => Promise<Data>,
+): UseQueryResult<Data> {
+  const client = useClient();
+  const { companyId } = useMembership();
+  return useQuery({
+    queryKey: [companyId, "activity", ...key],
+    queryFn: () => fetchData(client, companyId),
+    // Staff change this data from their phones, so each visit to a page reads it again.
+    staleTime: 0,
+  });
+}
+
+/** Returns a function that resolves once the queries on screen have been read again. */
+export function useRefresh(): (scope?: QueryScope) => Promise<void> {
+  const queryClient = useQueryClient();
+  const { companyId } = useMembership();
+  return (scope) =>
+    queryClient.invalidateQueries({ queryKey: scope ? [companyId, scope] : [companyId] });
+}
