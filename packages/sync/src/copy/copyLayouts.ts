@@ -36,8 +36,8 @@ export interface CopyLayout<T> {
   getVersion?: (record: T) => number;
   /** Whether an earlier version of `record` may be stored in another shard. */
   mayHaveMoved?: (record: T) => boolean;
-  /** Returns the records of a shard that are kept. */
-  prune?: (records: T[]) => T[];
+  /** Returns the records that are dropped. Only for a collection with one shard. */
+  listSurplus?: (records: T[]) => T[];
 }
 
 /** Returns YYYY-MM. */
@@ -67,10 +67,10 @@ export const copyLayouts: { [Name in CopyName]: CopyLayout<CopyRecords[Name]> } 
   notifications: {
     getShardName: shardById(1),
     getVersion: ({ createdAt, read }) => createdAt + Number(read),
-    prune: (notifications) =>
+    listSurplus: (notifications) =>
       notifications
         .sort((first, second) => second.createdAt - first.createdAt)
-        .slice(0, MAX_NOTIFICATION_COUNT),
+        .slice(MAX_NOTIFICATION_COUNT),
   },
   timeEntries: {
     getShardName: ({ date }) => getMonthKey(date),

@@ -1,0 +1,8 @@
+export * from "./companyHooks";
+export { createId } from "./createId";
+export { useIsOnline, useTimeZone, useToday } from "./deviceStore";
+export * from "./entryHooks";
+export * from "./notificationHooks";
+export * from "./sessionHooks";
+export type { AppSession } from "./sessionStore";
+export { StoreProvider } from "./StoreProvider";

@@ -1,0 +1,32 @@
+import type { Client } from "@hourtide/client";
+import type { Membership } from "@hourtide/domain";
+import type { SyncEngine, SyncState } from "@hourtide/sync";
+import { createContext, useContext } from "react";
+import { useStore } from "zustand";
+import type { AppSession } from "./sessionStore";
+
+export interface StoreContextValue {
+  client: Client;
+  session: AppSession;
+  activeMembership: Membership | null;
+}
+
+export const StoreContext = createContext<StoreContextValue | null>(null);
+
+export function useStoreContext(): StoreContextValue {
+  const value = useContext(StoreContext);
+  if (!value) throw new Error("Store hooks require a StoreProvider ancestor.");
+  return value;
+}
+
+export function useEngine(): SyncEngine {
+  const { session } = useStoreContext();
+  if (session.status !== "signed-in") {
+    throw new Error(`This hook requires session.status "signed-in", not "${session.status}".`);
+  }
+  return session.engine;
+}
+
+export function useSyncState<T>(selector: (state: SyncState) => T): T {
+  return useStore(useEngine().store, selector);
+}

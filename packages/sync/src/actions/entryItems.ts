@@ -1,0 +1,97 @@
+import {
+  entryInputSchema,
+  exceedsDailyLimit,
+  getTimesheetId,
+  hasConsistentTimes,
+  RefusalError,
+  type EntryInput,
+  type WorkedTime,
+} from "@hourtide/domain";
+import { getMembershipFailure, getTimesheetFailure, selectPeriod } from "../queue/failures";
+import { createFailure, findItem, type EntryItem, type Failure } from "../queue/queueItems";
+import type { SyncContext } from "../syncContext";
+import { selectCollection, selectRecord, type SyncState } from "../syncState";
+import { selectOwnEntries } from "../views/localEntries";
+import { getNextUpdatedAt, parseInput } from "./newVersions";
+
+export interface EntryDraft extends WorkedTime {
+  projectId: string;
+  note: string;
+  /** The entry that this draft replaces. Without it, the draft is a new entry. */
+  original?: Pick<EntryInput, "id" | "userId" | "date" | "updatedAt">;
+  /** The team member whose entry this is. An existing entry keeps its owner. */
+  owner?: { userId: string; displayName: string };
+}
+
+/** Returns why the server would refuse `entry`, as far as the local copy can tell. */
+function predictFailure(state: SyncState, companyId: string, entry: EntryInput): Failure | null {
+  const { id, userId, date } = entry;
+  const confirmedEntry = selectRecord(state, companyId, "timeEntries", id);
+  // Deleting an unsent entry is always allowed.
+  if (entry.deleted && !confirmedEntry) return null;
+
+  const period = selectPeriod(state, companyId, date);
+  if (!period && selectCollection(state, companyId, "periods").isDownloaded) {
+    return createFailure("no-such-period");
+  }
+  const timesheetFailure = getTimesheetFailure(
+    [period?.id, confirmedEntry?.periodId].map((periodId) =>
+      periodId
+        ? selectRecord(state, companyId, "timesheets", getTimesheetId(userId, periodId))
+        : null,
+    ),
+  );
+  if (timesheetFailure || entry.deleted) return timesheetFailure;
+
+  const day = { startDate: date, endDate: date };
+  const { entries } = selectOwnEntries(state, { companyId, userId }, day);
+  return exceedsDailyLimit(entry, entries) ? createFailure("day-full") : null;
+}
+
+function createEntryItem(
+  context: SyncContext,
+  state: SyncState,
+  companyId: string,
+  { original, owner, ...fields }: EntryDraft,
+  deleted: boolean,
+): EntryItem {
+  const id = original?.id ?? context.createId();
+  const userId = original?.userId ?? owner?.userId ?? context.userId;
+  const isOwnEntry = userId === context.userId;
+  const queuedItem = findItem(state.queue, companyId, "entry", id);
+  const confirmedEntry = selectRecord(state, companyId, "timeEntries", id);
+  const updatedAt = getNextUpdatedAt(context, [original, queuedItem?.record, confirmedEntry]);
+  const record = parseInput(entryInputSchema, { ...fields, id, userId, deleted, updatedAt });
+  if (!hasConsistentTimes(record)) throw new RefusalError("hours-mismatch");
+  return {
+    kind: "entry",
+    companyId,
+    sequence: context.queue.allocateSequence(),
+    record,
+    projectName: selectRecord(state, companyId, "projects", record.projectId)?.name ?? null,
+    ownerName: isOwnEntry ? null : (owner?.displayName ?? queuedItem?.ownerName ?? null),
+    failure:
+      getMembershipFailure(state, companyId) ??
+      (isOwnEntry ? predictFailure(state, companyId, record) : null),
+  };
+}
+
+/**
+ * Returns one unsaved item for each draft, with `failure` set where the local copy rules it out.
+ * Each draft is checked with the earlier ones applied. Call it while holding the queue's lock.
+ */
+export async function createEntryItems(
+  context: SyncContext,
+  companyId: string,
+  drafts: readonly EntryDraft[],
+  { deleted } = { deleted: false },
+): Promise<EntryItem[]> {
+  const dates = drafts.flatMap(({ date, original }) => [date, original?.date ?? date]);
+  await context.copy.loadEntryMonths(companyId, dates);
+  let state = context.store.getState();
+  return drafts.map((draft) => {
+    const item = createEntryItem(context, state, companyId, draft, deleted);
+    state = { ...state, queue: [...state.queue, item] };
+    return item;
+  });
+}

@@ -1,0 +1,11 @@
+export type RunExclusive = <T>(task: () => Promise<T>) => Promise<T>;
+
+/** Returns a function that runs tasks one at a time, in call order. It is not reentrant. */
+export function createMutex(): RunExclusive {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}
