@@ -7,7 +7,7 @@ import {
   type OperationRequest,
 } from "@hourtide/domain";
 import { httpsCallable } from "firebase/functions";
-import { z } from "zod";
+import type { z } from "zod";
 import type { FirebaseConnection } from "./connection";
 import { BULK_TIMEOUT_MILLISECONDS, runRequest, toRefusalError } from "./runRequest";
 
@@ -15,6 +15,9 @@ export type CallOperation = <Name extends OperationName>(
   name: Name,
   request: OperationRequest<Name>,
 ) => Promise<OperationReply<Name>>;
+
+const replyDefinitions: { [Name in OperationName]: { reply: z.ZodType<OperationReply<Name>> } } =
+  operations;
 
 const BULK_CALLABLE_NAMES = ["setup", "reports", "imports"];
 
@@ -48,11 +51,10 @@ export function createCallOperation({ auth, functions }: FirebaseConnection): Ca
     }
   }
 
-  return <Name extends OperationName>(name: Name, request: OperationRequest<Name>) => {
+  return (name, request) => {
     const post = operations[name].access === "public" ? postRequest : postSignedInRequest;
-    const replySchema: (typeof operations)[Name]["reply"] = operations[name].reply;
     return runRequest(
-      async () => z.parse(replySchema, await post(name, request)),
+      async () => replyDefinitions[name].reply.parse(await post(name, request)),
       isBulkOperation(name) ? BULK_TIMEOUT_MILLISECONDS : undefined,
     );
   };

@@ -84,7 +84,8 @@ async function sendOwnEntry(
   const { userId, transport, clock, state } = context;
   const { companyId, record } = item;
   const period = selectPeriod(state, companyId, record.date);
-  if (!period) return { failure: record.deleted ? null : createFailure("no-such-period") };
+  if (!period && record.deleted && !knownEntry) return { failure: null };
+  if (!period) return { failure: createFailure("no-such-period") };
 
   const write = { entry: record, periodId: period.id, isCreate: knownEntry === null };
   if ((await transport.writeEntry(companyId, write)) === "accepted") {
