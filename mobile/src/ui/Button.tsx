@@ -1,0 +1,102 @@
+import { MIN_TOUCH_TARGET, opacities, radii, spacing } from "@hourtide/tokens";
+import type { ReactNode } from "react";
+import { ActivityIndicator, type StyleProp, type ViewStyle } from "react-native";
+import { Icon, type IconComponent } from "./Icon";
+import { SpringPressable } from "./SpringPressable";
+import { Text } from "./Text";
+import { createStyles, getContentColor, useTheme, type ContentColor } from "./theme";
+
+const CONTENT_COLORS = {
+  primary: "onPrimary",
+  secondary: "brand",
+  outline: "default",
+  text: "primary",
+  danger: "onDanger",
+  dangerSoft: "danger",
+} as const satisfies Record<string, ContentColor>;
+
+export type ButtonVariant = keyof typeof CONTENT_COLORS;
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface ButtonProps extends Action {
+  variant?: ButtonVariant;
+  icon?: IconComponent;
+  compact?: boolean;
+  /** Shares the width of a row with its siblings. */
+  fill?: boolean;
+  disabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  loading?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = "primary",
+  icon,
+  compact,
+  fill,
+  disabled,
+  loading,
+  accessibilityLabel,
+  style,
+}: ButtonProps): ReactNode {
+  const theme = useTheme();
+  const styles = useStyles();
+  const color = CONTENT_COLORS[variant];
+  return (
+    <SpringPressable
+      aria-label={accessibilityLabel}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      onPress={onPress}
+      style={[
+        styles.button,
+        styles[variant],
+        compact && styles.compact,
+        fill && styles.fill,
+        disabled && styles.disabled,
+        style,
+      ]}
+      pressedStyle={variant === "primary" ? styles.primaryPressed : styles.pressed}
+    >
+      {loading && <ActivityIndicator aria-hidden color={getContentColor(theme, color)} />}
+      {!loading && icon && <Icon icon={icon} size={compact ? "sm" : "md"} color={color} />}
+      <Text variant={compact ? "label" : "bodyStrong"} color={color} centered style={styles.label}>
+        {label}
+      </Text>
+    </SpringPressable>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones }) => ({
+  button: {
+    minHeight: 50,
+    minWidth: MIN_TOUCH_TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
+  compact: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.ms, gap: 6 },
+  fill: { flexGrow: 1, flexShrink: 1, minWidth: "40%" },
+  label: { flexShrink: 1 },
+  primary: { backgroundColor: colors.primary },
+  secondary: { backgroundColor: tones.brand.fill },
+  outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  text: { minHeight: MIN_TOUCH_TARGET },
+  danger: { backgroundColor: colors.danger },
+  dangerSoft: { backgroundColor: tones.danger.fill },
+  primaryPressed: { backgroundColor: colors.primaryPressed },
+  pressed: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
+}));

@@ -1,0 +1,50 @@
+import { spacing } from "@hourtide/tokens";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { DetailHeader } from "./DetailHeader";
+import { useBottomClearance } from "./layout";
+import { OfflineBanner } from "./OfflineBanner";
+import { createStyles } from "./theme";
+
+export interface ScreenFrameProps {
+  /** Adds a header with a back button. Tab screens omit it: the navigator draws their header. */
+  title?: string;
+  subtitle?: string;
+  headerAction?: ReactNode;
+  /** Pinned under the content, clear of the home bar and the tab bar. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The chrome of a screen, without scrolling. Most screens use `Screen` or `ListScreen`. */
+export function ScreenFrame({
+  title,
+  subtitle,
+  headerAction,
+  footer,
+  children,
+}: ScreenFrameProps): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = useBottomClearance();
+  return (
+    <View style={styles.frame}>
+      {title !== undefined && (
+        <DetailHeader title={title} subtitle={subtitle} action={headerAction} />
+      )}
+      <OfflineBanner />
+      {children}
+      {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { flex: 1, backgroundColor: colors.page },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.ms,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+}));

@@ -1,0 +1,46 @@
+import { FONT_FAMILY, typeScale, type TypeVariant } from "@hourtide/tokens";
+import type { ReactNode } from "react";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { getContentColor, useTheme, type ContentColor } from "./theme";
+
+export const MAX_FONT_SCALE = 2;
+
+interface TextProps extends NativeTextProps {
+  variant?: TypeVariant;
+  color?: ContentColor;
+  /** Gives digits equal widths, for counters and columns of figures. */
+  tabular?: boolean;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = "body",
+  color = "default",
+  tabular,
+  centered,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const theme = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        styles.base,
+        styles[variant],
+        tabular && styles.tabular,
+        centered && styles.centered,
+        { color: getContentColor(theme, color) },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  base: { fontFamily: FONT_FAMILY },
+  tabular: { fontVariant: ["tabular-nums"] },
+  centered: { textAlign: "center" },
+});

@@ -1,0 +1,33 @@
+import { useRef, useState } from "react";
+import type { FieldValues, UseFormReturn } from "react-hook-form";
+
+interface FormSubmit {
+  /** Validates the form and runs `onValid`. Calls made while one is running are ignored. */
+  submit: () => Promise<void>;
+  isSubmitting: boolean;
+  /** What the last submission threw, or null. */
+  error: unknown;
+}
+
+export function useFormSubmit<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  onValid: (values: Output) => unknown,
+): FormSubmit {
+  const [error, setError] = useState<unknown>(null);
+  const isRunningRef = useRef(false);
+
+  async function submit(): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setError(null);
+    try {
+      await form.handleSubmit((values) => onValid(values))();
+    } catch (thrownError) {
+      setError(thrownError);
+    } finally {
+      isRunningRef.current = false;
+    }
+  }
+
+  return { submit, isSubmitting: form.formState.isSubmitting, error };
+}

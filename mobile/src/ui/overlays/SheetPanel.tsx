@@ -1,0 +1,146 @@
+import BottomSheet, {
+  BottomSheetView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { motion, radii, spacing } from "@hourtide/tokens";
+import { useContext, useEffect, useRef, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import Animated, { Easing, useAnimatedStyle } from "react-native-reanimated";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { ErrorBanner } from "../ErrorBanner";
+import { useBottomMargin } from "../layout";
+import { createStyles } from "../theme";
+import { useAnnouncement } from "../useAnnouncement";
+import { Backdrop } from "./Backdrop";
+import { IsClosingContext } from "./overlayStore";
+import { SheetContext } from "./sheetContext";
+import { SheetHeader } from "./SheetHeader";
+
+/** Room under the status bar for the sheet's header at its largest text size. */
+const HEADER_ALLOWANCE = 84;
+const ANIMATION = { duration: motion.durations.normal, easing: Easing.out(Easing.cubic) };
+
+export interface SheetContentProps {
+  title: string;
+  subtitle?: string;
+  /** Asks before closing by the back button, the close button, a swipe or the backdrop. */
+  isDirty?: boolean;
+  /** Pinned under the content and above the keyboard. */
+  footer?: ReactNode;
+  /** A failed submission, shown above `footer`. */
+  error?: unknown;
+  /** Takes the full height and leaves scrolling and padding to `children`, such as a FlashList. */
+  fullHeight?: boolean;
+  children: ReactNode;
+}
+
+export function SheetPanel({
+  title,
+  subtitle,
+  isDirty,
+  footer,
+  error,
+  fullHeight,
+  onRequestClose,
+  children,
+}: SheetContentProps & { onRequestClose: () => void }): ReactNode {
+  const styles = useStyles();
+  const sheetRef = useRef<BottomSheet>(null);
+  const isClosing = useContext(IsClosingContext);
+  const topInset = useSafeAreaInsets().top;
+  const bottomMargin = useBottomMargin();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const maxHeight = useSafeAreaFrame().height - topInset - HEADER_ALLOWANCE - keyboardHeight;
+  const paddingBottom = keyboardHeight > 0 ? spacing.ms : bottomMargin;
+  useAnnouncement(title);
+
+  useEffect(() => {
+    if (isClosing) sheetRef.current?.forceClose();
+  }, [isClosing]);
+
+  function handleSwipeClose(): void {
+    if (isClosing) return;
+    if (isDirty) sheetRef.current?.expand();
+    onRequestClose();
+  }
+
+  return (
+    <SheetContext value={{ title, subtitle, onRequestClose }}>
+      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION}
+          topInset={topInset}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          enableBlurKeyboardOnGesture
+          keyboardBlurBehavior="restore"
+          handleComponent={SheetHeader}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          onClose={handleSwipeClose}
+        >
+          <BottomSheetView>
+            <View style={[{ paddingBottom }, fullHeight ? { height: maxHeight } : { maxHeight }]}>
+              {fullHeight ? (
+                children
+              ) : (
+                <ScrollView
+                  tabIndex={0}
+                  alwaysBounceVertical={false}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.content}
+                >
+                  {children}
+                </ScrollView>
+              )}
+              {footer ? (
+                <View style={styles.footer}>
+                  <ErrorBanner error={error} />
+                  {footer}
+                </View>
+              ) : null}
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
+    </SheetContext>
+  );
+}
+
+function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactNode {
+  const sheet = useContext(SheetContext);
+  // The index runs from -1 (closed) to 0 (open).
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+  return (
+    <Animated.View style={[style, fadeStyle]}>
+      {sheet && <Backdrop onPress={sheet.onRequestClose} />}
+    </Animated.View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.ms,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+}));
