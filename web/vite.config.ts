@@ -6,4 +6,6 @@ export default defineConfig({
   // Relative asset paths let any static host serve the build from any directory.
   base: "./",
   plugins: [react(), tailwindcss()],
+  // The import worker loads its libraries on demand, which the default iife format cannot do.
+  worker: { format: "es" },
 });

@@ -9,6 +9,14 @@ import { SplashPage } from "./layouts/SplashPage";
 
 /** The pages that need an administrator, by path. Each loads when it is first opened. */
 const PAGE_LOADERS: Record<string, () => Promise<ComponentType>> = {
+  "/": async () => (await import("./features/people/PeoplePage")).PeoplePage,
+  "/people": async () => (await import("./features/people/PeoplePage")).PeoplePage,
+  "/people/:userId": async () => (await import("./features/people/PersonPage")).PersonPage,
+  "/projects": async () => (await import("./features/catalog/ProjectsPage")).ProjectsPage,
+  "/leave-types": async () => (await import("./features/catalog/LeaveTypesPage")).LeaveTypesPage,
+  "/holidays": async () => (await import("./features/catalog/HolidaysPage")).HolidaysPage,
+  "/company": async () => (await import("./features/company/CompanyPage")).CompanyPage,
+  "/audit-log": async () => (await import("./features/audit/AuditLogPage")).AuditLogPage,
   "*": async () => NotFoundPage,
 };
 

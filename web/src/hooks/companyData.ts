@@ -6,6 +6,7 @@ import {
 } from "@hourtide/client";
 import {
   getDateInZone,
+  indexById,
   type CollectionRecords,
   type Company,
   type IsoDate,
@@ -79,7 +80,7 @@ export function useRecordsById<Name extends SmallCollectionName>(
   collectionName: Name,
 ): ReadonlyMap<string, CollectionRecords[Name]> {
   const records = useRecords(collectionName);
-  return useMemo(() => new Map(records.map((record) => [record.id, record])), [records]);
+  return useMemo(() => indexById(records), [records]);
 }
 
 /** Loads the company and `collectionNames` in parallel. Suspending hooks alone load one by one. */

@@ -1,11 +1,5 @@
-import { getWeekdayName, periodSettingsSchema, type PeriodType } from "@hourtide/domain";
+import { getWeekdayName, PERIOD_TYPE_LABELS, periodSettingsSchema } from "@hourtide/domain";
 import type { ComboboxOption } from "../../ui/forms/Combobox";
-
-export const PERIOD_TYPE_LABELS: Record<PeriodType, string> = {
-  week: "Weekly",
-  biweek: "Every two weeks",
-  month: "Monthly",
-};
 
 export const PERIOD_TYPE_OPTIONS = periodSettingsSchema.shape.periodType.options.map((value) => ({
   value,

@@ -34,10 +34,15 @@ export function Form<Values extends FieldValues, Output>({
     }
   }
 
-  function handleSubmit(event: SyntheticEvent): void {
+  function handleSubmit(event: SyntheticEvent<HTMLFormElement>): void {
     // React events cross portals, so the form of an enclosing dialog would submit too.
     event.stopPropagation();
-    void form.handleSubmit(submitValues)(event);
+    event.preventDefault();
+    // A half-typed date has the value "", which an optional field would accept as blank.
+    const inputs = [...event.currentTarget.querySelectorAll("input")];
+    const incompleteInput = inputs.find(({ validity }) => validity.badInput);
+    if (incompleteInput) incompleteInput.reportValidity();
+    else void form.handleSubmit(submitValues)();
   }
 
   return (

@@ -1,0 +1,62 @@
+import { fetchMemberLeave } from "@hourtide/client";
+import {
+  calculateBalance,
+  createWorkCalendar,
+  findLeaveYear,
+  formatDateRange,
+  type Membership,
+} from "@hourtide/domain";
+import type { ReactElement } from "react";
+import { Link } from "react-router";
+import { useActivityQuery, useCompany, useRecords, useToday } from "../../../hooks/companyData";
+import { compareText } from "../../../ui/compareText";
+import { QueryView } from "../../../ui/QueryView";
+import { Section } from "../../../ui/Section";
+import { BalanceCard } from "./BalanceCard";
+
+export function BalancesSection({ person }: { person: Membership }): ReactElement {
+  const company = useCompany();
+  const today = useToday();
+  const calendar = createWorkCalendar(company, person, useRecords("companyHolidays"));
+  const leaveTypes = useRecords("leaveTypes")
+    .filter(({ active, allowance }) => active && allowance)
+    .sort((first, second) => compareText(first.name, second.name));
+  const leaveQuery = useActivityQuery(["memberLeave", person.userId], (client, companyId) =>
+    fetchMemberLeave(client, companyId, person.userId),
+  );
+
+  return (
+    <Section
+      title="Leave balances"
+      description={`In days, for ${formatDateRange(findLeaveYear(company.leaveYearStart, today))}.`}
+    >
+      {leaveTypes.length === 0 ? (
+        <p className="text-text-muted">
+          No balances yet. Give a{" "}
+          <Link to="/leave-types" className="link">
+            leave type
+          </Link>{" "}
+          a yearly allowance first.
+        </p>
+      ) : (
+        <QueryView query={leaveQuery}>
+          {(leaveRequests) => (
+            <div className="grid grid-cols-1 gap-4 md:grid-cols-2">
+              {leaveTypes.map((leaveType) => (
+                <BalanceCard
+                  key={leaveType.id}
+                  person={person}
+                  leaveType={leaveType}
+                  balance={calculateBalance(
+                    { company, member: person, leaveType, leaveRequests, calendar },
+                    today,
+                  )}
+                />
+              ))}
+            </div>
+          )}
+        </QueryView>
+      )}
+    </Section>
+  );
+}

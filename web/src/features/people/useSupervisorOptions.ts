@@ -1,0 +1,24 @@
+import { useMemo } from "react";
+import { useRecords } from "../../hooks/companyData";
+import { compareText } from "../../ui/compareText";
+import type { ComboboxOption } from "../../ui/forms/Combobox";
+
+/** Returns the active supervisors other than `excludedUserId`, by name. */
+export function useSupervisorOptions(excludedUserId: string | undefined): ComboboxOption[] {
+  const members = useRecords("memberships");
+  return useMemo(
+    () =>
+      members
+        .filter(
+          ({ active, role, userId }) =>
+            active && role === "supervisor" && userId !== excludedUserId,
+        )
+        .sort((first, second) => compareText(first.displayName, second.displayName))
+        .map(({ userId, displayName, email }) => ({
+          value: userId,
+          label: displayName,
+          detail: email,
+        })),
+    [members, excludedUserId],
+  );
+}
