@@ -1,0 +1,126 @@
+import {
+  EARLIEST_IMPORT_DATE,
+  formatDateRange,
+  formatHundredths,
+  getBatchRange,
+  getLaterDate,
+  groupBy,
+  identifyEntries,
+  listBatchUserIds,
+  planEarlierPeriods,
+  planHoursImport,
+  RefusalError,
+  sumHundredths,
+  type EntryImport,
+  type IsoDate,
+  type OperationReply,
+  type ParsedRequest,
+  type Period,
+  type PlannedEntry,
+  type Unstamped,
+} from "@hourtide/domain";
+import { FieldValue } from "firebase-admin/firestore";
+import { CompanyReader, runCompanyTransaction } from "../platform/companyStore";
+import type { MemberContext } from "../platform/handlers";
+import { hashText } from "../platform/secrets";
+import { loadBatchEntries, loadBatchPeriods, loadBatchTimesheets } from "./loadBatchRecords";
+import { recordImport } from "./recordImport";
+
+async function planMissingPeriods(
+  reader: CompanyReader,
+  earliestDate: IsoDate,
+): Promise<Unstamped<Period>[]> {
+  const [company, [firstPeriod]] = await Promise.all([
+    reader.getCompany(),
+    reader.list("periods", (query) =>
+      query.where("retired", "==", false).orderBy("endDate").limit(1),
+    ),
+  ]);
+  if (!firstPeriod) throw new RefusalError("no-such-period");
+  const startDate = getLaterDate(earliestDate, EARLIEST_IMPORT_DATE);
+  return planEarlierPeriods(company, startDate, firstPeriod.startDate);
+}
+
+async function planBatch(
+  reader: CompanyReader,
+  batch: readonly EntryImport[],
+): Promise<{ plan: PlannedEntry[]; missingPeriods: Unstamped<Period>[] }> {
+  const range = getBatchRange(batch);
+  const entries = identifyEntries(batch, hashText);
+  const [storedPeriods, missingPeriods, entriesInRange, entriesById] = await Promise.all([
+    loadBatchPeriods(reader, range),
+    planMissingPeriods(reader, range.startDate),
+    loadBatchEntries(reader, listBatchUserIds(batch), range),
+    // An imported entry may since have been moved to a date outside the range.
+    reader.findMany(
+      "timeEntries",
+      entries.map(({ id }) => id),
+    ),
+  ]);
+  const timesheets = await loadBatchTimesheets(reader, batch, storedPeriods);
+  const plan = planHoursImport(entries, {
+    entries: [...entriesInRange, ...entriesById.values()],
+    periods: [...missingPeriods, ...storedPeriods],
+    timesheets: [...timesheets.values()],
+  });
+  return { plan, missingPeriods };
+}
+
+function toReply(plan: readonly PlannedEntry[]): OperationReply<"importHours"> {
+  return { outcomes: plan.map(({ outcome, periodId }) => ({ ...outcome, periodId })) };
+}
+
+export async function previewHoursImport({
+  companyId,
+  entries,
+}: ParsedRequest<"previewHoursImport">): Promise<OperationReply<"previewHoursImport">> {
+  return toReply((await planBatch(new CompanyReader(companyId), entries)).plan);
+}
+
+export function importHours(
+  { companyId, sourceName, entries }: ParsedRequest<"importHours">,
+  context: MemberContext,
+): Promise<OperationReply<"importHours">> {
+  const { actor, clock } = context;
+  return runCompanyTransaction(companyId, async (store) => {
+    const [{ plan, missingPeriods }, owners, projects] = await Promise.all([
+      planBatch(store, entries),
+      store.findMany("memberships", listBatchUserIds(entries)),
+      store.findMany(
+        "projects",
+        entries.map(({ projectId }) => projectId),
+      ),
+    ]);
+    if (entries.some(({ userId }) => !owners.has(userId))) throw new RefusalError("not-found");
+    if (entries.some(({ projectId }) => !projects.has(projectId))) {
+      throw new RefusalError("no-such-project");
+    }
+
+    const added = plan.flatMap(({ entry, outcome, periodId }) =>
+      outcome.action === "add" && periodId ? { ...entry, periodId } : [],
+    );
+    if (added.length === 0) return toReply(plan);
+
+    const { startDate } = getBatchRange(added);
+    for (const period of missingPeriods) {
+      if (period.endDate >= startDate) store.save("periods", period);
+    }
+    for (const entry of added) {
+      const { projectKey, occurrence, ...fields } = entry;
+      store.save("timeEntries", {
+        ...fields,
+        deleted: false,
+        enteredBy: actor.userId,
+        enteredByName: entry.userId === actor.userId ? null : actor.displayName,
+        updatedAt: clock.now(),
+        createdAt: FieldValue.serverTimestamp(),
+      });
+    }
+    const totals = [...groupBy(added, ({ userId }) => userId)].map(([userId, ownEntries]) => ({
+      label: owners.get(userId)?.displayName ?? "",
+      after: `${formatHundredths(sumHundredths(ownEntries))} h, ${formatDateRange(getBatchRange(ownEntries))}`,
+    }));
+    recordImport(store, context, `Imported hours from ${sourceName}`, totals);
+    return toReply(plan);
+  });
+}

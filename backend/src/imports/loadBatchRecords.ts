@@ -1,0 +1,52 @@
+import {
+  addDays,
+  findPeriod,
+  getTimesheetId,
+  type DateRange,
+  type IsoDate,
+  type Period,
+  type TimeEntry,
+  type Timesheet,
+} from "@hourtide/domain";
+import type { CompanyReader } from "../platform/companyStore";
+
+const MAX_PERIOD_DAYS = 31;
+
+/** Returns the active periods that cover `range`, oldest first, and a few that follow it. */
+export function loadBatchPeriods(reader: CompanyReader, range: DateRange): Promise<Period[]> {
+  const lastEndDate = addDays(range.endDate, MAX_PERIOD_DAYS);
+  return reader.list("periods", (query) =>
+    query
+      .where("retired", "==", false)
+      .where("endDate", ">=", range.startDate)
+      .where("endDate", "<", lastEndDate)
+      .orderBy("endDate"),
+  );
+}
+
+/** `userIds` has at most `MAX_IMPORT_BATCH_PEOPLE` items, which is Firestore's limit for "in". */
+export function loadBatchEntries(
+  reader: CompanyReader,
+  userIds: readonly string[],
+  { startDate, endDate }: DateRange,
+): Promise<TimeEntry[]> {
+  return reader.list("timeEntries", (query) =>
+    query
+      .where("userId", "in", userIds)
+      .where("date", ">=", startDate)
+      .where("date", "<=", endDate),
+  );
+}
+
+/** Returns the stored timesheets that cover the days of `batch`, by id. */
+export function loadBatchTimesheets(
+  reader: CompanyReader,
+  batch: readonly { userId: string; date: IsoDate }[],
+  periods: readonly Period[],
+): Promise<Map<string, Timesheet>> {
+  const timesheetIds = batch.flatMap(({ userId, date }) => {
+    const period = findPeriod(periods, date);
+    return period ? getTimesheetId(userId, period.id) : [];
+  });
+  return reader.findMany("timesheets", timesheetIds);
+}

@@ -1,0 +1,119 @@
+import Decimal from "decimal.js";
+import { calculateBalance } from "../balances/balances";
+import { compareKeys, getLaterDate } from "../dates/calendarDates";
+import type { Company, Schedule } from "../model/company";
+import type { IsoDate } from "../model/fields";
+import type { CompanyHoliday } from "../model/holiday";
+import type { LeaveRequest, LeaveType } from "../model/leave";
+import type { BalanceAdjustment, Membership, PersonDetails } from "../model/membership";
+import { createWorkCalendar, getWeekdayHundredths } from "../schedules/workCalendar";
+import { EARLIEST_IMPORT_DATE, type PersonImport } from "./importRows";
+
+const OPENING_BALANCE_ID_PREFIX = "opening-";
+
+/** The membership fields that an import reads or sets. A new person's `userId` is their address. */
+export type ImportedPerson = PersonDetails &
+  Pick<Membership, "userId" | "email" | "active" | "schedules" | "allowances" | "adjustments">;
+
+export interface PeopleImportState {
+  company: Pick<Company, "schedules" | "leaveYearStart">;
+  members: readonly ImportedPerson[];
+  leaveTypes: readonly LeaveType[];
+  today: IsoDate;
+  /** These two decide only the size of an opening balance's adjustment, so a preview omits them. */
+  holidays?: readonly CompanyHoliday[];
+  leaveRequests?: readonly LeaveRequest[];
+}
+
+export function findOpeningBalance(
+  { adjustments }: ImportedPerson,
+  leaveTypeId: string,
+): BalanceAdjustment | undefined {
+  return adjustments
+    .filter((adjustment) => adjustment.leaveTypeId === leaveTypeId)
+    .filter(({ id }) => id.startsWith(OPENING_BALANCE_ID_PREFIX))
+    .at(-1);
+}
+
+/** Without a date, a new person has always had the schedule, and a member has it from today. */
+function applySchedule(
+  person: ImportedPerson,
+  { schedule }: PersonImport,
+  isNew: boolean,
+  { company, today }: PeopleImportState,
+): Schedule[] {
+  if (!schedule) return person.schedules;
+  const { weekdayHundredths } = schedule;
+  const earliestDate = isNew ? EARLIEST_IMPORT_DATE : today;
+  const fromDate =
+    schedule.fromDate ?? getLaterDate(earliestDate, person.employmentStart ?? earliestDate);
+  const currentHundredths = getWeekdayHundredths(company, person, fromDate);
+  if (currentHundredths.join() === weekdayHundredths.join()) return person.schedules;
+  return [
+    ...person.schedules.filter((other) => other.fromDate !== fromDate),
+    { fromDate, weekdayHundredths },
+  ].sort((first, second) => compareKeys(first.fromDate, second.fromDate));
+}
+
+/**
+ * Adds the adjustments that make the days left equal the file's figures. A figure that was
+ * imported before is not applied again, because that would give back the days taken since.
+ */
+function applyOpeningBalances(
+  member: ImportedPerson,
+  { openingBalances }: PersonImport,
+  { company, leaveTypes, today, holidays = [], leaveRequests = [] }: PeopleImportState,
+): BalanceAdjustment[] {
+  const adjustments = [...member.adjustments];
+  for (const leaveType of leaveTypes) {
+    const days = openingBalances.find(({ leaveTypeId }) => leaveTypeId === leaveType.id)?.days;
+    if (days === undefined) continue;
+    const reason = `Opening balance of ${days} ${days === 1 ? "day" : "days"}`;
+    if (findOpeningBalance(member, leaveType.id)?.reason === reason) continue;
+
+    const input = {
+      company,
+      member,
+      leaveType,
+      leaveRequests: leaveRequests.filter(({ userId }) => userId === member.userId),
+      calendar: createWorkCalendar(company, member, holidays),
+    };
+    adjustments.push({
+      id: `${OPENING_BALANCE_ID_PREFIX}${adjustments.length}`,
+      leaveTypeId: leaveType.id,
+      date: today,
+      days: new Decimal(days).minus(calculateBalance(input, today)?.left ?? 0).toNumber(),
+      reason,
+    });
+  }
+  return adjustments;
+}
+
+/** Returns `stored` with the row's values, or a new person if `stored` is undefined. */
+export function applyPersonRow(
+  stored: ImportedPerson | undefined,
+  row: PersonImport,
+  supervisorId: string | null,
+  state: PeopleImportState,
+): ImportedPerson {
+  const allowances = [...(stored?.allowances ?? []), ...row.allowances];
+  const person: ImportedPerson = {
+    userId: stored?.userId ?? row.email,
+    email: row.email,
+    active: stored?.active ?? true,
+    isAdministrator: stored?.isAdministrator ?? false,
+    displayName: row.displayName ?? stored?.displayName ?? "",
+    employeeNumber: row.employeeNumber ?? stored?.employeeNumber ?? "",
+    role: row.role ?? stored?.role ?? "employee",
+    supervisorId: supervisorId ?? stored?.supervisorId ?? null,
+    dailyHundredths: row.dailyHundredths ?? stored?.dailyHundredths ?? null,
+    employmentStart: row.employmentStart ?? stored?.employmentStart ?? null,
+    employmentEnd: row.employmentEnd ?? stored?.employmentEnd ?? null,
+    allowances: [...new Map(allowances.map((item) => [item.leaveTypeId, item])).values()],
+    schedules: stored?.schedules ?? [],
+    adjustments: stored?.adjustments ?? [],
+  };
+  person.schedules = applySchedule(person, row, !stored, state);
+  person.adjustments = applyOpeningBalances(person, row, state);
+  return person;
+}
