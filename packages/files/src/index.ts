@@ -1,2 +1,14 @@
 export * from "./csv";
+export * from "./holidays/publicHolidays";
+export * from "./holidays/readHolidays";
+export * from "./hours/readHours";
+export * from "./people/readPeople";
+export * from "./projects/readProjects";
+export * from "./templates";
 export * from "./writing/writeXlsx";
+export { compareByRow, isFileProblem, type ImportProblem } from "./reading/problems";
+export { getHeading, type TableLayout, type TableOptions } from "./reading/tableLayout";
+export type { HolidayOptions, HolidayResult } from "./holidays/readHolidayTable";
+export type { ColumnMapping } from "./reading/columns";
+export type { DateOrder } from "./reading/dateCells";
+export type { ReadResult } from "./reading/readTable";
