@@ -9,6 +9,7 @@ import { NotificationsScreen } from "../features/notifications/NotificationsScre
 import { ReportsScreen } from "../features/reports/ReportsScreen";
 import { SettingsScreen } from "../features/settings/SettingsScreen";
 import { TeamCalendarScreen } from "../features/team/TeamCalendarScreen";
+import { TeamPeriodScreen } from "../features/team/TeamPeriodScreen";
 import { TimerScreen } from "../features/timer/TimerScreen";
 import { TimesheetDetailScreen } from "../features/timesheets/TimesheetDetailScreen";
 import { TimesheetHistoryScreen } from "../features/timesheets/TimesheetHistoryScreen";
@@ -29,6 +30,7 @@ export function CompanyNavigator(): ReactNode {
       <Stack.Screen name="MyTimeOff" getComponent={() => TimeOffScreen} />
       <Stack.Screen name="LeaveDetail" getComponent={() => LeaveDetailScreen} />
       <Stack.Screen name="BalanceDetail" getComponent={() => BalanceDetailScreen} />
+      <Stack.Screen name="TeamPeriod" getComponent={() => TeamPeriodScreen} />
       <Stack.Screen name="TeamCalendar" getComponent={() => TeamCalendarScreen} />
       <Stack.Screen name="Reports" getComponent={() => ReportsScreen} />
       <Stack.Screen name="Holidays" getComponent={() => HolidaysScreen} />

@@ -33,6 +33,7 @@ export type CompanyStackParams = {
   MyTimeOff: undefined;
   LeaveDetail: { requestId: string };
   BalanceDetail: { leaveTypeId: string };
+  TeamPeriod: undefined;
   TeamCalendar: undefined;
   Reports: undefined;
   Holidays: undefined;

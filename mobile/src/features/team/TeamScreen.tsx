@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { Screen } from "../../ui";
+import { TimesheetsTab } from "./TimesheetsTab";
 
 export function TeamScreen(): ReactNode {
-  return <Screen />;
+  return <TimesheetsTab />;
 }

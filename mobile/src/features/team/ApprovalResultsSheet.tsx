@@ -1,0 +1,75 @@
+import { formatDateRange, formatHundredths, REFUSAL_MESSAGES } from "@hourtide/domain";
+import { spacing } from "@hourtide/tokens";
+import { FlashList } from "@shopify/flash-list";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useToday } from "../../store";
+import { Button, Icon, ListRow, Sheet, Text } from "../../ui";
+import type { ApprovalResult } from "./useApproveTimesheets";
+
+const MAX_UNVIRTUALIZED_ROW_COUNT = 8;
+
+interface ApprovalResultsSheetProps {
+  results: readonly ApprovalResult[];
+  onClose: () => void;
+}
+
+export function ApprovalResultsSheet({ results, onClose }: ApprovalResultsSheetProps): ReactNode {
+  const approvedResults = results.filter(({ refusal }) => !refusal);
+  const orderedResults = [...results.filter(({ refusal }) => refusal), ...approvedResults];
+  const isVirtualized = results.length > MAX_UNVIRTUALIZED_ROW_COUNT;
+  return (
+    <Sheet
+      title={`${approvedResults.length} of ${results.length} approved`}
+      fullHeight={isVirtualized}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
+      {isVirtualized ? (
+        <FlashList
+          tabIndex={0}
+          data={orderedResults}
+          keyExtractor={({ key }) => key}
+          renderItem={({ item }) => <ResultRow result={item} />}
+        />
+      ) : (
+        <View style={styles.shortList}>
+          {orderedResults.map((result) => (
+            <ResultRow key={result.key} result={result} />
+          ))}
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+function ResultRow({ result }: { result: ApprovalResult }): ReactNode {
+  const { ownerName, timesheet, refusal } = result;
+  const dates = formatDateRange(timesheet, useToday());
+  const tone = refusal ? "danger" : "success";
+  return (
+    <ListRow
+      accessible
+      leading={<Icon icon={refusal ? CircleAlert : CircleCheck} size="lg" color={tone} />}
+      title={ownerName}
+      subtitle={`${dates} · ${formatHundredths(timesheet.totalHundredths)} h`}
+      trailing={
+        !refusal && (
+          <Text variant="label" color={tone}>
+            Approved
+          </Text>
+        )
+      }
+    >
+      {refusal && (
+        <Text variant="label" color={tone}>
+          {REFUSAL_MESSAGES[refusal]}
+        </Text>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ shortList: { marginHorizontal: -spacing.md } });

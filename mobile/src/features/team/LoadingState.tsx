@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+import { ErrorState, Skeleton } from "../../ui";
+import { useRefreshTeam } from "./teamCache";
+
+interface LoadingStateProps {
+  error: unknown;
+  errorTitle?: string;
+  rowCount?: number;
+}
+
+/** Takes the place of team data that has not loaded: a skeleton, or `error` with a retry. */
+export function LoadingState({
+  error,
+  errorTitle = "Couldn't load your team",
+  rowCount,
+}: LoadingStateProps): ReactNode {
+  const refreshTeam = useRefreshTeam();
+  if (!error) return <Skeleton rowCount={rowCount} />;
+  return <ErrorState title={errorTitle} error={error} onRetry={() => refreshTeam()} />;
+}

@@ -1,0 +1,63 @@
+import { formatHundredths } from "@hourtide/domain";
+import { spacing } from "@hourtide/tokens";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useAppNavigation } from "../../navigation/routes";
+import { Card, Checkbox, ListRow, Text } from "../../ui";
+import type { Submission } from "./useTimesheetQueue";
+
+interface SubmissionCardProps {
+  submission: Submission;
+  periodLabel: string;
+  isSelected: boolean;
+  onSelectedChange: (isSelected: boolean) => void;
+}
+
+function describeDifference(differenceHundredths: number): string {
+  if (differenceHundredths === 0) return "As expected";
+  const direction = differenceHundredths < 0 ? "under" : "over";
+  return `${formatHundredths(Math.abs(differenceHundredths))} h ${direction} expected`;
+}
+
+export function SubmissionCard({
+  submission: { ownerName, timesheet, expectedHundredths },
+  periodLabel,
+  isSelected,
+  onSelectedChange,
+}: SubmissionCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { id: timesheetId, totalHundredths } = timesheet;
+  const hours = `${formatHundredths(totalHundredths)} h`;
+  const isAsExpected = expectedHundredths === undefined || expectedHundredths === totalHundredths;
+  const comparison =
+    expectedHundredths === undefined
+      ? "Submitted"
+      : describeDifference(totalHundredths - expectedHundredths);
+  return (
+    <Card flush style={styles.card}>
+      <Checkbox
+        label={`Select ${ownerName}, ${periodLabel}`}
+        hideLabel
+        checked={isSelected}
+        onChange={onSelectedChange}
+      />
+      <ListRow
+        aria-label={`${ownerName}, ${periodLabel}, ${hours}, ${comparison}`}
+        title={ownerName}
+        value={hours}
+        chevron
+        style={styles.row}
+        onPress={() => navigation.navigate("TimesheetDetail", { timesheetId })}
+      >
+        <Text variant="caption" color={isAsExpected ? "muted" : "warning"}>
+          {comparison}
+        </Text>
+      </ListRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", paddingLeft: 6 },
+  row: { flex: 1, gap: spacing.xs, paddingLeft: spacing.xs, paddingRight: spacing.ms },
+});

@@ -1,0 +1,59 @@
+import { fetchRecord } from "@hourtide/client";
+import {
+  createWorkCalendar,
+  RefusalError,
+  type Membership,
+  type WorkCalendar,
+} from "@hourtide/domain";
+import { useQuery } from "@tanstack/react-query";
+import { useCallback, useMemo } from "react";
+import { useClient, useCompany, useIsDownloaded, useMembership, useRecords } from "../../store";
+import { useTeamQueryKey, type Loadable } from "./teamCache";
+import { useTeam } from "./useTeam";
+
+export interface Member extends Membership {
+  calendar: WorkCalendar;
+}
+
+function useCreateMember(): (membership: Membership) => Member {
+  const company = useCompany();
+  const holidays = useRecords("companyHolidays");
+  return useCallback(
+    (membership) => ({
+      ...membership,
+      calendar: createWorkCalendar(company ?? { schedules: [] }, membership, holidays),
+    }),
+    [company, holidays],
+  );
+}
+
+/** `useTeam` with work calendars. Waits for the first download, on which the calendars depend. */
+export function useTeamMembers(): Loadable<Member[]> {
+  const { data: team, error } = useTeam();
+  const isDownloaded = useIsDownloaded();
+  const createMember = useCreateMember();
+  const members = useMemo(() => team?.map(createMember), [team, createMember]);
+  return { data: isDownloaded ? members : undefined, error };
+}
+
+/** The user, one of their team, or anyone whose membership they may read as an administrator. */
+export function useMember(userId: string): Loadable<Member> {
+  const client = useClient();
+  const viewer = useMembership();
+  const isDownloaded = useIsDownloaded();
+  const createMember = useCreateMember();
+  const { data: team = [] } = useTeam();
+  const loadedMembership = [viewer, ...team].find((candidate) => candidate.userId === userId);
+  const query = useQuery({
+    queryKey: useTeamQueryKey("memberships", userId),
+    queryFn: async () => {
+      const record = await fetchRecord(client, viewer.companyId, "memberships", userId);
+      if (!record) throw new RefusalError("not-my-team");
+      return record;
+    },
+    enabled: !loadedMembership,
+  });
+  const membership = loadedMembership ?? query.data;
+  const member = useMemo(() => membership && createMember(membership), [membership, createMember]);
+  return { data: isDownloaded ? member : undefined, error: loadedMembership ? null : query.error };
+}
