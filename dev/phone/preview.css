@@ -32,11 +32,18 @@ html {
 
 body {
   overflow: hidden;
+  text-rendering: geometricPrecision;
   -webkit-font-smoothing: antialiased;
 }
 
 #root {
   display: flex;
+}
+
+button,
+input,
+textarea {
+  text-rendering: inherit;
 }
 
 /* Phones draw scroll indicators over the content. */

@@ -10,7 +10,7 @@ export const MIN_TOUCH_TARGET = 44;
 
 export const FONT_FAMILY = "Figtree";
 
-export const fontWeights = { regular: "400", medium: "500", semibold: "600", bold: "700" } as const;
+export const fontWeights = { regular: "400", semibold: "600", bold: "700" } as const;
 
 export const typeScale = {
   display: { fontSize: 32, lineHeight: 38, fontWeight: fontWeights.bold, letterSpacing: -0.6 },

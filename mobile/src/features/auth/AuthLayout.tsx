@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStyles, Logo, Stack, Text, useBottomMargin } from "../../ui";
+import { TideBackground } from "./TideBackground";
 
 /** Keeps the submit button under the focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 110;
@@ -21,6 +22,7 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps): React
   const paddingBottom = useBottomMargin() + spacing.md;
   return (
     <View style={[styles.screen, { paddingTop }]}>
+      <TideBackground />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"

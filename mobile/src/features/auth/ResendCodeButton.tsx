@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
 import { useSessionActions } from "../../store";
-import { Button, showErrorToast, showToast } from "../../ui";
+import { Button, showErrorToast, showToast, Text } from "../../ui";
 
 function getSecondsUntil(instant: number): number {
   return Math.max(0, Math.ceil((instant - Date.now()) / 1000));
@@ -23,13 +23,19 @@ export function ResendCodeButton({ resendAt }: { resendAt: number }): ReactNode 
     return () => clearInterval(interval);
   }, [resendAt]);
 
+  if (remainingSeconds === 0) {
+    return (
+      <Button
+        label="Resend code"
+        variant="secondary"
+        loading={resend.isPending}
+        onPress={resend.mutate}
+      />
+    );
+  }
   return (
-    <Button
-      label={remainingSeconds > 0 ? `Resend code in ${remainingSeconds} s` : "Resend code"}
-      variant="secondary"
-      disabled={remainingSeconds > 0}
-      loading={resend.isPending}
-      onPress={resend.mutate}
-    />
+    <Text variant="caption" color="muted" centered tabular>
+      Resend code in {remainingSeconds} s
+    </Text>
   );
 }

@@ -67,7 +67,7 @@ export function SignInScreen(): ReactNode {
         onPress={() => navigation.navigate("ForgotPassword", { email: form.getValues("email") })}
       />
       <Text variant="caption" color="muted" centered>
-        New here? Your employer sends you an invitation.
+        New here? Your employer invites you.
       </Text>
     </AuthLayout>
   );

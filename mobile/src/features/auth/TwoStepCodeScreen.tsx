@@ -26,13 +26,14 @@ export function TwoStepCodeScreen({ email, resendAt }: TwoStepCodeScreenProps): 
   return (
     <AuthLayout
       title="Two-step code"
-      message={`We sent a ${TWO_STEP_CODE_LENGTH}-digit code to ${email}. It works for 5 minutes.`}
+      message={`We sent a ${TWO_STEP_CODE_LENGTH}-digit code to ${email}.`}
     >
       <AuthFormCard>
         <TextField
           control={form.control}
           name="code"
           label="Code"
+          hint="It works for 5 minutes."
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus

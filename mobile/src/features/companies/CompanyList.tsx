@@ -1,7 +1,8 @@
 import { ROLE_LABELS, type Membership } from "@hourtide/domain";
 import Building from "lucide-react-native/icons/building";
+import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
-import { Card, IconTile, ListRow, Pill, Stack } from "../../ui";
+import { Card, Icon, IconTile, ListRow, Stack } from "../../ui";
 
 interface CompanyListProps {
   memberships: readonly Membership[];
@@ -23,8 +24,8 @@ export function CompanyList({
             <ListRow
               leading={<IconTile icon={Building} />}
               title={companyName}
-              subtitle={ROLE_LABELS[role]}
-              trailing={isActive && <Pill label="Current" tone="brand" />}
+              subtitle={ROLE_LABELS[role] + (isActive ? " · Current" : "")}
+              trailing={isActive && <Icon icon={Check} color="primary" />}
               chevron={!isActive}
               onPress={() => onSelect(companyId)}
             />

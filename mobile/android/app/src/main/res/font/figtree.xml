@@ -1,0 +1,5 @@
+<font-family xmlns:app="http://schemas.android.com/apk/res-auto">
+    <font app:font="@font/figtree_regular" app:fontStyle="normal" app:fontWeight="400" />
+    <font app:font="@font/figtree_semibold" app:fontStyle="normal" app:fontWeight="600" />
+    <font app:font="@font/figtree_bold" app:fontStyle="normal" app:fontWeight="700" />
+</font-family>
