@@ -96,13 +96,13 @@ export function usePreload(...collectionNames: SmallCollectionName[]): void {
 /** A query of the open company's activity. It does not suspend. */
 export function useActivityQuery<Data>(
   key: readonly unknown[],
-  fetchData: (client: Client, companyId: string) => Promise<Data>,
+  fetchData: (client: Client, companyId: string, signal: AbortSignal) => Promise<Data>,
 ): UseQueryResult<Data> {
   const client = useClient();
   const { companyId } = useMembership();
   return useQuery({
     queryKey: [companyId, "activity", ...key],
-    queryFn: () => fetchData(client, companyId),
+    queryFn: ({ signal }) => fetchData(client, companyId, signal),
     // Staff change this data from their phones, so each visit to a page reads it again.
     staleTime: 0,
   });

@@ -2,8 +2,12 @@ import { formatClockTime, formatDate, getClockTimeInZone, getDateInZone } from "
 
 const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions();
 
-/** Returns "8 Jan 2027, 14:30", on the browser's 12- or 24-hour clock. */
+/** Returns "14:30" or "2:30 PM", following the browser's clock. */
+export function formatTime(instant: number, timeZone: string): string {
+  return formatClockTime(getClockTimeInZone(instant, timeZone), !hour12);
+}
+
+/** Returns "8 Jan 2027, 14:30". */
 export function formatInstant(instant: number, timeZone: string): string {
-  const date = formatDate(getDateInZone(instant, timeZone));
-  return `${date}, ${formatClockTime(getClockTimeInZone(instant, timeZone), !hour12)}`;
+  return `${formatDate(getDateInZone(instant, timeZone))}, ${formatTime(instant, timeZone)}`;
 }

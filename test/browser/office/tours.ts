@@ -1,0 +1,33 @@
+import type { Page } from "@playwright/test";
+import { expect } from "../../support/browser";
+import { openDialog, submitDialog } from "./pageActions";
+
+/** Called once for each page or dialog, while it is on screen. */
+export type InspectView = (viewName: string) => Promise<void>;
+
+/** Opens a series of views in a company of its own. */
+export type Tour = (page: Page, inspectView: InspectView) => Promise<void>;
+
+export async function inspectPage(
+  page: Page,
+  heading: string,
+  viewName: string,
+  inspectView: InspectView,
+) {
+  await expect(page.getByRole("heading", { level: 1, name: heading })).toBeVisible();
+  await expect(page.getByRole("status", { name: "Loading" })).toHaveCount(0);
+  await inspectView(viewName);
+}
+
+export async function inspectDialogs(
+  scope,
+  buttonNamesByView: Record<string, string>,
+  inspectView: InspectView,
+) {
+  for (const [viewName, buttonName] of Object.entries(buttonNamesByView)) {
+    const dialog = await openDialog(scope, buttonName);
+    await expect(dialog).toBeVisible();
+    await inspectView(viewName);
+    await submitDialog(dialog, "Close");
+  }
+}
