@@ -1,6 +1,46 @@
-import type { ReactNode } from "react";
+import { spacing } from "@hourtide/tokens";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { createStyles, SegmentedControl } from "../../ui";
+import { LeaveTab } from "./LeaveTab";
+import { useRefreshTeam } from "./teamCache";
+import { usePendingLeave, useSubmittedTimesheets } from "./teamQueries";
 import { TimesheetsTab } from "./TimesheetsTab";
 
-export function TeamScreen(): ReactNode {
-  return <TimesheetsTab />;
+function formatTabLabel(name: string, reviewCount = 0): string {
+  return reviewCount > 0 ? `${name} (${reviewCount})` : name;
 }
+
+export function TeamScreen(): ReactNode {
+  const styles = useStyles();
+  const refreshTeam = useRefreshTeam();
+  const timesheetCount = useSubmittedTimesheets().data?.length;
+  const requestCount = usePendingLeave().data?.length;
+  const [tab, setTab] = useState<"timesheets" | "leave">("timesheets");
+
+  // A tab screen stays mounted, so its queries do not refetch on a later visit by themselves.
+  useFocusEffect(useCallback(() => void refreshTeam({ stale: true }), [refreshTeam]));
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.tabs}>
+        <SegmentedControl
+          label="Team"
+          options={[
+            { value: "timesheets", label: formatTabLabel("Timesheets", timesheetCount) },
+            { value: "leave", label: formatTabLabel("Leave", requestCount) },
+          ]}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      {tab === "timesheets" ? <TimesheetsTab /> : <LeaveTab />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  tabs: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+}));

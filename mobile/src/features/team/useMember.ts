@@ -7,7 +7,14 @@ import {
 } from "@hourtide/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useCallback, useMemo } from "react";
-import { useClient, useCompany, useIsDownloaded, useMembership, useRecords } from "../../store";
+import {
+  useClient,
+  useCompany,
+  useIsDownloaded,
+  useMembership,
+  useRecords,
+  useWorkCalendar,
+} from "../../store";
 import { useTeamQueryKey, type Loadable } from "./teamCache";
 import { useTeam } from "./useTeam";
 
@@ -27,6 +34,12 @@ function useCreateMember(): (membership: Membership) => Member {
   );
 }
 
+export function useOwnMember(): Member {
+  const membership = useMembership();
+  const calendar = useWorkCalendar();
+  return useMemo(() => ({ ...membership, calendar }), [membership, calendar]);
+}
+
 /** `useTeam` with work calendars. Waits for the first download, on which the calendars depend. */
 export function useTeamMembers(): Loadable<Member[]> {
   const { data: team, error } = useTeam();
@@ -34,6 +47,11 @@ export function useTeamMembers(): Loadable<Member[]> {
   const createMember = useCreateMember();
   const members = useMemo(() => team?.map(createMember), [team, createMember]);
   return { data: isDownloaded ? members : undefined, error };
+}
+
+export function useActiveMembers(): Member[] | undefined {
+  const members = useTeamMembers().data;
+  return useMemo(() => members?.filter(({ active }) => active), [members]);
 }
 
 /** The user, one of their team, or anyone whose membership they may read as an administrator. */

@@ -15,8 +15,8 @@ export interface DayHighlight {
 }
 
 export interface DayAppearance {
-  /** What screen readers announce after the date. */
-  descriptions: readonly string[];
+  /** What screen readers announce after the date. Values other than text are skipped. */
+  descriptions: readonly (string | null | false)[];
   highlight?: DayHighlight;
   /** Dims the number of a day without work. */
   muted?: boolean;
@@ -48,11 +48,11 @@ export function CalendarDay(props: CalendarDayProps): ReactNode {
   const { date, descriptions, highlight, muted, markers, isToday, isSelected, onPress } = props;
   const theme = useTheme();
   const styles = useStyles();
-  const label = [formatDateAs(date, "dddd D MMMM"), ...(isToday ? ["today"] : []), ...descriptions];
+  const label = [formatDateAs(date, "dddd D MMMM"), isToday && "today", ...descriptions];
   return (
     <Pressable
       role="radio"
-      aria-label={label.join(", ")}
+      aria-label={label.filter(Boolean).join(", ")}
       aria-checked={isSelected}
       onPress={onPress}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}

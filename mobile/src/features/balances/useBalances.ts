@@ -1,0 +1,43 @@
+import { calculateBalance, type Balance, type LeaveType } from "@hourtide/domain";
+import { useMemo } from "react";
+import {
+  useCompany,
+  useIsDownloaded,
+  useMembership,
+  useRecords,
+  useToday,
+  useWorkCalendar,
+} from "../../store";
+
+export interface LeaveTypeBalance extends Balance {
+  leaveType: LeaveType;
+}
+
+/** The user's balances for the current leave year, largest entitlement first, from the local copy. */
+export function useBalances(): LeaveTypeBalance[] {
+  const company = useCompany();
+  const isDownloaded = useIsDownloaded();
+  const member = useMembership();
+  const leaveTypes = useRecords("leaveTypes");
+  const leaveRequests = useRecords("leaveRequests");
+  const calendar = useWorkCalendar();
+  const today = useToday();
+
+  return useMemo(() => {
+    if (!company || !isDownloaded) return [];
+    return leaveTypes
+      .filter(({ active }) => active)
+      .flatMap((leaveType) => {
+        const balance = calculateBalance(
+          { company, member, leaveType, leaveRequests, calendar },
+          today,
+        );
+        return balance ? [{ ...balance, leaveType }] : [];
+      })
+      .sort(
+        (first, second) =>
+          second.entitled.comparedTo(first.entitled) ||
+          first.leaveType.name.localeCompare(second.leaveType.name),
+      );
+  }, [company, isDownloaded, member, leaveTypes, leaveRequests, calendar, today]);
+}
