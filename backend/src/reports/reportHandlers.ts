@@ -1,3 +1,19 @@
 import type { Handlers } from "../platform/handlers";
+import { getOverview } from "./getOverview";
+import { listBalances } from "./listBalances";
+import { listEntries } from "./listEntries";
+import { listHours } from "./listHours";
+import { listLeave, listPendingLeave } from "./listLeave";
+import { listPayroll } from "./listPayroll";
+import { recordExport } from "./recordExport";
 
-export const reportHandlers: Handlers<"reports"> = {};
+export const reportHandlers: Handlers<"reports"> = {
+  getOverview,
+  listPayroll,
+  listHours,
+  listEntries,
+  listBalances,
+  listLeave,
+  listPendingLeave,
+  recordExport,
+};

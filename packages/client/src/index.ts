@@ -3,6 +3,7 @@ export * from "./client";
 export * from "./connection";
 export * from "./reads/companyReads";
 export { fetchRecord } from "./reads/documents";
+export * from "./reads/fetchAllPages";
 export * from "./reads/refreshCollection";
 export * from "./reads/teamReads";
 export type { SignInRefusal } from "./session/memberships";

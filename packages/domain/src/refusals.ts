@@ -57,6 +57,7 @@ export const REFUSAL_MESSAGES = {
   "supervisor-has-team": "Move this person's team to another supervisor first.",
   "last-administrator": "A company needs an administrator. Make someone else one first.",
   "too-many-adjustments": "A person can have at most 500 balance adjustments.",
+  "report-too-large": "That report is too large. Choose fewer dates.",
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_MESSAGES;

@@ -1,0 +1,48 @@
+import {
+  createWorkCalendar,
+  findLeaveYear,
+  listBalanceFigures,
+  MIN_DATE,
+  reportPersonSchema,
+  type OperationReply,
+  type ParsedRequest,
+} from "@hourtide/domain";
+import { CompanyReader } from "../platform/companyStore";
+import { loadPeoplePage } from "./peoplePages";
+import { loadLeave } from "./reportReads";
+
+const PEOPLE_PER_PAGE = 270;
+
+export async function listBalances({
+  companyId,
+  date,
+  cursor,
+}: ParsedRequest<"listBalances">): Promise<OperationReply<"listBalances">> {
+  const reader = new CompanyReader(companyId);
+  const [company, holidays, leaveTypes] = await Promise.all([
+    reader.getCompany(),
+    reader.list("companyHolidays"),
+    reader.list("leaveTypes"),
+  ]);
+  // Carry-over makes a balance depend on every earlier leave year.
+  const range = {
+    startDate: MIN_DATE,
+    endDate: findLeaveYear(company.leaveYearStart, date).endDate,
+  };
+
+  return loadPeoplePage(reader, { cursor, pageSize: PEOPLE_PER_PAGE }, async (members) => {
+    const leaveByUserId = await loadLeave(reader, members, range);
+    return members.map((member) => {
+      const calendar = createWorkCalendar(company, member, holidays);
+      const leaveRequests = leaveByUserId.get(member.userId) ?? [];
+      return {
+        person: reportPersonSchema.parse(member),
+        balances: listBalanceFigures(
+          { company, member, calendar, leaveRequests },
+          leaveTypes,
+          date,
+        ),
+      };
+    });
+  });
+}

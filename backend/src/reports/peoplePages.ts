@@ -1,0 +1,57 @@
+import {
+  countDates,
+  splitIntoChunks,
+  type DateRange,
+  type Membership,
+  type ReportPage,
+  type ReportPerson,
+} from "@hourtide/domain";
+import { MAX_IN_FILTER_VALUES } from "../platform/queryLimits";
+import type { CompanyReader } from "../platform/companyStore";
+
+const MAX_PEOPLE_PER_PAGE = 390;
+/** Well below the 10 MB that a callable may reply with. */
+const MAX_PAGE_BYTES = 4_000_000;
+
+interface PersonRow {
+  person: ReportPerson;
+}
+
+/** Returns the number of people whose days in `range` add up to at most `personDayCount`. */
+export function getPageSize(range: DateRange, personDayCount: number): number {
+  return Math.min(MAX_PEOPLE_PER_PAGE, Math.max(1, Math.floor(personDayCount / countDates(range))));
+}
+
+/** Ends the page with the row that takes it past `MAX_PAGE_BYTES`. */
+export function limitPageBytes<Row extends PersonRow>(page: ReportPage<Row>): ReportPage<Row> {
+  let byteCount = 0;
+  for (const [index, row] of page.rows.entries()) {
+    byteCount += Buffer.byteLength(JSON.stringify(row));
+    if (byteCount > MAX_PAGE_BYTES) {
+      return { rows: page.rows.slice(0, index + 1), nextCursor: row.person.userId };
+    }
+  }
+  return page;
+}
+
+/**
+ * Loads the rows of the `pageSize` members whose user ids follow `cursor`. `loadRows` receives as
+ * many members as an "in" filter takes, and must keep their order.
+ */
+export async function loadPeoplePage<Row extends PersonRow>(
+  reader: CompanyReader,
+  { cursor, pageSize }: { cursor: string | null; pageSize: number },
+  loadRows: (members: Membership[]) => Promise<Row[]>,
+): Promise<ReportPage<Row>> {
+  const members = await reader.list("memberships", (query) =>
+    query
+      .where("userId", ">", cursor ?? "")
+      .orderBy("userId")
+      .limit(pageSize),
+  );
+  const rowChunks = await Promise.all(splitIntoChunks(members, MAX_IN_FILTER_VALUES).map(loadRows));
+  return limitPageBytes({
+    rows: rowChunks.flat(),
+    nextCursor: members[pageSize - 1]?.userId ?? null,
+  });
+}

@@ -1,0 +1,134 @@
+import { compareKeys, containsDate, intersectRanges } from "../dates/calendarDates";
+import { sumHundredths } from "../hours/hours";
+import type { DateRange } from "../model/fields";
+import type { PayrollFigures, Timesheet, TimesheetStatus } from "../model/timesheet";
+import { isApprovedPortion, summarizeDays, type PersonRecords } from "../reports/daySummaries";
+import { groupBy } from "../reports/grouping";
+import { calculatePayrollFigures } from "../reports/payrollFigures";
+import { getEmploymentRange } from "../schedules/workCalendar";
+import { isEditableStatus } from "../timesheets/timesheets";
+import type { PayrollRow, PayrollTimesheet, ReportEntry, ReportPerson } from "./reportRows";
+import { sumBy } from "./sumBy";
+
+type SourceTimesheet = Omit<Timesheet, "changedAt" | "lastEvent">;
+
+export interface PayrollRecords extends PersonRecords {
+  /** One for each period, oldest first. */
+  timesheets: readonly SourceTimesheet[];
+  /** At least the entries of each timesheet for which `isStoredTotalExact` is false. */
+  entries: readonly ReportEntry[];
+}
+
+interface TimesheetSummary {
+  timesheet: PayrollTimesheet;
+  figures: PayrollFigures;
+  pendingLeaveHundredths: number;
+}
+
+export function isApprovedStatus(status: TimesheetStatus): boolean {
+  return status === "approved" || status === "locked";
+}
+
+export function isWithinRange(inner: DateRange, outer: DateRange): boolean {
+  return containsDate(outer, inner.startDate) && containsDate(outer, inner.endDate);
+}
+
+/** Whether `totalHundredths` equals the timesheet's hours in `range`, so no entry need be read. */
+export function isStoredTotalExact(timesheet: SourceTimesheet, range: DateRange): boolean {
+  return !isEditableStatus(timesheet.status) && isWithinRange(timesheet, range);
+}
+
+export function sumPayrollFigures(figuresList: readonly PayrollFigures[]): PayrollFigures {
+  const leaveByType = groupBy(
+    figuresList.flatMap(({ leave }) => leave),
+    ({ leaveTypeId }) => leaveTypeId,
+  );
+  return {
+    workedHundredths: sumBy(figuresList, (figures) => figures.workedHundredths),
+    expectedHundredths: sumBy(figuresList, (figures) => figures.expectedHundredths),
+    holidayHundredths: sumBy(figuresList, (figures) => figures.holidayHundredths),
+    leave: [...leaveByType]
+      .map(([leaveTypeId, totals]) => ({
+        leaveTypeId,
+        hundredths: sumHundredths(totals),
+        days: sumBy(totals, ({ days }) => days),
+      }))
+      .sort((first, second) => compareKeys(first.leaveTypeId, second.leaveTypeId)),
+  };
+}
+
+/** `range` lies within the timesheet. */
+function calculateFigures(
+  timesheet: SourceTimesheet,
+  range: DateRange,
+  records: PersonRecords,
+): Omit<TimesheetSummary, "timesheet"> {
+  const days = summarizeDays(range, records);
+  const figures = calculatePayrollFigures(days);
+  if (isStoredTotalExact(timesheet, range)) figures.workedHundredths = timesheet.totalHundredths;
+  const pendingLeave = days
+    .flatMap(({ leave }) => leave)
+    .filter((portion) => !isApprovedPortion(portion));
+  return { figures, pendingLeaveHundredths: sumHundredths(pendingLeave) };
+}
+
+function summarizeTimesheet(
+  timesheet: SourceTimesheet,
+  overlap: DateRange,
+  records: PersonRecords,
+): TimesheetSummary {
+  const {
+    userId,
+    periodId,
+    startDate,
+    endDate,
+    status,
+    revision,
+    reopenRequestedAt,
+    lockedFigures,
+  } = timesheet;
+  const inRange = calculateFigures(timesheet, overlap, records);
+  const whole = isWithinRange(timesheet, overlap)
+    ? inRange
+    : calculateFigures(timesheet, timesheet, records);
+  const lock = lockedFigures && { first: lockedFigures, current: whole.figures };
+  return {
+    ...inRange,
+    timesheet: { userId, periodId, startDate, endDate, status, revision, reopenRequestedAt, lock },
+  };
+}
+
+export function buildPayrollRow(
+  person: ReportPerson,
+  range: DateRange,
+  records: PayrollRecords,
+): PayrollRow {
+  const entriesByPeriodId = groupBy(records.entries, ({ periodId }) => periodId);
+  const summaries = records.timesheets.flatMap((timesheet) => {
+    const overlap = intersectRanges(timesheet, range);
+    const entries = entriesByPeriodId.get(timesheet.periodId) ?? [];
+    return overlap ? [summarizeTimesheet(timesheet, overlap, { ...records, entries })] : [];
+  });
+  const unapproved = summaries.filter(({ timesheet }) => !isApprovedStatus(timesheet.status));
+  return {
+    person,
+    figures: sumPayrollFigures(summaries.map(({ figures }) => figures)),
+    unapprovedHundredths: sumBy(unapproved, ({ figures }) => figures.workedHundredths),
+    pendingLeaveHundredths: sumBy(summaries, (summary) => summary.pendingLeaveHundredths),
+    timesheets: summaries.map(({ timesheet }) => timesheet),
+  };
+}
+
+export function isEmployedDuring(person: ReportPerson, range: DateRange): boolean {
+  return person.active && intersectRanges(getEmploymentRange(person), range) !== null;
+}
+
+/** Someone deactivated or not employed in `range` is listed only with something to pay or close. */
+export function belongsInPayroll(row: PayrollRow, range: DateRange): boolean {
+  return (
+    isEmployedDuring(row.person, range) ||
+    row.figures.workedHundredths > 0 ||
+    row.figures.leave.length > 0 ||
+    row.timesheets.some(({ status, lock }) => !isEditableStatus(status) || lock !== null)
+  );
+}

@@ -1,0 +1,61 @@
+import { Lock } from "lucide-react";
+import { useMemo, useState, type ReactElement } from "react";
+import { usePreload } from "../../hooks/companyData";
+import { useMembership } from "../../hooks/useMembership";
+import { Button } from "../../ui/Button";
+import { Page } from "../../ui/Page";
+import { QueryView } from "../../ui/QueryView";
+import { NoApproverBanner } from "../people/NoApproverBanner";
+import { ExportMenu } from "../reports/ExportMenu";
+import { LockDifferences } from "../reports/LockDifferences";
+import { usePayrollQuery } from "../reports/reportQueries";
+import { LockAllDialog } from "./LockAllDialog";
+import { PeriodPicker } from "./PeriodPicker";
+import { filterPeriodRows, toPeriodRows } from "./periodRows";
+import { PeriodSummary } from "./PeriodSummary";
+import { PeriodTable } from "./PeriodTable";
+import { useSelectedPeriod } from "./usePeriods";
+
+export function PeriodClosePage(): ReactElement {
+  usePreload("periods", "leaveTypes", "memberships");
+  // Every other person can be approved by the signed-in administrator.
+  const administrator = useMembership();
+  const [period, selectPeriod] = useSelectedPeriod();
+  const query = usePayrollQuery(period);
+  const rows = useMemo(() => toPeriodRows(query.data ?? []), [query.data]);
+  const [isLocking, setIsLocking] = useState(false);
+
+  return (
+    <Page
+      title="Period close"
+      description="Collect and approve every timesheet, then lock them and export for payroll."
+      actions={
+        <>
+          <ExportMenu kinds={["payroll-summary", "detailed-list"]} range={period} />
+          <Button
+            icon={Lock}
+            disabled={filterPeriodRows(rows, "approved").length === 0}
+            onClick={() => setIsLocking(true)}
+          >
+            Lock approved
+          </Button>
+        </>
+      }
+    >
+      <PeriodPicker period={period} hidesLabel onChange={selectPeriod} />
+      <QueryView query={query}>
+        {() => (
+          <>
+            <PeriodSummary period={period} rows={rows} />
+            <NoApproverBanner person={administrator} />
+            <LockDifferences payrollRows={rows} />
+            <PeriodTable period={period} rows={rows} />
+          </>
+        )}
+      </QueryView>
+      {isLocking && (
+        <LockAllDialog period={period} rows={rows} onClose={() => setIsLocking(false)} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,82 @@
+import { sumHundredths, TIMESHEET_STATUS_LABELS, type Period } from "@hourtide/domain";
+import { ListChecks } from "lucide-react";
+import { useMemo, type ReactElement } from "react";
+import { useSearchParameter } from "../../hooks/useSearchParameter";
+import { EmptyState } from "../../ui/EmptyState";
+import { Select } from "../../ui/forms/Select";
+import { StatusPill } from "../../ui/StatusPill";
+import type { DataColumn } from "../../ui/table/DataColumn";
+import { DataTable } from "../../ui/table/DataTable";
+import {
+  createHoursColumn,
+  createPersonColumn,
+  getPersonSearchText,
+} from "../reports/reportColumns";
+import { ApproveAllButton } from "./ApproveAllButton";
+import { getTimesheetPath } from "./periodPaths";
+import { filterPeriodRows, PERIOD_FILTERS, type PeriodRow } from "./periodRows";
+import { RemindButton } from "./RemindButton";
+import { TimesheetStatusPill } from "./TimesheetStatusPill";
+
+const COLUMNS: DataColumn<PeriodRow>[] = [
+  createPersonColumn(({ timesheet }) => ({ to: getTimesheetPath(timesheet) })),
+  {
+    heading: "Status",
+    getValue: ({ timesheet }) => TIMESHEET_STATUS_LABELS[timesheet.status],
+    render: ({ timesheet }) => (
+      <div className="flex flex-wrap gap-1.5">
+        <TimesheetStatusPill status={timesheet.status} />
+        {timesheet.reopenRequestedAt !== null && (
+          <StatusPill tone="warning" label="Asks to reopen" />
+        )}
+      </div>
+    ),
+  },
+  createHoursColumn("Worked", ({ figures }) => figures.workedHundredths, "font-semibold"),
+  createHoursColumn("Leave", ({ figures }) => sumHundredths(figures.leave)),
+  createHoursColumn("Expected", ({ figures }) => figures.expectedHundredths),
+];
+
+export function PeriodTable({
+  period,
+  rows,
+}: {
+  period: Period;
+  rows: readonly PeriodRow[];
+}): ReactElement {
+  const [filterParameter, setFilterName] = useSearchParameter("show");
+  const filterName = PERIOD_FILTERS.find(({ value }) => value === filterParameter)?.value ?? "all";
+  const visibleRows = useMemo(() => filterPeriodRows(rows, filterName), [rows, filterName]);
+  return (
+    <DataTable
+      label="Timesheets"
+      rows={visibleRows}
+      columns={COLUMNS}
+      getRowId={({ person }) => person.userId}
+      getSearchText={getPersonSearchText}
+      initialSort={{ heading: "Person" }}
+      toolbar={
+        <>
+          <Select
+            label="Status"
+            hidesLabel
+            options={PERIOD_FILTERS}
+            value={filterName}
+            onChange={setFilterName}
+            className="max-sm:basis-full"
+          />
+          <RemindButton period={period} rows={rows} />
+          <ApproveAllButton rows={rows} />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={ListChecks}
+          tone="neutral"
+          title="No timesheets here"
+          message="Choose another status or period."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { formatDateRange, type Membership, type Period } from "@hourtide/domain";
+import type { ReactElement } from "react";
+import { useParams } from "react-router";
+import { usePreload, useRecordsById } from "../../../hooks/companyData";
+import { NotFoundPage } from "../../../layouts/NotFoundPage";
+import { Page } from "../../../ui/Page";
+import { QueryView } from "../../../ui/QueryView";
+import { StatusPill } from "../../../ui/StatusPill";
+import { getPeriodPath } from "../periodPaths";
+import { RemindButton } from "../RemindButton";
+import { TimesheetStatusPill } from "../TimesheetStatusPill";
+import { usePeriods } from "../usePeriods";
+import { TimesheetActions } from "./TimesheetActions";
+import { TimesheetContent } from "./TimesheetContent";
+import { useTimesheetQuery } from "./useTimesheetQuery";
+
+function PersonTimesheet({ person, period }: { person: Membership; period: Period }): ReactElement {
+  const query = useTimesheetQuery(person.userId, period);
+  const timesheet = query.data?.timesheet;
+  return (
+    <Page
+      title={person.displayName}
+      backLink={{ to: getPeriodPath(period.id), label: "Period close" }}
+      description={
+        <div className="flex min-h-7 flex-wrap items-center gap-2">
+          Timesheet for {formatDateRange(period)}
+          {timesheet && <TimesheetStatusPill status={timesheet.status} />}
+          {!person.active && <StatusPill tone="neutral" label="Deactivated" />}
+        </div>
+      }
+      actions={
+        timesheet && (
+          <>
+            <RemindButton period={period} rows={[{ person, timesheet }]} />
+            <TimesheetActions person={person} timesheet={timesheet} />
+          </>
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(records) => <TimesheetContent {...records} person={person} period={period} />}
+      </QueryView>
+    </Page>
+  );
+}
+
+export function TimesheetPage(): ReactElement {
+  usePreload("periods", "memberships", "projects", "accounts", "leaveTypes", "companyHolidays");
+  const { periodId, userId = "" } = useParams();
+  const person = useRecordsById("memberships").get(userId);
+  const period = usePeriods().find(({ id }) => id === periodId);
+  return person && period ? <PersonTimesheet person={person} period={period} /> : <NotFoundPage />;
+}

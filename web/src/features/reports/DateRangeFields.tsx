@@ -1,0 +1,42 @@
+import { MAX_DATE, MIN_DATE, reportRangeSchema, type DateRange } from "@hourtide/domain";
+import type { ReactElement } from "react";
+import { Field } from "../../ui/forms/Field";
+
+const FIELDS = [
+  { name: "startDate", label: "From" },
+  { name: "endDate", label: "To" },
+] as const;
+
+interface DateRangeFieldsProps {
+  /** As typed, so it may be invalid. */
+  range: DateRange;
+  onChange: (range: DateRange) => void;
+}
+
+export function DateRangeFields({ range, onChange }: DateRangeFieldsProps): ReactElement {
+  const issue = reportRangeSchema.safeParse(range).error?.issues[0];
+  return (
+    <>
+      {FIELDS.map(({ name, label }) => (
+        <Field
+          key={name}
+          label={label}
+          error={issue?.path[0] === name ? issue.message : undefined}
+          className="basis-40 sm:basis-48"
+        >
+          {(attributes) => (
+            <input
+              {...attributes}
+              type="date"
+              min={MIN_DATE}
+              max={MAX_DATE}
+              value={range[name]}
+              onChange={(event) => onChange({ ...range, [name]: event.target.value })}
+              className="control"
+            />
+          )}
+        </Field>
+      ))}
+    </>
+  );
+}
