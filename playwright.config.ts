@@ -15,6 +15,8 @@ export default defineConfig({
   use: {
     actionTimeout: 30_000,
     launchOptions: getChromiumLaunchOptions(),
+    // A closing sheet otherwise stays in the page while it animates, and duplicates its text.
+    contextOptions: { reducedMotion: "reduce" },
     locale: "en-GB",
     timezoneId: TEST_TIME_ZONE,
     screenshot: "only-on-failure",

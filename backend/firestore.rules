@@ -21,9 +21,14 @@ service cloud.firestore {
       return value.matches('[A-Za-z0-9-]{1,64}');
     }
 
-    function isText(value, minLength, maxLength) {
-      return value.trim().size() >= minLength
-        && value.size() <= maxLength;
+    // Patterns count code points, as the schemas do. `size()` would count an emoji twice.
+    function isNote(value) {
+      return value.matches('(?s).{0,500}');
+    }
+
+    // The first character is none of those that JavaScript's `trim` removes.
+    function isName(value) {
+      return value.matches('(?s)[^\\s\\v\\pZ\\x{FEFF}].{0,119}');
     }
 
     function isIntegerBetween(value, min, max) {
@@ -39,7 +44,7 @@ service cloud.firestore {
     // `timestamp.date` denies the request for a day that the month does not have.
     function isDate(value) {
       return value.matches('(19[5-9][0-9]|20[0-9]{2})-[0-9]{2}-[0-9]{2}')
-        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).month() == int(value[5:7]);
+        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])) is timestamp;
     }
 
     function isTimeZoneName(value) {
@@ -180,7 +185,7 @@ service cloud.firestore {
           && isIntegerBetween(entry.hundredths, 1, 2400)
           && hasConsistentTimes(entry)
           && isTimeZoneName(entry.timeZone)
-          && isText(entry.note, 0, 500)
+          && isNote(entry.note)
           && isId(entry.projectId)
           && isId(entry.periodId)
           && isCaller(entry.enteredBy)
@@ -202,7 +207,7 @@ service cloud.firestore {
           && isCallersRecord(holidayId, holiday)
           && holiday.keys().hasOnly(['userId', 'date', 'name', 'deleted', 'updatedAt', 'changedAt'])
           && isDate(holiday.date)
-          && isText(holiday.name, 1, 120);
+          && isName(holiday.name);
       }
 
       function onlyMarksRead() {

@@ -3,7 +3,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { runCommand } from "./stack/runCommand";
-import { getBuildDirectory, readTestPortBase } from "./stack/settings";
+import { readTestPortBase } from "./stack/settings";
 import { acquireTestStack, startTestStack } from "./stack/testStack";
 
 async function runWithStack(shellCommand: string, portBase: number): Promise<void> {
@@ -16,9 +16,8 @@ async function runWithStack(shellCommand: string, portBase: number): Promise<voi
 async function keepStackRunning(portBase: number, interrupted: Promise<void>): Promise<void> {
   const stack = await startTestStack(portBase);
   console.log(`The test stack is ready on port base ${portBase} (process ${process.pid}).`);
-  console.log(`Logs are in ${getBuildDirectory(portBase)}. Press Ctrl-C to stop.`);
-  await Promise.race([interrupted, stack.exited]);
-  await stack.stop();
+  console.log(`Function logs are in ${stack.logPath}. Press Ctrl-C to stop.`);
+  await stack.runUntil(interrupted).finally(stack.stop);
 }
 
 await runCommand((interrupted) => {

@@ -1,4 +1,10 @@
-import type { CollectionName, CollectionRecords, Company, User } from "@hourtide/domain";
+import {
+  splitIntoChunks,
+  type CollectionName,
+  type CollectionRecords,
+  type Company,
+  type User,
+} from "@hourtide/domain";
 import { Timestamp, type DocumentData, type Firestore } from "firebase-admin/firestore";
 import type { AdminConnection } from "../stack/connectAdminToEmulators";
 import type { TimesheetWithEvents } from "./advanceTimesheet";
@@ -13,12 +19,6 @@ export interface UserWithPassword extends User {
 interface DocumentWrite {
   path: string;
   data: DocumentData;
-}
-
-function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
 }
 
 /** The inverse of the domain's `parseDocument`. */

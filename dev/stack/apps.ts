@@ -18,8 +18,8 @@ function getViteEnvironment(ports: EmulatorPorts): Record<string, string> {
   };
 }
 
-/** Serves the app from source, with hot reloading. */
-export async function serveAppSource(appName: AppName, portBase: number): Promise<Service> {
+/** Serves the app from source, with hot reloading, until the process exits. */
+export async function serveAppSource(appName: AppName, portBase: number): Promise<void> {
   const ports = getStackPorts(portBase);
   Object.assign(process.env, getViteEnvironment(ports));
   const server = await createServer({
@@ -30,7 +30,6 @@ export async function serveAppSource(appName: AppName, portBase: number): Promis
     logLevel: "warn",
   });
   await server.listen();
-  return { stop: () => server.close() };
 }
 
 /** Makes a production-mode build of the app's dev entry, bound to `ports`. */

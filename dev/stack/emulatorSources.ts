@@ -7,12 +7,14 @@ import { getBuildDirectory } from "./settings";
 
 const RULES_PATH = resolveFromRoot("backend/firestore.rules");
 
-/** An input that an emulator watches in the build directory and reloads when it changes. */
+/** An input that an emulator reads from the build directory. */
 export interface EmulatorSource {
   /** Returns text that differs whenever the source does. */
   build: () => Promise<string>;
   /** Copies the last build to where the emulator reads it. */
   install: () => Promise<void>;
+  /** Needed where the emulator does not notice an install by itself. */
+  requestReload?: () => Promise<void>;
   /** Matches the line that the Firebase CLI prints after reloading this source. */
   reloadedPattern: RegExp;
 }
@@ -36,6 +38,11 @@ export function listEmulatorSources(portBase: number): EmulatorSource[] {
       },
       install: () =>
         cp(bundleDirectory, path.join(buildDirectory, "functions"), { recursive: true }),
+      // The CLI's file watcher ignores dot directories. This hub request reloads all functions.
+      requestReload: async () => {
+        const hubUrl = getLoopbackUrl(getStackPorts(portBase).hub);
+        await fetch(`${hubUrl}/functions/enableBackgroundTriggers`, { method: "PUT" });
+      },
       reloadedPattern: /Loaded functions definitions/,
     },
   ];
