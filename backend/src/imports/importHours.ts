@@ -91,15 +91,14 @@ export function importHours(
         entries.map(({ projectId }) => projectId),
       ),
     ]);
-    if (entries.some(({ userId }) => !owners.has(userId))) throw new RefusalError("not-found");
-    if (entries.some(({ projectId }) => !projects.has(projectId))) {
-      throw new RefusalError("no-such-project");
-    }
-
     const added = plan.flatMap(({ entry, outcome, periodId }) =>
       outcome.action === "add" && periodId ? { ...entry, periodId } : [],
     );
     if (added.length === 0) return toReply(plan);
+    if (added.some(({ userId }) => !owners.has(userId))) throw new RefusalError("not-found");
+    if (added.some(({ projectId }) => !projects.has(projectId))) {
+      throw new RefusalError("no-such-project");
+    }
 
     const { startDate } = getBatchRange(added);
     for (const period of missingPeriods) {

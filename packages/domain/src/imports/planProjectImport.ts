@@ -4,7 +4,7 @@ import { acceptRow, type ImportOutcome } from "./importOutcomes";
 import type { ProjectImport } from "./importRows";
 import { getMatchKey } from "./matching";
 
-interface Catalog {
+export interface Catalog {
   accounts: readonly Unstamped<Account>[];
   projects: readonly Unstamped<Project>[];
 }

@@ -55,7 +55,10 @@ export function getProblem(error: unknown): ImportProblem {
   throw error;
 }
 
-export function compareByRow(first: ImportProblem, second: ImportProblem): number {
+export function compareByRow(
+  first: Pick<ImportProblem, "row">,
+  second: Pick<ImportProblem, "row">,
+): number {
   return (first.row ?? 0) - (second.row ?? 0);
 }
 
