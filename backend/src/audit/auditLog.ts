@@ -1,9 +1,6 @@
-import type { AuditChange, AuditEvent } from "@hourtide/domain";
+import type { AuditEvent } from "@hourtide/domain";
 import type { CompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
-
-/** A record's fields as display text, by label. */
-export type DisplayFields = Record<string, string>;
 
 type AuditInput = Pick<AuditEvent, "category" | "summary"> &
   Partial<Pick<AuditEvent, "reason" | "changes">>;
@@ -23,14 +20,4 @@ export function recordAuditEvent(
     changes,
   };
   store.transaction.create(store.getCollection("auditEvents").doc(), event);
-}
-
-/** Returns the fields that differ. `before` is undefined for a new record. */
-export function listChanges(
-  before: DisplayFields | undefined,
-  after: DisplayFields,
-): AuditChange[] {
-  return Object.entries(after)
-    .map(([label, value]) => ({ label, before: before?.[label] ?? null, after: value }))
-    .filter((change) => change.before !== change.after);
 }

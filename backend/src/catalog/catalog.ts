@@ -1,10 +1,11 @@
 import {
+  listChanges,
   RefusalError,
   type AuditChange,
   type OperationReply,
   type ParsedRequest,
 } from "@hourtide/domain";
-import { listChanges, recordAuditEvent } from "../audit/auditLog";
+import { recordAuditEvent } from "../audit/auditLog";
 import { runCompanyTransaction, type CompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 import { describeHoliday, describeLeaveType, describeNamedRecord } from "./describeRecords";

@@ -1,12 +1,14 @@
 import {
+  formatBoolean,
   formatDate,
+  formatMonthDay,
+  NO_VALUE,
   type Account,
   type CompanyHoliday,
+  type DisplayFields,
   type LeaveType,
   type Unstamped,
 } from "@hourtide/domain";
-import type { DisplayFields } from "../audit/auditLog";
-import { formatBoolean, formatMonthDay, NO_VALUE } from "../audit/displayValues";
 
 export function describeNamedRecord({ name, active }: Unstamped<Account>): DisplayFields {
   return { Name: name, Status: active ? "Active" : "Archived" };

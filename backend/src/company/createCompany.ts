@@ -54,7 +54,7 @@ export async function initializeCompany(
       { displayName, role: "supervisor", isAdministrator: true },
       clock,
     );
-    store.save("memberships", administrator);
+    store.save("memberships", { ...administrator, invitedAt: clock.now() });
     for (const period of periods) store.save("periods", period);
     saveCompanyChange(
       store,

@@ -1,21 +1,19 @@
 import {
+  formatBoolean,
+  formatMonthDay,
+  formatSchedules,
   getWeekdayName,
+  listChanges,
+  PERIOD_TYPE_LABELS,
   type Company,
+  type DisplayFields,
   type OperationReply,
   type ParsedRequest,
-  type PeriodType,
   type Unstamped,
 } from "@hourtide/domain";
-import { listChanges, recordAuditEvent, type DisplayFields } from "../audit/auditLog";
-import { formatBoolean, formatMonthDay, formatSchedules } from "../audit/displayValues";
+import { recordAuditEvent } from "../audit/auditLog";
 import { runCompanyTransaction, type CompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
-
-const PERIOD_TYPE_LABELS: Record<PeriodType, string> = {
-  week: "Weekly",
-  biweek: "Every two weeks",
-  month: "Monthly",
-};
 
 interface CompanyChange {
   /** Undefined for a new company. */

@@ -7,15 +7,17 @@ import {
   isAdministratorOverride,
   isEditableStatus,
   isTimeZone,
+  listChanges,
+  NO_VALUE,
   RefusalError,
+  type DisplayFields,
   type EntryInput,
   type OperationReply,
   type ParsedRequest,
   type TimeEntry,
 } from "@hourtide/domain";
 import { FieldValue } from "firebase-admin/firestore";
-import { listChanges, recordAuditEvent, type DisplayFields } from "../audit/auditLog";
-import { NO_VALUE } from "../audit/displayValues";
+import { recordAuditEvent } from "../audit/auditLog";
 import { notifyMembers } from "../notifications/notify";
 import { authorizeOwner } from "../people/owners";
 import { getPeriodOfDate } from "../periods/readPeriods";

@@ -1,10 +1,12 @@
 import {
   addDays,
   createOpenTimesheet,
+  formatDateRange,
   getClockTimeInZone,
   getDateInZone,
   getTimesheetId,
   isAwaitingSubmission,
+  listChanges,
   MAX_BATCH_SIZE,
   splitIntoChunks,
   type Company,
@@ -13,6 +15,7 @@ import {
   type ParsedRequest,
   type Period,
 } from "@hourtide/domain";
+import { recordAuditEvent } from "../audit/auditLog";
 import { authorizeOwner } from "../people/owners";
 import { getActivePeriod } from "../periods/readPeriods";
 import { CompanyReader, runCompanyTransaction } from "../platform/companyStore";
@@ -32,14 +35,14 @@ interface ReminderBatch {
   deduplicationKey: string;
 }
 
-/** Reminds the members who have not submitted, and returns their number. */
+/** Reminds the members who have not submitted, and returns them. */
 function sendReminders({
   companyId,
   period,
   members,
   actor,
   deduplicationKey,
-}: ReminderBatch): Promise<number> {
+}: ReminderBatch): Promise<Membership[]> {
   const getReminderId = ({ userId }: Membership): string =>
     hashText(`${userId} ${period.id} ${deduplicationKey}`);
 
@@ -51,7 +54,7 @@ function sendReminders({
       ),
       store.findMany("notifications", members.map(getReminderId)),
     ]);
-    let remindedCount = 0;
+    const remindedMembers: Membership[] = [];
     for (const owner of members) {
       const target =
         timesheets.get(getTimesheetId(owner.userId, period.id)) ??
@@ -64,16 +67,33 @@ function sendReminders({
         owner,
         actor,
       });
-      remindedCount += 1;
+      remindedMembers.push(owner);
     }
-    return remindedCount;
+    return remindedMembers;
+  });
+}
+
+function auditReminders(
+  period: Period,
+  members: Membership[],
+  context: MemberContext,
+): Promise<void> {
+  return runCompanyTransaction(context.actor.companyId, async (store) => {
+    recordAuditEvent(store, context, {
+      category: "timesheets",
+      summary: `Sent reminders for ${formatDateRange(period)}`,
+      changes: listChanges(undefined, {
+        Reminded: members.map(({ displayName }) => displayName).join(", "),
+      }),
+    });
   });
 }
 
 export async function remindMembers(
   { companyId, periodId, userIds, asAdministrator }: ParsedRequest<"remindMembers">,
-  { actor, clock }: MemberContext,
+  context: MemberContext,
 ): Promise<OperationReply<"remindMembers">> {
+  const { actor, clock } = context;
   const reader = new CompanyReader(companyId);
   const [company, period, memberships] = await Promise.all([
     reader.getCompany(),
@@ -84,15 +104,15 @@ export async function remindMembers(
     (userId) => authorizeOwner(actor, memberships.get(userId), asAdministrator).owner,
   );
   const today = getDateInZone(clock.now(), company.timeZone);
-  return {
-    remindedCount: await sendReminders({
-      companyId,
-      period,
-      members,
-      actor,
-      deduplicationKey: today,
-    }),
-  };
+  const reminded = await sendReminders({
+    companyId,
+    period,
+    members,
+    actor,
+    deduplicationKey: today,
+  });
+  if (asAdministrator && reminded.length > 0) await auditReminders(period, reminded, context);
+  return { remindedCount: reminded.length };
 }
 
 /** Runs hourly, and acts on the morning after a period ends in the company's time zone. */

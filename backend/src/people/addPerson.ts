@@ -1,5 +1,10 @@
-import { RefusalError, type OperationReply, type ParsedRequest } from "@hourtide/domain";
-import { listChanges, recordAuditEvent } from "../audit/auditLog";
+import {
+  listChanges,
+  RefusalError,
+  type OperationReply,
+  type ParsedRequest,
+} from "@hourtide/domain";
+import { recordAuditEvent } from "../audit/auditLog";
 import { createUser, findUserByEmail } from "../auth/users";
 import { runCompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";

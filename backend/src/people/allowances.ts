@@ -1,11 +1,13 @@
 import {
   formatDate,
+  listChanges,
   MAX_ADJUSTMENT_COUNT,
   RefusalError,
+  type DisplayFields,
   type OperationReply,
   type ParsedRequest,
 } from "@hourtide/domain";
-import { listChanges, recordAuditEvent, type DisplayFields } from "../audit/auditLog";
+import { recordAuditEvent } from "../audit/auditLog";
 import { runCompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 

@@ -8,6 +8,16 @@ import {
 } from "@hourtide/domain";
 import type { Clock } from "../platform/dependencies";
 
+const ID_TOKEN_LIFETIME_SECONDS = 3600;
+
+/**
+ * Copies the user's `minAuthTime` only while a revoked ID token can still be valid. Administrators
+ * can read the copy, and any value but 0 shows that the person already had an account.
+ */
+function getInheritedMinAuthTime({ minAuthTime = 0 }: User, clock: Clock): number {
+  return clock.now() / 1000 < minAuthTime + ID_TOKEN_LIFETIME_SECONDS ? minAuthTime : 0;
+}
+
 export function createMembership(
   company: Unstamped<Company>,
   user: User,
@@ -19,7 +29,7 @@ export function createMembership(
     changedAt: clock.now(),
     userId: user.id,
     email: user.email,
-    minAuthTime: user.minAuthTime ?? 0,
+    minAuthTime: getInheritedMinAuthTime(user, clock),
     companyId: company.id,
     companyName: company.name,
     requireTwoStep: company.requireTwoStep,

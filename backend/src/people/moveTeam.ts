@@ -1,6 +1,5 @@
-import type { OperationReply, ParsedRequest } from "@hourtide/domain";
+import { NO_VALUE, type OperationReply, type ParsedRequest } from "@hourtide/domain";
 import { recordAuditEvent } from "../audit/auditLog";
-import { NO_VALUE } from "../audit/displayValues";
 import { runCompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 import { getActiveSupervisor } from "./checkMembership";

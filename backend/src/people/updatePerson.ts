@@ -1,13 +1,16 @@
 import {
+  formatBoolean,
+  formatSchedules,
   getDateInZone,
   getLaterDate,
+  listChanges,
+  type DisplayFields,
   type IsoDate,
   type Membership,
   type OperationReply,
   type ParsedRequest,
 } from "@hourtide/domain";
-import { listChanges, recordAuditEvent, type DisplayFields } from "../audit/auditLog";
-import { formatBoolean, formatSchedules } from "../audit/displayValues";
+import { recordAuditEvent } from "../audit/auditLog";
 import { CompanyReader, runCompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 import { checkPersonDetails, checkRoleChange } from "./checkMembership";

@@ -1,4 +1,4 @@
-import type { IsoDate } from "../model/fields";
+import { isTimeZone, type IsoDate } from "../model/fields";
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
@@ -11,7 +11,8 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByTimeZone.get(timeZone);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat("en-US", {
-      timeZone,
+      // Rules cannot validate an entry's zone name, and an unknown one must not break its readers.
+      timeZone: isTimeZone(timeZone) ? timeZone : "UTC",
       hour12: false,
       year: "numeric",
       month: "2-digit",
