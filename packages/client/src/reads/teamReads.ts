@@ -3,6 +3,7 @@ import {
   getTimesheetId,
   leaveRequestSchema,
   membershipSchema,
+  splitIntoChunks,
   timeEntrySchema,
   timesheetEventSchema,
   timesheetSchema,
@@ -27,12 +28,8 @@ async function fetchInChunks<T>(
   userIds: readonly string[],
   createQuery: (chunk: string[]) => Query,
 ): Promise<T[]> {
-  const requests: Promise<T[]>[] = [];
-  for (let index = 0; index < userIds.length; index += MAX_USER_IDS_PER_QUERY) {
-    const chunk = userIds.slice(index, index + MAX_USER_IDS_PER_QUERY);
-    requests.push(fetchQuery(schema, createQuery(chunk)));
-  }
-  return (await Promise.all(requests)).flat();
+  const chunks = splitIntoChunks(userIds, MAX_USER_IDS_PER_QUERY);
+  return (await Promise.all(chunks.map((chunk) => fetchQuery(schema, createQuery(chunk))))).flat();
 }
 
 /** Sorted by name. Includes deactivated members. */

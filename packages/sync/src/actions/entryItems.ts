@@ -1,9 +1,15 @@
 import {
   entryInputSchema,
   exceedsDailyLimit,
+  getEarlierDate,
+  getLaterDate,
   getTimesheetId,
   hasConsistentTimes,
+  indexById,
+  MAX_DATE,
+  MIN_DATE,
   RefusalError,
+  type CountableEntry,
   type EntryInput,
   type WorkedTime,
 } from "@hourtide/domain";
@@ -24,7 +30,12 @@ export interface EntryDraft extends WorkedTime {
 }
 
 /** Returns why the server would refuse `entry`, as far as the local copy can tell. */
-function predictFailure(state: SyncState, companyId: string, entry: EntryInput): Failure | null {
+function predictFailure(
+  state: SyncState,
+  companyId: string,
+  entry: EntryInput,
+  countedEntries: readonly CountableEntry[],
+): Failure | null {
   const { id, userId, date } = entry;
   const confirmedEntry = selectRecord(state, companyId, "timeEntries", id);
   // Deleting an unsent entry is always allowed.
@@ -42,19 +53,16 @@ function predictFailure(state: SyncState, companyId: string, entry: EntryInput):
     ),
   );
   if (timesheetFailure || entry.deleted) return timesheetFailure;
-
-  const day = { startDate: date, endDate: date };
-  const { entries } = selectOwnEntries(state, { companyId, userId }, day);
-  return exceedsDailyLimit(entry, entries) ? createFailure("day-full") : null;
+  return exceedsDailyLimit(entry, countedEntries) ? createFailure("day-full") : null;
 }
 
 function createEntryItem(
   context: SyncContext,
-  state: SyncState,
   companyId: string,
   { original, owner, ...fields }: EntryDraft,
   deleted: boolean,
 ): EntryItem {
+  const state = context.store.getState();
   const id = original?.id ?? context.createId();
   const userId = original?.userId ?? owner?.userId ?? context.userId;
   const isOwnEntry = userId === context.userId;
@@ -70,9 +78,7 @@ function createEntryItem(
     record,
     projectName: selectRecord(state, companyId, "projects", record.projectId)?.name ?? null,
     ownerName: isOwnEntry ? null : (owner?.displayName ?? queuedItem?.ownerName ?? null),
-    failure:
-      getMembershipFailure(state, companyId) ??
-      (isOwnEntry ? predictFailure(state, companyId, record) : null),
+    failure: getMembershipFailure(state, companyId),
   };
 }
 
@@ -88,10 +94,20 @@ export async function createEntryItems(
 ): Promise<EntryItem[]> {
   const dates = drafts.flatMap(({ date, original }) => [date, original?.date ?? date]);
   await context.copy.loadEntryMonths(companyId, dates);
-  let state = context.store.getState();
+  const { userId, store } = context;
+  const state = store.getState();
+  const range = {
+    startDate: dates.reduce(getEarlierDate, MAX_DATE),
+    endDate: dates.reduce(getLaterDate, MIN_DATE),
+  };
+  const { entries } = selectOwnEntries(state, { companyId, userId }, range);
+  const countedEntries = indexById<CountableEntry>(entries);
   return drafts.map((draft) => {
-    const item = createEntryItem(context, state, companyId, draft, deleted);
-    state = { ...state, queue: [...state.queue, item] };
-    return item;
+    const item = createEntryItem(context, companyId, draft, deleted);
+    const { record } = item;
+    if (item.failure || record.userId !== userId) return item;
+    const failure = predictFailure(state, companyId, record, [...countedEntries.values()]);
+    if (!failure) countedEntries.set(record.id, { ...record, createdAt: null });
+    return { ...item, failure };
   });
 }

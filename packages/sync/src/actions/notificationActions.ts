@@ -11,7 +11,7 @@ export function createNotificationActions({ queue }: SyncContext): NotificationA
   return {
     markNotificationsRead: (notifications) =>
       queue.runExclusive(() =>
-        queue.saveItems(
+        queue.saveIndependentItems(
           notifications
             .filter(({ read }) => !read)
             .map(({ id, companyId }) => ({

@@ -41,10 +41,10 @@ export function createTimerActions(context: SyncContext): TimerActions {
     await queue.saveItems(await createEntryItems(context, timer.companyId, drafts), null);
   }
 
-  async function stopTimer(): Promise<TimerStopPlan | null> {
+  async function stopTimer(stoppedAt: number): Promise<TimerStopPlan | null> {
     const { timer } = store.getState();
     if (!timer) return null;
-    const plan = planTimerStop(timer.startedAt, clock.now(), clock.getTimeZone());
+    const plan = planTimerStop(timer.startedAt, stoppedAt, clock.getTimeZone());
     if (plan.outcome === "save") {
       const { projectId, note } = timer;
       const drafts = plan.workedTimes.map((workedTime) => ({ ...workedTime, projectId, note }));
@@ -63,7 +63,10 @@ export function createTimerActions(context: SyncContext): TimerActions {
       }),
     updateTimer: (changes) =>
       queue.runExclusive(() => saveTimer({ ...requireTimer(), ...changes })),
-    stopTimer: () => queue.runExclusive(stopTimer),
+    stopTimer() {
+      const stoppedAt = clock.now();
+      return queue.runExclusive(() => stopTimer(stoppedAt));
+    },
     saveCorrectedTimer: (drafts) => queue.runExclusive(() => replaceTimer(requireTimer(), drafts)),
     discardTimer: () => queue.runExclusive(() => queue.saveItems([], null)),
   };

@@ -77,6 +77,6 @@ export function requeueFailedItems(
 ): Promise<void> {
   return queue.runExclusive(() => {
     const resolvedItems = store.getState().queue.filter(isResolved);
-    return queue.saveItems(resolvedItems.map((item) => ({ ...item, failure: null })));
+    return queue.saveIndependentItems(resolvedItems.map((item) => ({ ...item, failure: null })));
   });
 }

@@ -1,6 +1,6 @@
-import { runningTimerSchema, type RunningTimer } from "@hourtide/domain";
+import { runningTimerSchema, splitIntoChunks, type RunningTimer } from "@hourtide/domain";
 import { createMutex } from "../mutex";
-import { decodeRecord, type RecordStore } from "../storage/recordStore";
+import { decodeRecord, MAX_KEYS_PER_REQUEST, type RecordStore } from "../storage/recordStore";
 import { QUEUE_PREFIX, TIMER_KEY } from "../storage/userStorage";
 import type { SyncStore } from "../syncState";
 import { findItem, getItemKey, queueItemSchema, type QueueItem } from "./queueItems";
@@ -63,6 +63,11 @@ export class WriteQueue {
       timer: timer === undefined ? state.timer : timer,
       damagedKeys: state.damagedKeys.filter((key) => !(key in valuesByKey)),
     }));
+  }
+
+  /** Saves any number of items, but not atomically. */
+  async saveIndependentItems(items: readonly QueueItem[]): Promise<void> {
+    for (const chunk of splitIntoChunks(items, MAX_KEYS_PER_REQUEST)) await this.saveItems(chunk);
   }
 
   async removeItems(items: readonly QueueItem[]): Promise<void> {

@@ -1,7 +1,11 @@
-import { RefusalError } from "@hourtide/domain";
+import { RefusalError, splitIntoChunks } from "@hourtide/domain";
 import { z } from "zod";
+import { createMutex } from "../mutex";
 
 const STORAGE_FORMAT = 1;
+
+/** AsyncStorage binds one SQL variable for each key, and SQLite before Android 12 allows 999. */
+export const MAX_KEYS_PER_REQUEST = 900;
 
 const envelopeSchema = z.object({ format: z.literal(STORAGE_FORMAT), value: z.unknown() });
 
@@ -23,9 +27,18 @@ export function decodeRecord<T>(schema: z.ZodType<T>, text: string | undefined):
   }
 }
 
+async function runStorageRequest<T>(request: () => Promise<T>): Promise<T> {
+  try {
+    return await request();
+  } catch (cause) {
+    throw Object.assign(new RefusalError("storage-failed"), { cause });
+  }
+}
+
 /** Versioned JSON records under one key prefix. Failures reject with "storage-failed". */
 export class RecordStore {
-  private readonly pendingRequests = new Set<Promise<unknown>>();
+  /** The native module runs calls concurrently, so writes to one key could land out of order. */
+  private readonly runExclusive = createMutex();
   private isClosed = false;
 
   constructor(
@@ -34,7 +47,7 @@ export class RecordStore {
   ) {}
 
   async listKeys(): Promise<string[]> {
-    const keys = await this.runRequest(() => this.storage.getAllKeys());
+    const keys = await runStorageRequest(() => this.storage.getAllKeys());
     return keys
       .filter((key) => key.startsWith(this.prefix))
       .map((key) => key.slice(this.prefix.length));
@@ -43,13 +56,11 @@ export class RecordStore {
   /** Omits absent keys. */
   async readTexts(keys: readonly string[]): Promise<Map<string, string>> {
     const textsByKey = new Map<string, string>();
-    if (keys.length === 0) return textsByKey;
-    const texts = await this.runRequest(() =>
-      this.storage.getMany(keys.map((key) => this.prefix + key)),
-    );
-    for (const key of keys) {
-      const text = texts[this.prefix + key];
-      if (typeof text === "string") textsByKey.set(key, text);
+    for (const chunk of this.toStorageKeyChunks(keys)) {
+      const texts = await runStorageRequest(() => this.storage.getMany(chunk));
+      for (const [key, text] of Object.entries(texts)) {
+        if (text !== null) textsByKey.set(key.slice(this.prefix.length), text);
+      }
     }
     return textsByKey;
   }
@@ -64,31 +75,38 @@ export class RecordStore {
       this.prefix + key,
       JSON.stringify({ format: STORAGE_FORMAT, value }),
     ]);
-    if (entries.length === 0) return;
-    await this.runRequest(() => this.storage.setMany(Object.fromEntries(entries)));
-  }
-
-  async removeRecords(keys: readonly string[]): Promise<void> {
-    if (keys.length === 0) return;
-    await this.runRequest(() => this.storage.removeMany(keys.map((key) => this.prefix + key)));
-  }
-
-  /** Refuses new requests and resolves once the pending ones have settled. */
-  async close(): Promise<void> {
-    this.isClosed = true;
-    await Promise.allSettled(this.pendingRequests);
-  }
-
-  private async runRequest<T>(request: () => Promise<T>): Promise<T> {
-    if (this.isClosed) throw new RefusalError("session-expired");
-    const pendingRequest = request();
-    this.pendingRequests.add(pendingRequest);
-    try {
-      return await pendingRequest;
-    } catch (cause) {
-      throw Object.assign(new RefusalError("storage-failed"), { cause });
-    } finally {
-      this.pendingRequests.delete(pendingRequest);
+    if (entries.length > MAX_KEYS_PER_REQUEST) {
+      const message = `Save at most ${MAX_KEYS_PER_REQUEST} changes at once.`;
+      throw new RefusalError("invalid-request", message);
     }
+    await this.runWrite(() => this.storage.setMany(Object.fromEntries(entries)));
+  }
+
+  /** Atomic for up to MAX_KEYS_PER_REQUEST keys. */
+  async removeRecords(keys: readonly string[]): Promise<void> {
+    for (const chunk of this.toStorageKeyChunks(keys)) {
+      await this.runWrite(() => this.storage.removeMany(chunk));
+    }
+  }
+
+  /** Completes the pending writes and refuses later ones. */
+  close(): Promise<void> {
+    return this.runExclusive(async () => {
+      this.isClosed = true;
+    });
+  }
+
+  private toStorageKeyChunks(keys: readonly string[]): string[][] {
+    return splitIntoChunks(
+      keys.map((key) => this.prefix + key),
+      MAX_KEYS_PER_REQUEST,
+    );
+  }
+
+  private runWrite(write: () => Promise<void>): Promise<void> {
+    return this.runExclusive(() => {
+      if (this.isClosed) throw new RefusalError("session-expired");
+      return runStorageRequest(write);
+    });
   }
 }

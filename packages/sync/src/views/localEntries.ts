@@ -92,7 +92,8 @@ export function overlayEntries(
   );
   const refusedEntries: LocalEntry[] = [];
   for (const queuedEntry of queuedEntries) {
-    if (queuedEntry.companyId !== companyId) continue;
+    const affectsRange = isInRange(queuedEntry) || entriesById.has(queuedEntry.id);
+    if (queuedEntry.companyId !== companyId || !affectsRange) continue;
     const entry = { ...queuedEntry, createdAt: entriesById.get(queuedEntry.id)?.createdAt ?? null };
     if (entry.failure) refusedEntries.push(entry);
     else entriesById.set(entry.id, entry);
