@@ -1,0 +1,25 @@
+export interface WeakenedRules {
+  lineNumber: number;
+  condition: string;
+  rules: string;
+}
+
+/** An operand starts after one of these tokens, and ends at `&&`, `||` or `;`. */
+const OPERAND_PATTERN = /(?<=\breturn |: if |&& |\|\| )[^;&|]*[^;&|\s]/g;
+
+function countCharacter(text: string, character: string) {
+  return text.split(character).length - 1;
+}
+
+/** Returns one version of `rules` for each condition, with that condition replaced by `true`. */
+export function weakenConditions(rules: string): WeakenedRules[] {
+  const code = rules.replace(/^ *\/\/.*$/gm, "");
+  return [...code.matchAll(OPERAND_PATTERN)].map(({ 0: condition, index }) => {
+    const lineNumber = countCharacter(code.slice(0, index), "\n") + 1;
+    if (countCharacter(condition, "(") !== countCharacter(condition, ")")) {
+      throw new Error(`Line ${lineNumber} has && or || in parentheses. Extract a function.`);
+    }
+    const weakened = `${code.slice(0, index)}true${code.slice(index + condition.length)}`;
+    return { lineNumber, condition, rules: weakened };
+  });
+}
