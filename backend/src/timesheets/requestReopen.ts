@@ -1,6 +1,7 @@
 import {
   getTimesheetId,
   isEditableStatus,
+  isReopenRequested,
   RefusalError,
   type OperationReply,
   type ParsedRequest,
@@ -20,10 +21,9 @@ export function requestReopen(
       getTimesheetId(actor.userId, periodId),
       "wrong-status",
     );
-    const { status, reopenRequestedAt, lastEvent } = timesheet;
+    const { status } = timesheet;
     if (isEditableStatus(status)) throw new RefusalError("wrong-status");
-    if (reopenRequestedAt !== null && reopenRequestedAt >= (lastEvent?.at ?? 0))
-      return { timesheet };
+    if (isReopenRequested(timesheet)) return { timesheet };
 
     const recipients = await (status === "locked"
       ? loadAdministrators(store)

@@ -16,8 +16,7 @@ import {
 } from "@hourtide/domain";
 import { loadHolidays } from "../catalog/loadHolidays";
 import type { CompanyReader } from "../platform/companyStore";
-
-const MAX_IN_FILTER_VALUES = 30;
+import { MAX_IN_FILTER_VALUES } from "../platform/queryLimits";
 
 export interface OwnedTimesheet {
   owner: Membership;

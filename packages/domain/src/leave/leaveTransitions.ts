@@ -5,13 +5,13 @@ import {
   type Authority,
 } from "../access/authority";
 import { isRepeatedRequest } from "../access/revisions";
-import { addDays } from "../dates/calendarDates";
 import type { IsoDate } from "../model/fields";
 import type { LeaveAction, LeaveEvent, LeaveInput, LeaveRequest } from "../model/leave";
 import type { HistoryEvent } from "../model/timesheet";
 import { RefusalError, type RefusalCode } from "../refusals";
 import { countLeaveDays, getLeaveRangeRefusal } from "./leaveDays";
 import { isActiveLeave } from "./leaveStatus";
+import { canCancelFrom, getRemainingRange } from "./partialCancel";
 
 type WorkingDayPredicate = (date: IsoDate) => boolean;
 
@@ -90,10 +90,10 @@ function shortenRequest(
   fromDate: IsoDate | null,
   isWorkingDay: WorkingDayPredicate,
 ): LeaveRequest {
-  if (!fromDate || fromDate <= request.startDate || fromDate > request.endDate) {
+  if (!fromDate || !canCancelFrom(request, fromDate)) {
     throw new RefusalError("cancel-date-outside-range");
   }
-  const shortened = { ...request, endDate: addDays(fromDate, -1), endHalf: false };
+  const shortened = getRemainingRange(request, fromDate);
   const remaining = countLeaveDays(shortened, isWorkingDay).isZero()
     ? { ...request, cancelled: true }
     : shortened;
