@@ -21,7 +21,7 @@ import type { Client } from "../client";
 import { fetchQuery, fetchRecord, getCollection } from "./documents";
 
 /** Rules look up one membership for each id, and production allows 10 look-ups a request. */
-const MAX_USER_IDS_PER_QUERY = 8;
+export const MAX_USER_IDS_PER_QUERY = 8;
 
 async function fetchInChunks<T>(
   schema: z.ZodType<T>,

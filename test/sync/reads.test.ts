@@ -1,0 +1,109 @@
+import {
+  fetchAuditPage,
+  fetchEntriesInRange,
+  fetchLeaveInRange,
+  fetchMemberLeave,
+  fetchPendingLeave,
+  fetchPeriodTimesheets,
+  fetchSubmittedTimesheets,
+  fetchTeam,
+  fetchTimesheet,
+  fetchTimesheetEvents,
+  fetchTimesheetsInRange,
+} from "@hourtide/client";
+import { expect, test } from "vitest";
+import { writeRecords } from "../../dev/records/writeRecords";
+import { admin, createTestCompany } from "../support";
+import { openTestClient } from "./openTestPhone";
+
+async function openCompanyAs(role) {
+  const company = await createTestCompany();
+  const { client, setLinkMode } = await openTestClient();
+  await client.session.signIn(company[role]);
+  return { company, client, setLinkMode };
+}
+
+test.each(["cut", "stall"])(
+  "during a %s, reads and operations fail as no-connection",
+  async (mode) => {
+    const { company, client, setLinkMode } = await openCompanyAs("supervisor");
+    setLinkMode(mode);
+    const results = await Promise.allSettled([
+      fetchTeam(client, company.id, company.supervisor.id),
+      fetchTimesheet(client, company.id, company.employee.id, company.currentPeriod),
+      client.callOperation("getServerTime", { companyId: company.id }),
+    ]);
+    expect(results.map(({ reason }) => reason?.code)).toEqual(Array(3).fill("no-connection"));
+  },
+);
+
+test("an operation's refusal keeps the server's code", async () => {
+  const { company, client } = await openCompanyAs("employee");
+  await expect(
+    client.callOperation("disableTwoStep", { companyId: company.id }),
+  ).rejects.toMatchObject({ name: "RefusalError", code: "administrator-required" });
+});
+
+test("a colleague's timesheet is reported as not found", async () => {
+  const { company, client } = await openCompanyAs("employee");
+  await expect(
+    fetchTimesheet(client, company.id, company.colleague.id, company.currentPeriod),
+  ).rejects.toMatchObject({ code: "not-found" });
+});
+
+test("each team read covers a team that needs several queries", async () => {
+  const { company, client } = await openCompanyAs("supervisor");
+  const { id, supervisor, previousPeriod: period } = company;
+  await company.addPeople(Array.from({ length: 8 }, () => ({ supervisorId: supervisor.id })));
+  const team = await fetchTeam(client, id, supervisor.id);
+  const userIds = team.map(({ userId }) => userId).sort();
+  expect(userIds).toHaveLength(10);
+  for (const member of team) {
+    await company.addEntries(member, [{ date: period.endDate }, { date: company.today }]);
+    await company.addLeave(member, { startDate: period.startDate });
+    await company.setTimesheetStatus(member, period, "submitted");
+  }
+
+  for (const records of await Promise.all([
+    fetchSubmittedTimesheets(client, id, userIds),
+    fetchPeriodTimesheets(client, id, userIds, period.id),
+    fetchTimesheetsInRange(client, id, userIds, period),
+    fetchEntriesInRange(client, id, userIds, period),
+    fetchLeaveInRange(client, id, userIds, period),
+    fetchPendingLeave(client, id, userIds),
+  ])) {
+    expect(records.map(({ userId }) => userId).sort()).toEqual(userIds);
+  }
+  expect(await fetchMemberLeave(client, id, userIds[0])).toHaveLength(1);
+});
+
+test("a timesheet's events are read oldest first", async () => {
+  const { company, client } = await openCompanyAs("employee");
+  const { employee, previousPeriod } = company;
+  const timesheet = await company.setTimesheetStatus(employee, previousPeriod, "approved");
+  expect(await fetchTimesheetEvents(client, company.id, timesheet.id)).toMatchObject([
+    { action: "submit" },
+    { action: "approve" },
+  ]);
+});
+
+test("audit pages of one category skip no event when times are equal", async () => {
+  const { company, client } = await openCompanyAs("administrator");
+  const events = Array.from({ length: 60 }, (_, index) => ({
+    id: `event-${index}`,
+    at: index === 7 ? 2 : 1,
+    actorId: company.administrator.id,
+    actorName: company.administrator.displayName,
+    category: index < 55 ? "people" : "leave",
+    summary: "Changed a person",
+    reason: null,
+    changes: [],
+  }));
+  await writeRecords(admin.firestore, company.id, "auditEvents", events);
+  const first = await fetchAuditPage(client, company.id, { category: "people", cursor: null });
+  const cursor = first.nextCursor;
+  const second = await fetchAuditPage(client, company.id, { category: "people", cursor });
+  expect(first.events[0].id).toBe("event-7");
+  expect(new Set([...first.events, ...second.events].map(({ id }) => id)).size).toBe(55);
+  expect(second.nextCursor).toBeNull();
+});
