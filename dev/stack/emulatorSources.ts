@@ -3,9 +3,8 @@ import path from "node:path";
 import { bundleFunctions } from "../../scripts/bundleFunctions";
 import { resolveFromRoot } from "../../scripts/paths";
 import { getLoopbackUrl, getStackPorts, LOOPBACK_HOST } from "../addresses";
+import { readRules } from "./readRules";
 import { getBuildDirectory } from "./settings";
-
-const RULES_PATH = resolveFromRoot("backend/firestore.rules");
 
 /** An input that an emulator reads from the build directory. */
 export interface EmulatorSource {
@@ -24,10 +23,10 @@ export function listEmulatorSources(portBase: number): EmulatorSource[] {
   const bundleDirectory = path.join(buildDirectory, "functions-bundle");
   return [
     {
-      build: () => readFile(RULES_PATH, "utf8"),
+      build: readRules,
       // The Firebase CLI refuses a rules file outside the directory of its firebase.json.
       install: async () =>
-        writeFile(path.join(buildDirectory, "firestore.rules"), await readFile(RULES_PATH)),
+        writeFile(path.join(buildDirectory, "firestore.rules"), await readRules()),
       reloadedPattern: /Rules updated/,
     },
     {

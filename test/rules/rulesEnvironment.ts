@@ -10,18 +10,17 @@ import {
   writeBatch,
 } from "firebase/firestore/lite";
 import { randomUUID } from "node:crypto";
-import { readFileSync } from "node:fs";
+import { inject } from "vitest";
 import { LOOPBACK_HOST } from "../../dev/addresses";
 import { toDocumentData } from "../../dev/records/writeRecords";
-import { resolveFromRoot } from "../../scripts/paths";
+import { readRules } from "../../dev/stack/readRules";
 import { ports } from "../support/environment";
 
 /** The emulator lets requests with this token bypass the rules. */
 const ADMIN_TOKEN = "owner";
 
-/** `npm run test:weaken-rules` substitutes each weakened version through this variable. */
-export const rules =
-  process.env.HOURTIDE_RULES ?? readFileSync(resolveFromRoot("backend/firestore.rules"), "utf8");
+/** `npm run test:weaken-rules` provides each weakened version in turn. */
+export const rules = inject("rules") ?? (await readRules());
 
 /** Each test file has its own module instance, and so its own project. */
 export const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;

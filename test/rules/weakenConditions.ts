@@ -1,11 +1,15 @@
 export interface WeakenedRules {
   lineNumber: number;
   condition: string;
+  /** The collection of the `allow` statement. Undefined for a condition in a function. */
+  collectionName?: string;
   rules: string;
 }
 
 /** An operand starts after one of these tokens, and ends at `&&`, `||` or `;`. */
 const OPERAND_PATTERN = /(?<=\breturn |: if |&& |\|\| )[^;&|]*[^;&|\s]/g;
+
+const BLOCK_START_PATTERN = /\bfunction |\bmatch \S*\/(\w+)\/\{\w+\} /g;
 
 function countCharacter(text: string, character: string) {
   return text.split(character).length - 1;
@@ -20,6 +24,7 @@ export function weakenConditions(rules: string): WeakenedRules[] {
       throw new Error(`Line ${lineNumber} has && or || in parentheses. Extract a function.`);
     }
     const weakened = `${code.slice(0, index)}true${code.slice(index + condition.length)}`;
-    return { lineNumber, condition, rules: weakened };
+    const collectionName = [...code.slice(0, index).matchAll(BLOCK_START_PATTERN)].at(-1)?.[1];
+    return { lineNumber, condition, collectionName, rules: weakened };
   });
 }
