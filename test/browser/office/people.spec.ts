@@ -122,6 +122,21 @@ test("edited details show in the list", async ({ page, company }) => {
   await expect(getRow(page, "Emma Okafor")).toContainText("Supervisor");
 });
 
+test("the list keeps its search and filter after a visit to a person", async ({
+  page,
+  company,
+}) => {
+  await company.addPerson({ displayName: "Emma Stone", role: "supervisor" });
+  await openPage(page, company.administrator, "/people");
+  await getField(page, "Search people").fill("emma");
+  await getField(page, "Role").selectOption("Supervisors");
+
+  await page.getByRole("link", { name: "Emma Stone" }).click();
+  await page.getByRole("main").getByRole("link", { name: "People" }).click();
+
+  await expect(getBodyRows(page)).toHaveText([/Emma Stone/]);
+});
+
 test("the last administrator keeps the flag", async ({ page, company, allowErrors }) => {
   allowErrors(REFUSAL_ERRORS);
   await openPage(page, company.administrator, `/people/${company.administrator.id}`);

@@ -21,8 +21,8 @@ export function AuthCard({ title, description, children }: AuthCardProps): React
       <svg
         aria-hidden
         viewBox="0 0 1440 320"
-        preserveAspectRatio="xMidYMin slice"
-        className="absolute bottom-0 left-0 -z-10 h-1/2 w-full fill-accent/10"
+        preserveAspectRatio="none"
+        className="absolute bottom-0 left-0 -z-10 h-[min(50%,55vw)] w-full fill-accent/10"
       >
         {WAVE_PATHS.map((path) => (
           <path key={path} d={path} />

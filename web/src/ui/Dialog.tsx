@@ -43,7 +43,9 @@ export function Dialog({
   const [opener] = useState(() => document.activeElement);
 
   function restoreFocus(): void {
-    if (opener instanceof HTMLElement) opener.focus();
+    // A dialog that replaced this one may already have taken the focus.
+    const isFocusLost = document.activeElement === document.body;
+    if (isFocusLost && opener instanceof HTMLElement) opener.focus();
   }
 
   return (

@@ -29,7 +29,11 @@ export function Page({ title, description, actions, backLink, children }: PagePr
           <h1 className="text-title">{title}</h1>
           {description && <div className="mt-1 text-text-muted">{description}</div>}
         </div>
-        {actions && <div className="flex flex-wrap items-center gap-2">{actions}</div>}
+        {actions && (
+          <div className="flex flex-wrap items-center gap-2 max-sm:w-full max-sm:*:grow">
+            {actions}
+          </div>
+        )}
       </div>
       {children}
     </div>

@@ -33,7 +33,7 @@ export function Tabs<Value extends string>({
           <RadixTabs.Trigger
             key={tab.value}
             value={tab.value}
-            className="flex min-h-11 shrink-0 items-center gap-2 rounded-t-sm border-b-2 border-transparent px-4 text-body-strong text-text-muted -outline-offset-2 hover:text-text aria-selected:border-primary aria-selected:text-primary"
+            className="flex min-h-11 shrink-0 items-center gap-2 rounded-t-sm border-b-2 border-transparent justify-center px-1.5 max-sm:grow sm:px-4 text-body-strong text-text-muted -outline-offset-2 hover:text-text aria-selected:border-primary aria-selected:text-primary"
           >
             {tab.label}
             {tab.count !== undefined && (

@@ -15,10 +15,7 @@ export function SignInPage({ notice }: { notice: SignInRefusal | null }): ReactE
   const form = useZodForm(credentialsSchema, { email: "", password: "" });
   const { control } = form;
   return (
-    <AuthCard
-      title="Back office"
-      description="Sign in to manage your company's people, time and leave."
-    >
+    <AuthCard title="Back office" description="Sign in to manage people, time and leave.">
       {notice && <Banner tone="warning">{REFUSAL_MESSAGES[notice]}</Banner>}
       <AuthForm
         form={form}

@@ -78,12 +78,7 @@ export function CatalogTable<Item extends CatalogRecord>({
     if (item.active) {
       return (
         <>
-          <IconButton
-            icon={Pencil}
-            label={`Edit ${item.name}`}
-            onClick={() => onEdit(item)}
-            className="max-md:hidden"
-          />
+          <IconButton icon={Pencil} label={`Edit ${item.name}`} onClick={() => onEdit(item)} />
           <IconButton
             icon={Archive}
             label={`Archive ${item.name}`}
@@ -121,6 +116,7 @@ export function CatalogTable<Item extends CatalogRecord>({
         getSearchText={getSearchText}
         initialSort={{ heading: sortHeading }}
         renderActions={renderActions}
+        hasCompactActions
         toolbar={
           <>
             {filters}

@@ -58,7 +58,7 @@ export function ScheduleDialog({
   return (
     <FormDialog
       {...dialogProps}
-      description="Enter the hours of each working day, such as 8 or 7:30. Leave days off blank."
+      description="Enter each day's hours, such as 8 or 7:30. A blank day is a day off."
       form={form}
       submitLabel="Save"
     >

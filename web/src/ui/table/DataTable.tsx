@@ -1,16 +1,20 @@
-import { Search, SearchX } from "lucide-react";
+import { SearchX } from "lucide-react";
 import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { EmptyState } from "../EmptyState";
+import { SearchInput } from "../SearchInput";
 import { useIsNarrow } from "../useIsNarrow";
 import { useSearch } from "../useSearch";
 import { Pagination } from "./Pagination";
 import { TableCards } from "./TableCards";
 import { TableGrid } from "./TableGrid";
 import type { TableLayoutProps } from "./TableLayoutProps";
+import { INITIAL_TABLE_VIEW, type TableViewState } from "./TableView";
 import { useDataTable, type DataTableOptions } from "./useDataTable";
 
 interface DataTableProps<Row>
-  extends DataTableOptions<Row>, Pick<TableLayoutProps<Row>, "label" | "renderActions"> {
+  extends
+    DataTableOptions<Row>,
+    Pick<TableLayoutProps<Row>, "label" | "renderActions" | "hasCompactActions"> {
   rows: readonly Row[];
   /** Adds a search box named after `label`: "Search people". */
   getSearchText?: (row: Row) => string;
@@ -18,6 +22,13 @@ interface DataTableProps<Row>
   toolbar?: ReactNode;
   /** Shown when `rows` is empty. */
   empty: ReactNode;
+  /** Holds the search, sort order and page outside the table, so that they outlive it. */
+  viewState?: TableViewState;
+}
+
+function useLocalViewState(): TableViewState {
+  const [view, setView] = useState(INITIAL_TABLE_VIEW);
+  return { view, updateView: (changes) => setView((current) => ({ ...current, ...changes })) };
 }
 
 /** A searchable, sortable, paged table that becomes a list of cards on a narrow window. */
@@ -28,14 +39,16 @@ export function DataTable<Row>({
   toolbar,
   empty,
   renderActions,
+  hasCompactActions,
+  viewState,
   ...options
 }: DataTableProps<Row>): ReactElement {
-  const [searchText, setSearchText] = useState("");
-  const matchingRows = useSearch(rows, getSearchText, useDeferredValue(searchText));
-  const table = useDataTable(matchingRows, options);
+  const localViewState = useLocalViewState();
+  const { view, updateView } = viewState ?? localViewState;
+  const matchingRows = useSearch(rows, getSearchText, useDeferredValue(view.searchText));
+  const table = useDataTable(matchingRows, options, { view, updateView });
   const containerRef = useRef<HTMLDivElement>(null);
   const Layout = useIsNarrow() ? TableCards : TableGrid;
-  const searchLabel = `Search ${label.toLowerCase()}`;
 
   function showPage(pageIndex: number): void {
     table.setPageIndex(pageIndex);
@@ -48,20 +61,14 @@ export function DataTable<Row>({
         // The change events of the search box and of each filter bubble up to this element.
         <div
           onChange={() => table.firstPage()}
-          className="flex flex-wrap items-center gap-2 p-4 max-sm:*:grow"
+          className="flex flex-wrap items-center gap-2 p-4 max-sm:*:grow max-sm:*:has-[select]:basis-36"
         >
           {getSearchText && (
-            <div className="relative flex grow basis-60 items-center sm:mr-auto sm:max-w-sm">
-              <Search className="pointer-events-none absolute left-3.5 size-4.5 text-text-muted" />
-              <input
-                type="search"
-                aria-label={searchLabel}
-                placeholder={searchLabel}
-                value={searchText}
-                onChange={(event) => setSearchText(event.target.value)}
-                className="control pl-10"
-              />
-            </div>
+            <SearchInput
+              label={`Search ${label.toLowerCase()}`}
+              value={view.searchText}
+              onChange={(searchText) => updateView({ searchText })}
+            />
           )}
           {toolbar}
         </div>
@@ -82,6 +89,7 @@ export function DataTable<Row>({
           columns={options.columns}
           selection={options.selection}
           renderActions={renderActions}
+          hasCompactActions={hasCompactActions}
         />
       )}
       {table.getPageCount() > 1 && <Pagination label={label} table={table} onChange={showPage} />}

@@ -1,4 +1,4 @@
-import type { Table } from "@tanstack/react-table";
+import type { Row as TableRow, Table } from "@tanstack/react-table";
 import { ArrowDown, ArrowUp } from "lucide-react";
 import type { ReactElement } from "react";
 import { DetailList } from "../DetailList";
@@ -23,7 +23,7 @@ function SortControls<Row>({ table }: { table: Table<Row> }): ReactElement | nul
         options={sort ? options : [{ value: "", label: "Sort by…" }, ...options]}
         value={sort?.id ?? ""}
         onChange={(id) => table.getColumn(id)?.toggleSorting()}
-        className="flex-1 first:ml-2 last:mr-2"
+        className="ml-auto [&_select]:border-transparent [&_select]:bg-transparent [&_select]:text-right [&_select]:text-text-muted"
       />
       {sort && (
         <IconButton
@@ -36,50 +36,53 @@ function SortControls<Row>({ table }: { table: Table<Row> }): ReactElement | nul
   );
 }
 
-export function TableCards<Row>({
-  label,
-  table,
+function TableCard<Row>({
+  row,
   columns,
   selection,
   renderActions,
-}: TableLayoutProps<Row>): ReactElement {
+  hasCompactActions = false,
+}: TableLayoutProps<Row> & { row: TableRow<Row> }): ReactElement {
   const [titleColumn, ...detailColumns] = columns;
-  const totals = detailColumns.flatMap(({ heading, renderTotal }) =>
+  const details = detailColumns
+    .map((column) => ({ label: column.heading, value: renderCell(column, row.original) }))
+    .filter(({ value }) => value || value === 0);
+  const actions = renderActions?.(row.original);
+  return (
+    <li className="relative isolate flex flex-col gap-3 p-4">
+      <div className="flex items-center gap-1">
+        {selection && (
+          <div className="-my-2 -ml-2">
+            <SelectRowCheckbox row={row} selection={selection} />
+          </div>
+        )}
+        <div className="min-w-0 flex-1 text-body-strong">
+          {titleColumn && renderCell(titleColumn, row.original)}
+        </div>
+        {hasCompactActions && <div className="relative z-10 -my-3 -mr-2 flex">{actions}</div>}
+      </div>
+      <DetailList details={details} />
+      {!hasCompactActions && (
+        <div className="relative z-10 flex flex-wrap gap-2 self-start empty:hidden">{actions}</div>
+      )}
+    </li>
+  );
+}
+
+export function TableCards<Row>(props: TableLayoutProps<Row>): ReactElement {
+  const { label, table, columns, selection } = props;
+  const totals = columns.flatMap(({ heading, renderTotal }) =>
     renderTotal ? [{ label: heading, value: renderTotal(table.options.data) }] : [],
   );
   return (
     <>
-      <div className="flex items-center gap-1 bg-page p-2 empty:hidden">
+      <div className="flex items-center bg-page px-2 empty:hidden">
         {selection && <SelectAllCheckbox table={table} />}
         <SortControls table={table} />
       </div>
       <ul aria-label={label} className="divide-y">
         {table.getRowModel().rows.map((row) => (
-          <li key={row.id} className="relative isolate flex flex-col gap-3 p-4">
-            <div className="flex items-center gap-1">
-              {selection && (
-                <div className="-my-2 -ml-2">
-                  <SelectRowCheckbox row={row} selection={selection} />
-                </div>
-              )}
-              <div className="min-w-0 flex-1 text-body-strong">
-                {titleColumn && renderCell(titleColumn, row.original)}
-              </div>
-            </div>
-            <DetailList
-              details={detailColumns
-                .map((column) => ({
-                  label: column.heading,
-                  value: renderCell(column, row.original),
-                }))
-                .filter(({ value }) => value || value === 0)}
-            />
-            {renderActions && (
-              <div className="relative z-10 flex flex-wrap gap-2 self-start empty:hidden">
-                {renderActions(row.original)}
-              </div>
-            )}
-          </li>
+          <TableCard key={row.id} {...props} row={row} />
         ))}
       </ul>
       {totals.length > 0 && (

@@ -11,4 +11,6 @@ export interface TableLayoutProps<Row> extends Pick<
   label: string;
   table: Table<Row>;
   renderActions?: (row: Row) => ReactNode;
+  /** Puts a card's actions beside its title instead of below its details. */
+  hasCompactActions?: boolean;
 }

@@ -5,12 +5,12 @@ import {
   getSortedRowModel,
   useReactTable,
   type ColumnDef,
-  type SortingState,
   type Table,
 } from "@tanstack/react-table";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { compareText } from "../compareText";
 import type { DataColumn } from "./DataColumn";
+import type { TableViewState } from "./TableView";
 
 export interface RowSelection<Row> {
   selectedIds: readonly string[];
@@ -48,17 +48,19 @@ function toColumnDefinition<Row>({
   };
 }
 
-/** Holds the sorting, paging and selection of `rows`. */
+/** Sorts, pages and selects `rows`. */
 export function useDataTable<Row>(
   rows: Row[],
   { columns, getRowId, initialSort, selection, pageSize = 25 }: DataTableOptions<Row>,
+  { view, updateView }: TableViewState,
 ): Table<Row> {
-  const [sorting, setSorting] = useState<SortingState>(
-    initialSort ? [{ id: initialSort.heading, desc: Boolean(initialSort.isDescending) }] : [],
+  const { heading, isDescending = false } = initialSort ?? {};
+  const sorting = useMemo(
+    () => view.sorting ?? (heading ? [{ id: heading, desc: isDescending }] : []),
+    [view.sorting, heading, isDescending],
   );
-  const [requestedPageIndex, setRequestedPageIndex] = useState(0);
   const lastPageIndex = Math.max(0, Math.ceil(rows.length / pageSize) - 1);
-  const pagination = { pageIndex: Math.min(requestedPageIndex, lastPageIndex), pageSize };
+  const pagination = { pageIndex: Math.min(view.pageIndex, lastPageIndex), pageSize };
   const selectedIds = selection?.selectedIds;
   const rowSelection = useMemo(
     () => Object.fromEntries(selectedIds?.map((id) => [id, true]) ?? []),
@@ -75,12 +77,10 @@ export function useDataTable<Row>(
     enableSortingRemoval: false,
     enableMultiSort: false,
     enableRowSelection: (row) => selection?.canSelect?.(row.original) ?? true,
-    onSortingChange: (updater) => {
-      setSorting(updater);
-      setRequestedPageIndex(0);
-    },
+    onSortingChange: (updater) =>
+      updateView({ sorting: functionalUpdate(updater, sorting), pageIndex: 0 }),
     onPaginationChange: (updater) =>
-      setRequestedPageIndex(functionalUpdate(updater, pagination).pageIndex),
+      updateView({ pageIndex: functionalUpdate(updater, pagination).pageIndex }),
     onRowSelectionChange: (updater) =>
       selection?.onChange(Object.keys(functionalUpdate(updater, rowSelection))),
     getCoreRowModel: getCoreRowModel(),

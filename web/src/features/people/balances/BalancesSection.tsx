@@ -1,4 +1,3 @@
-import { fetchMemberLeave } from "@hourtide/client";
 import {
   calculateBalance,
   createWorkCalendar,
@@ -8,10 +7,11 @@ import {
 } from "@hourtide/domain";
 import type { ReactElement } from "react";
 import { Link } from "react-router";
-import { useActivityQuery, useCompany, useRecords, useToday } from "../../../hooks/companyData";
+import { useCompany, useRecords, useToday } from "../../../hooks/companyData";
 import { compareText } from "../../../ui/compareText";
 import { QueryView } from "../../../ui/QueryView";
 import { Section } from "../../../ui/Section";
+import { useMemberLeaveQuery } from "../../leave/leaveQueries";
 import { BalanceCard } from "./BalanceCard";
 
 export function BalancesSection({ person }: { person: Membership }): ReactElement {
@@ -21,9 +21,7 @@ export function BalancesSection({ person }: { person: Membership }): ReactElemen
   const leaveTypes = useRecords("leaveTypes")
     .filter(({ active, allowance }) => active && allowance)
     .sort((first, second) => compareText(first.name, second.name));
-  const leaveQuery = useActivityQuery(["memberLeave", person.userId], (client, companyId) =>
-    fetchMemberLeave(client, companyId, person.userId),
-  );
+  const leaveQuery = useMemberLeaveQuery(person.userId);
 
   return (
     <Section
