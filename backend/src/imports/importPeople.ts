@@ -17,8 +17,7 @@ import { createUser } from "../auth/users";
 import { createMembership } from "../people/createMembership";
 import { parseSnapshot, runCompanyTransaction, type CompanyReader } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
-
-const MAX_IN_FILTER_VALUES = 30;
+import { MAX_IN_FILTER_VALUES } from "../platform/queryLimits";
 
 async function findUsersByEmail(
   transaction: Transaction,

@@ -9,6 +9,7 @@ import {
   type IsoDate,
 } from "@hourtide/domain";
 import ICAL from "ical.js";
+import { z } from "zod";
 import { ProblemError, quoteValue, type ImportProblem } from "../reading/problems";
 import { readText } from "../reading/readText";
 import { describeGarbledName } from "../reading/RowReader";
@@ -17,12 +18,24 @@ import { getYearRange } from "./getYearRange";
 const MAX_RECURRENCE_COUNT = 100_000;
 const DEFAULT_NAME = "Holiday";
 
+// Not `dateSchema`, because a yearly rule may start long before 1950.
+const isoDateSchema = z.iso.date();
+
+/** Keeps the spaces before a fold, which are part of the value. */
+function trimLineEnds(text: string): string {
+  return text
+    .trim()
+    .split(/\n(?![ \t])/)
+    .map((line) => line.trimEnd())
+    .join("\n");
+}
+
 function parseEventComponents(text: string): ICAL.Component[] {
   // Lenient mode accepts dates without VALUE=DATE, which many published calendars have.
   ICAL.design.strict = false;
   try {
     // The wrapper makes one root of a file that holds several calendars.
-    const root = ICAL.Component.fromString(`BEGIN:XROOT\n${text.trim()}\nEND:XROOT`);
+    const root = ICAL.Component.fromString(`BEGIN:XROOT\n${trimLineEnds(text)}\nEND:XROOT`);
     return root
       .getAllSubcomponents("vcalendar")
       .flatMap((calendar) => calendar.getAllSubcomponents("vevent"));
@@ -50,6 +63,12 @@ function countExtraDays({ startDate, endDate }: ICAL.Event): number {
 function isBoundedRule({ freq, parts }: ICAL.Recur): boolean {
   if (freq === "YEARLY" || freq === "MONTHLY") return true;
   return Object.keys(parts).every((part) => freq === "WEEKLY" && part === "BYDAY");
+}
+
+/** ical.js turns 30 February into 2 March, so the date is checked as the file writes it. */
+function assertStartDate({ component }: ICAL.Event): void {
+  const [, , , value] = component.getFirstProperty("dtstart")?.toJSON() ?? [];
+  isoDateSchema.parse(String(value).slice(0, 10));
 }
 
 /** Yields the first date of each occurrence, up to the end of `year`. */
@@ -109,6 +128,7 @@ export async function readCalendarHolidays(
     const isOverride = event.isRecurrenceException();
     if (isOverride) replacedOccurrences.add(`${event.uid}_${getWrittenDate(event.recurrenceId)}`);
     if (event.component.getFirstPropertyValue("status") === "CANCELLED") return dates;
+    assertStartDate(event);
     const extraDayCount = countExtraDays(event);
     for (const startDate of expandEvent(event, year)) {
       const endDate = addDays(startDate, extraDayCount);

@@ -23,6 +23,7 @@ const ROUNDING_TOLERANCE_HUNDREDTHS = 4;
 /** An hour, for a clock change or a break, plus rounding. */
 const OVERNIGHT_TOLERANCE_HUNDREDTHS = 100 + ROUNDING_TOLERANCE_HUNDREDTHS;
 const MINUTES_PER_DAY = 1440;
+const WHOLE_NUMBER = /^(\d+(?:[., ]\d{3})*)(?:[.,]00?)?$/;
 const MIN_DATE_TIME_LENGTH = "3/4/24 9:00".length;
 
 export interface TimeSettings {
@@ -31,21 +32,27 @@ export interface TimeSettings {
   isDurationInSeconds: boolean;
 }
 
-/** Kimai writes durations as whole seconds. Without times beside them they might be minutes. */
+/** Kimai writes durations as whole seconds. Smaller whole numbers may be hours or minutes. */
 export function hasDurationsInSeconds(readers: readonly RowReader[]): boolean {
-  const durations = readers.map((reader) => reader.getText("duration"));
-  const hasTimes = readers.every((reader) => reader.getText("startTime"));
-  const largestOtherValue = hasTimes ? 24 : MINUTES_PER_DAY;
+  const durations = readers.map((reader) => reader.getNumberText("duration"));
+  const secondCounts = durations.filter((text) => Number(text) > MINUTES_PER_DAY);
   return (
-    durations.every((text) => /^\d*$/.test(text)) &&
-    durations.filter((text) => Number(text) > largestOtherValue).length * 2 > durations.length
+    secondCounts.length > durations.length / 2 && durations.every((text) => /^\d*$/.test(text))
   );
 }
 
-function parseStatedHundredths(reader: RowReader, settings: TimeSettings): number | null {
-  const duration = parseDuration(reader.getText("duration").normalize("NFKC"));
-  if (!duration) return null;
-  return toHundredths(settings.isDurationInSeconds ? duration.div(3600) : duration);
+/** Reads the hours column beside times, as hours or as seconds, whichever is nearer to `elapsed`. */
+function findStatedHundredths(reader: RowReader, elapsed: number): number | undefined {
+  const text = reader.getNumberText("duration");
+  const seconds = Number(WHOLE_NUMBER.exec(text)?.[1]?.replace(/\D/g, ""));
+  const hours = parseDuration(text);
+  const candidates = [
+    hours ? toHundredths(hours) : 0,
+    seconds >= 60 ? getElapsedHundredths(0, seconds * 1000) : 0,
+  ];
+  return candidates
+    .filter((hundredths) => hundredths > 0)
+    .sort((first, second) => Math.abs(first - elapsed) - Math.abs(second - elapsed))[0];
 }
 
 function readInstant(reader: RowReader, fieldKey: string, date: IsoDate, timeZone: string): number {
@@ -97,11 +104,12 @@ function readStatedHundredths(reader: RowReader, settings: TimeSettings): number
     const message = "This row has neither hours nor both a start and an end time.";
     throw reader.createError("duration", "missing-value", message);
   }
-  const hundredths = parseStatedHundredths(reader, settings);
-  if (hundredths === null) {
+  const duration = parseDuration(reader.getNumberText("duration"));
+  if (!duration) {
     const message = `${quoteValue(text)} is not a number of hours. ${HOURS_HINT}`;
     throw reader.createError("duration", "invalid-value", message);
   }
+  const hundredths = toHundredths(settings.isDurationInSeconds ? duration.div(3600) : duration);
   if (hundredths === 0) throw createLengthError(reader, "too-short");
   if (hundredths > MAX_DAY_HUNDREDTHS) throw createLengthError(reader, "over-24-hours");
   return hundredths;
@@ -132,7 +140,7 @@ export function readWorkedTimes(
 
   const { startAt, endAt, hasEndDate, isOvernight } = readInterval(reader, date, timeZone);
   const elapsed = getElapsedHundredths(startAt, endAt);
-  const stated = parseStatedHundredths(reader, settings) || elapsed;
+  const stated = findStatedHundredths(reader, elapsed) ?? elapsed;
   const difference = Math.abs(stated - elapsed);
   const createMismatchError = (advice: string): ProblemError =>
     reader.createError(

@@ -41,14 +41,14 @@ function readRole(reader: RowReader): Role | null {
 }
 
 function readHundredths(reader: RowReader, fieldKey: string): number | null {
-  const text = reader.getText(fieldKey);
+  const text = reader.getNumberText(fieldKey);
   if (!text || text === "-") return null;
   const hours = parseDuration(text);
   return reader.validateValue(fieldKey, scheduledHundredthsSchema, hours && toHundredths(hours));
 }
 
 function readDays(reader: RowReader, fieldKey: string, schema: z.ZodType<number>): number | null {
-  const text = reader.getText(fieldKey).replace(/[−–]/, "-");
+  const text = reader.getNumberText(fieldKey);
   if (!text || text === "-") return null;
   const digits = DAY_COUNT.exec(text)?.[1]?.replace(",", ".");
   const days = digits && new Decimal(digits).toDecimalPlaces(2, Decimal.ROUND_HALF_UP).toNumber();

@@ -35,6 +35,15 @@ export class RowReader {
     return columnIndex === null ? "" : (this.cells[columnIndex] ?? "");
   }
 
+  /** Returns the cell with a spreadsheet's number formats, such as (1.5) and 1.5E+00, made plain. */
+  getNumberText(fieldKey: string): string {
+    return this.getText(fieldKey)
+      .normalize("NFKC")
+      .replace(/[−–]/, "-")
+      .replace(/^\((.+)\)$/, "-$1")
+      .replace(/^-?\d(?:\.\d+)?e[+-]\d+$/i, (text) => String(Number(text)));
+  }
+
   getName(fieldKey: string): string | null {
     const name = this.getText(fieldKey).replace(/\s+/g, " ");
     if (!name) return null;

@@ -31,7 +31,10 @@ export interface Header {
   score: number;
 }
 
-/** Trims cells, composes accents and drops control characters. Returns null for an empty row. */
+/**
+ * Trims cells, composes accents and drops control characters. Returns null for a row without a
+ * letter or a digit, such as an empty one or a line of dashes.
+ */
 export function createSourceRow(number: number, values: readonly string[]): SourceRow | null {
   const cells = values.map((value) =>
     value
@@ -39,7 +42,7 @@ export function createSourceRow(number: number, values: readonly string[]): Sour
       .normalize()
       .trim(),
   );
-  return cells.some(Boolean) ? { number, cells } : null;
+  return cells.some((cell) => /[\p{L}\p{N}]/u.test(cell)) ? { number, cells } : null;
 }
 
 /** Keeps "?", because Harvest's "Employee?" is a yes/no column and not a name. */

@@ -4,7 +4,7 @@ import { findDateOrder, type DateOrder } from "./dateCells";
 const TOTAL_LABEL =
   /^(?:grand |sub-?)?(?:totals?|sum|summe|gesamt(?:summe)?|totaal|totale|somme|summa|suma|razem|celkem|合計|合计)(?: hours| time)? ?(?:$|[:(])/i;
 /** An empty cell, a formula, or a number with at most a unit or a currency code. */
-const FIGURE = /^(?:|=.*|\D{0,4}\d[\d\s.,:']*\D{0,7})$/;
+const FIGURE = /^(?:|=.*|(?:[A-Z]{3} |[\p{Sc}-] ?)?\d[\d\s.,:']*(?:\p{Sc}|[A-Z]{3}|[a-z]+)?)$/u;
 const EXAMPLE_ROW_COUNT = 200;
 
 /** What a kind of import expects of a table. */

@@ -6,6 +6,7 @@ import {
   getInstantInZone,
   groupBy,
   indexById,
+  isApprovedStatus,
   isTimeZone,
   sumHundredths,
   TIMESHEET_STATUS_LABELS,
@@ -104,7 +105,7 @@ export function buildDetailedHoursTable(input: DetailedHoursInput): Table {
       entry.note,
       entry.enteredByName ?? getPersonName(entry.userId),
       TIMESHEET_STATUS_LABELS[status],
-      status === "approved" || status === "locked" ? "Yes" : "No",
+      isApprovedStatus(status) ? "Yes" : "No",
     ];
   }
 
