@@ -1,6 +1,58 @@
+import { calculatePayrollFigures } from "@hourtide/domain";
+import ChartColumn from "lucide-react-native/icons/chart-column";
 import type { ReactNode } from "react";
-import { Screen } from "../../ui";
+import { useCompany } from "../../store";
+import { EmptyState, Screen } from "../../ui";
+import { DownloadPlaceholder } from "../entries/DownloadPlaceholder";
+import { HoursSummaryCard } from "../entries/HoursSummaryCard";
+import { RangeFigures } from "../entries/RangeFigures";
+import { EMPTY_RANGE, useOwnDays, type OwnDays } from "../entries/useOwnDays";
+import { Breakdowns } from "./Breakdowns";
+import { ChartCard } from "./ChartCard";
+import { RangePicker } from "./RangePicker";
+import { ShareReportButton } from "./ShareReportButton";
+import { useReportRange } from "./useReportRange";
 
 export function ReportsScreen(): ReactNode {
-  return <Screen title="Reports" />;
+  const weekStart = useCompany()?.weekStart ?? 0;
+  const reportRange = useReportRange(weekStart);
+  const { range } = reportRange;
+  const report = useOwnDays(range ?? EMPTY_RANGE);
+  return (
+    <Screen
+      title="Reports"
+      headerAction={range && report && <ShareReportButton range={range} entries={report.entries} />}
+    >
+      <RangePicker {...reportRange} />
+      {range && (report ? <Report {...report} weekStart={weekStart} /> : <DownloadPlaceholder />)}
+    </Screen>
+  );
+}
+
+function Report({
+  days,
+  entries,
+  failedEntries,
+  weekStart,
+}: OwnDays & { weekStart: number }): ReactNode {
+  const figures = calculatePayrollFigures(days);
+  return (
+    <>
+      <HoursSummaryCard figures={figures}>
+        <RangeFigures figures={figures} failedCount={failedEntries.length} />
+      </HoursSummaryCard>
+      {entries.length > 0 ? (
+        <>
+          <ChartCard days={days} weekStart={weekStart} />
+          <Breakdowns entries={entries} />
+        </>
+      ) : (
+        <EmptyState
+          icon={ChartColumn}
+          title="No hours in this range"
+          message="Start a timer or add hours, or choose other dates."
+        />
+      )}
+    </>
+  );
 }

@@ -1,6 +1,39 @@
-import type { ReactNode } from "react";
+import { findPeriod } from "@hourtide/domain";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useEffect, type ReactNode } from "react";
+import type { TabParams } from "../../navigation/routes";
+import { useIsDownloaded, useMembership, usePeriods, useToday } from "../../store";
 import { Screen } from "../../ui";
+import { MissingTimesheet } from "./MissingTimesheet";
+import { TimesheetView } from "./TimesheetView";
 
-export function TimesheetScreen(): ReactNode {
-  return <Screen />;
+export function TimesheetScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParams, "Timesheet">): ReactNode {
+  const { userId } = useMembership();
+  const today = useToday();
+  const isDownloaded = useIsDownloaded();
+  const period = findPeriod(usePeriods(), route.params?.date ?? today);
+
+  // The tab always opens on the current period.
+  useEffect(
+    () => navigation.addListener("tabPress", () => navigation.setParams({ date: undefined })),
+    [navigation],
+  );
+
+  if (!period || !isDownloaded) {
+    return (
+      <Screen>
+        <MissingTimesheet />
+      </Screen>
+    );
+  }
+  return (
+    <TimesheetView
+      userId={userId}
+      period={period}
+      onChangePeriod={({ startDate }) => navigation.setParams({ date: startDate })}
+    />
+  );
 }

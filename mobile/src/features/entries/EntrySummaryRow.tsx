@@ -1,0 +1,57 @@
+import { formatWeekdayDate } from "@hourtide/domain";
+import type { LocalEntry } from "@hourtide/sync";
+import { radii, spacing } from "@hourtide/tokens";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDevice } from "../../device/deviceContext";
+import { useTimeZone, useToday } from "../../store";
+import { ListRow, Text } from "../../ui";
+import { formatHours, formatRecordedZone, formatTimeRange, joinDetails } from "./formatWorkedTime";
+import { useProjectNames } from "./projectHooks";
+import { useProjectColor } from "./useProjectColor";
+
+interface EntrySummaryRowProps {
+  entry: LocalEntry;
+  /** For a list that mixes dates and people: adds the date and any team member's name. */
+  showContext?: boolean;
+  onPress?: () => void;
+}
+
+export function EntrySummaryRow({ entry, showContext, onPress }: EntrySummaryRowProps): ReactNode {
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const { uses24HourClock } = useDevice();
+  const { projectName, accountName } = useProjectNames(entry.projectId);
+  const backgroundColor = useProjectColor(entry.projectId);
+  return (
+    <ListRow
+      title={projectName ?? entry.projectName ?? "Unknown project"}
+      subtitle={joinDetails(
+        entry.deleted && "To be deleted",
+        showContext && entry.ownerName,
+        showContext && formatWeekdayDate(entry.date, today),
+        formatTimeRange(entry, uses24HourClock()),
+        formatRecordedZone(entry, timeZone),
+        accountName,
+      )}
+      value={formatHours(entry.hundredths)}
+      leading={<View style={[styles.marker, { backgroundColor }]} />}
+      onPress={onPress}
+    >
+      {entry.note ? (
+        <Text variant="caption" numberOfLines={2}>
+          {entry.note}
+        </Text>
+      ) : null}
+      {entry.enteredByName ? (
+        <Text variant="caption" color="info">
+          Entered by {entry.enteredByName}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { width: 4, alignSelf: "stretch", marginVertical: spacing.xxs, borderRadius: radii.full },
+});

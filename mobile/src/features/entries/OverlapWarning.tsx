@@ -1,0 +1,31 @@
+import { findOverlappingEntries, type WorkedTime } from "@hourtide/domain";
+import type { LocalEntry } from "@hourtide/sync";
+import type { ReactNode } from "react";
+import { useDevice } from "../../device/deviceContext";
+import { useRecordsById } from "../../store";
+import { Banner } from "../../ui";
+import { formatTimeRange } from "./formatWorkedTime";
+
+interface OverlapWarningProps {
+  workedTimes: readonly WorkedTime[];
+  otherEntries: readonly LocalEntry[];
+}
+
+export function OverlapWarning({ workedTimes, otherEntries }: OverlapWarningProps): ReactNode {
+  const projectsById = useRecordsById("projects");
+  const { uses24HourClock } = useDevice();
+  const descriptions = workedTimes
+    .flatMap((part) => findOverlappingEntries(part, otherEntries))
+    .map((entry) => {
+      const projectName = projectsById.get(entry.projectId)?.name ?? "another project";
+      return `${formatTimeRange(entry, uses24HourClock())} on ${projectName}`;
+    });
+  if (descriptions.length === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      title="These times overlap"
+      message={`Already logged: ${descriptions.join(", ")}. You can still save.`}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { addDays, indexById, listOpenProjects, type Project } from "@hourtide/domain";
+import { useMemo } from "react";
+import { useEntries, useRecords, useRecordsById, useToday } from "../../store";
+
+const RECENT_DAY_COUNT = 45;
+const MAX_RECENT_PROJECT_COUNT = 5;
+
+/** The projects that are offered for new hours, by id. */
+export function useOpenProjects(): ReadonlyMap<string, Project> {
+  const projects = useRecords("projects");
+  const accounts = useRecords("accounts");
+  return useMemo(() => indexById(listOpenProjects(projects, accounts)), [projects, accounts]);
+}
+
+/** The open projects that the user has logged hours on lately, the last one first. */
+export function useRecentProjects(): Project[] {
+  const today = useToday();
+  const openProjects = useOpenProjects();
+  const { entries } = useEntries({
+    startDate: addDays(today, -RECENT_DAY_COUNT),
+    endDate: addDays(today, RECENT_DAY_COUNT),
+  });
+  return useMemo(() => {
+    const projectIds = [...entries]
+      .sort((first, second) => first.updatedAt - second.updatedAt)
+      .reverse()
+      .map(({ projectId }) => projectId);
+    return [...new Set(projectIds)]
+      .flatMap((projectId) => openProjects.get(projectId) ?? [])
+      .slice(0, MAX_RECENT_PROJECT_COUNT);
+  }, [entries, openProjects]);
+}
+
+/** Archived projects and accounts keep their names. Both are absent for another company's project. */
+export function useProjectNames(projectId: string): { projectName?: string; accountName?: string } {
+  const project = useRecordsById("projects").get(projectId);
+  const accountsById = useRecordsById("accounts");
+  return {
+    projectName: project?.name,
+    accountName: project && accountsById.get(project.accountId)?.name,
+  };
+}

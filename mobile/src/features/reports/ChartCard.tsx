@@ -1,0 +1,113 @@
+import type { DaySummary } from "@hourtide/domain";
+import { spacing } from "@hourtide/tokens";
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useToday } from "../../store";
+import {
+  Button,
+  Card,
+  ListRow,
+  Row,
+  Section,
+  SegmentedControl,
+  Sheet,
+  Text,
+  useTheme,
+} from "../../ui";
+import { formatHours } from "../entries/formatWorkedTime";
+import { BarChart } from "./BarChart";
+import { buildBars, formatBarDates, getFittingUnit, type BarUnit } from "./chartBars";
+
+const UNIT_OPTIONS = [
+  { value: "day", label: "Days" },
+  { value: "week", label: "Weeks" },
+  { value: "month", label: "Months" },
+] as const;
+
+interface ChartCardProps {
+  days: readonly DaySummary[];
+  weekStart: number;
+}
+
+/** Hours per day. A long range starts as weeks or months, and its days scroll sideways. */
+export function ChartCard({ days, weekStart }: ChartCardProps): ReactNode {
+  const { colors, tones } = useTheme();
+  const today = useToday();
+  const [chosenUnit, setChosenUnit] = useState<BarUnit | null>(null);
+  const [isListOpen, setIsListOpen] = useState(false);
+  const fittingUnit = getFittingUnit(days.length);
+  const isLongRange = fittingUnit !== "day";
+  const unit = (isLongRange && chosenUnit) || fittingUnit;
+  const bars = useMemo(() => buildBars(days, unit, weekStart), [days, unit, weekStart]);
+
+  const title = `Hours per ${unit}`;
+  const tallestBar = bars.reduce((tallest, bar) =>
+    bar.workedHundredths > tallest.workedHundredths ? bar : tallest,
+  );
+  const description = `Bar chart of hours per ${unit}. The most is ${formatHours(tallestBar.workedHundredths)}, ${formatBarDates(tallestBar, unit, today)}.`;
+
+  return (
+    <Section
+      title={title}
+      accessory={
+        <Button
+          compact
+          variant="text"
+          label="Show as list"
+          style={styles.listButton}
+          onPress={() => setIsListOpen(true)}
+        />
+      }
+    >
+      <Card>
+        {isLongRange && (
+          <SegmentedControl
+            label="Bars"
+            options={UNIT_OPTIONS}
+            value={unit}
+            onChange={setChosenUnit}
+          />
+        )}
+        <BarChart key={unit} bars={bars} unit={unit} description={description} />
+        <Row aria-hidden wrap gap="md">
+          <LegendItem label="Worked" color={tones.brand.solid} />
+          <LegendItem label="Expected" color={colors.border} />
+        </Row>
+      </Card>
+      {isListOpen && (
+        <Sheet title={title} fullHeight onClose={() => setIsListOpen(false)}>
+          <FlashList
+            tabIndex={0}
+            data={bars}
+            keyExtractor={(bar) => bar.startDate}
+            renderItem={({ item: bar }) => (
+              <ListRow
+                accessible
+                title={formatBarDates(bar, unit, today)}
+                subtitle={`${formatHours(bar.expectedHundredths)} expected`}
+                value={formatHours(bar.workedHundredths)}
+              />
+            )}
+          />
+        </Sheet>
+      )}
+    </Section>
+  );
+}
+
+function LegendItem({ label, color }: { label: string; color: string }): ReactNode {
+  return (
+    <Row>
+      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  listButton: { marginVertical: -spacing.sm },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
+});

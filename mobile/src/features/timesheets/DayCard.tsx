@@ -1,0 +1,112 @@
+import {
+  formatWeekdayDate,
+  isApprovedPortion,
+  type DaySummary,
+  type IsoDate,
+} from "@hourtide/domain";
+import type { LocalEntry } from "@hourtide/sync";
+import { spacing } from "@hourtide/tokens";
+import Plus from "lucide-react-native/icons/plus";
+import { Fragment, memo, type ReactNode } from "react";
+import { useRecordsById, useToday } from "../../store";
+import { Card, createStyles, Divider, IconButton, Pill, Row, Text } from "../../ui";
+import { EntryRow } from "../entries/EntryRow";
+import { formatHours, joinDetails } from "../entries/formatWorkedTime";
+
+interface DayCardProps {
+  day: DaySummary;
+  /** The day's counted and failed entries. */
+  entries: readonly LocalEntry[];
+  /** Absent when hours cannot be added. */
+  onAdd?: (date: IsoDate) => void;
+  onOpenEntry?: (entry: LocalEntry) => void;
+}
+
+export const DayCard = memo(function DayCard({
+  day,
+  entries,
+  onAdd,
+  onOpenEntry,
+}: DayCardProps): ReactNode {
+  const styles = useStyles();
+  const today = useToday();
+  const title = formatWeekdayDate(day.date, day.date);
+  const hasHours = day.workedHundredths > 0;
+  const isDayOff = day.expectedHundredths === 0 && entries.length === 0;
+
+  return (
+    <Card flush role="group" aria-label={title} style={isDayOff && styles.dayOff}>
+      <Row gap="xs" style={[styles.header, onAdd && styles.headerWithButton]}>
+        <Row fill wrap>
+          <Text
+            role="heading"
+            aria-level={3}
+            variant="bodyStrong"
+            color={isDayOff ? "muted" : "default"}
+          >
+            {title}
+          </Text>
+          {day.date === today && (
+            <Text variant="label" color="primary">
+              Today
+            </Text>
+          )}
+        </Row>
+        {!isDayOff && (
+          <Text
+            variant={hasHours ? "subheading" : "body"}
+            color={hasHours ? "default" : "muted"}
+            tabular
+          >
+            {formatHours(day.workedHundredths)}
+          </Text>
+        )}
+        {onAdd && (
+          <IconButton
+            icon={Plus}
+            color="primary"
+            label={`Add hours on ${title}`}
+            onPress={() => onAdd(day.date)}
+          />
+        )}
+      </Row>
+      {(day.holidayName !== null || day.leave.length > 0) && <AbsencePills day={day} />}
+      {entries.map((entry, index) => (
+        <Fragment key={entry.rowKey}>
+          <Divider inset={index > 0} />
+          <EntryRow entry={entry} onOpen={onOpenEntry} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+});
+
+function AbsencePills({ day }: { day: DaySummary }): ReactNode {
+  const styles = useStyles();
+  const leaveTypesById = useRecordsById("leaveTypes");
+  return (
+    <Row wrap gap="xs" style={styles.pills}>
+      {day.holidayName !== null && (
+        <Pill tone="info" label={joinDetails("Holiday", day.holidayName)} />
+      )}
+      {day.leave.map((portion) => (
+        <Pill
+          key={portion.part}
+          tone={isApprovedPortion(portion) ? "success" : "warning"}
+          label={joinDetails(
+            !isApprovedPortion(portion) && "Pending",
+            leaveTypesById.get(portion.request.leaveTypeId)?.name ?? "Time off",
+            portion.part !== "full" && portion.part,
+          )}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  dayOff: { backgroundColor: colors.page, boxShadow: [] },
+  header: { minHeight: 48, paddingHorizontal: spacing.md, paddingVertical: spacing.xxs },
+  headerWithButton: { paddingRight: spacing.xs },
+  pills: { paddingHorizontal: spacing.md, paddingBottom: spacing.ms },
+}));

@@ -1,0 +1,139 @@
+import {
+  addDays,
+  calculatePayrollFigures,
+  createWorkCalendar,
+  findPeriod,
+  formatDateRange,
+  getAuthority,
+  isEditableStatus,
+  listTimesheetActions,
+  summarizeDays,
+  type DaySummary,
+  type Period,
+} from "@hourtide/domain";
+import History from "lucide-react-native/icons/history";
+import { useMemo, useState, type ReactNode } from "react";
+import { useAppNavigation } from "../../navigation/routes";
+import { useCompany, useMembership, usePeriods, useRecords, useToday } from "../../store";
+import { Button, PeriodStepper, Row, Screen, StatusPill } from "../../ui";
+import { HoursSummaryCard } from "../entries/HoursSummaryCard";
+import { RangeFigures } from "../entries/RangeFigures";
+import { LoadingState } from "../team/LoadingState";
+import { RefreshErrorBanner } from "../team/RefreshErrorBanner";
+import { CopyPeriodButton } from "./CopyPeriodButton";
+import { DecisionSheet, type CommentedAction } from "./DecisionSheet";
+import { describeRelativeRange } from "./describeRange";
+import { StatusBanners } from "./StatusBanners";
+import { TimesheetActions } from "./TimesheetActions";
+import { TimesheetDays } from "./TimesheetDays";
+import { useTimesheetRecords, type TimesheetRecords } from "./useTimesheetRecords";
+
+interface TimesheetViewProps {
+  userId: string;
+  period: Period;
+  /** Adds a header with a back button, for a screen that covers the tabs. */
+  hasHeader?: boolean;
+  onChangePeriod: (period: Period) => void;
+}
+
+function useDaySummaries(records: TimesheetRecords | null): DaySummary[] {
+  const company = useCompany();
+  const holidays = useRecords("companyHolidays");
+  return useMemo(() => {
+    if (!records || !company) return [];
+    const calendar = createWorkCalendar(company, records.owner, holidays);
+    return summarizeDays(records.timesheet, { ...records, calendar });
+  }, [records, company, holidays]);
+}
+
+/** One person's timesheet, for its owner and for whoever reviews it. */
+export function TimesheetView({
+  userId,
+  period,
+  hasHeader,
+  onChangePeriod,
+}: TimesheetViewProps): ReactNode {
+  const navigation = useAppNavigation();
+  const viewer = useMembership();
+  const today = useToday();
+  const periods = usePeriods();
+  const { records, error, refetch } = useTimesheetRecords(userId, period);
+  const days = useDaySummaries(records);
+  const [commentedAction, setCommentedAction] = useState<CommentedAction | null>(null);
+
+  const title = hasHeader ? "Timesheet" : undefined;
+  const previousPeriod = findPeriod(periods, addDays(period.startDate, -1));
+  const nextPeriod = findPeriod(periods, addDays(period.endDate, 1));
+  const stepper = (
+    <PeriodStepper
+      title={formatDateRange(period, today)}
+      subtitle={describeRelativeRange(period, today)}
+      hasPrevious={previousPeriod !== undefined}
+      hasNext={nextPeriod !== undefined}
+      onStep={(direction) =>
+        onChangePeriod((direction < 0 ? previousPeriod : nextPeriod) ?? period)
+      }
+    />
+  );
+
+  if (!records) {
+    return (
+      <Screen title={title} onRefresh={refetch}>
+        {stepper}
+        <LoadingState error={error} errorTitle="Couldn't load this timesheet" rowCount={5} />
+      </Screen>
+    );
+  }
+
+  const { owner, timesheet, failedEntries } = records;
+  const authority = getAuthority(viewer, owner);
+  const actions = listTimesheetActions(timesheet.status, authority);
+  const figures = calculatePayrollFigures(days);
+  const canCopy = authority.isOwner && isEditableStatus(timesheet.status);
+  return (
+    <Screen
+      title={title}
+      subtitle={owner.displayName}
+      onRefresh={refetch}
+      footer={
+        actions.length > 0 && (
+          <TimesheetActions
+            timesheet={timesheet}
+            figures={figures}
+            actions={actions}
+            onRequestComment={setCommentedAction}
+          />
+        )
+      }
+    >
+      {stepper}
+      <RefreshErrorBanner data={records} error={error} />
+      <StatusBanners timesheet={timesheet} owner={owner} />
+      <HoursSummaryCard figures={figures} accessory={<StatusPill status={timesheet.status} />}>
+        <RangeFigures figures={figures} failedCount={failedEntries.length} />
+        <Row wrap>
+          {canCopy && previousPeriod && (
+            <CopyPeriodButton records={records} days={days} previousPeriod={previousPeriod} />
+          )}
+          <Button
+            compact
+            variant="outline"
+            icon={History}
+            label="History"
+            onPress={() => navigation.navigate("TimesheetHistory", { timesheetId: timesheet.id })}
+          />
+        </Row>
+      </HoursSummaryCard>
+      <TimesheetDays records={records} days={days} authority={authority} />
+      {commentedAction && (
+        <DecisionSheet
+          action={commentedAction}
+          timesheet={timesheet}
+          ownerName={owner.displayName}
+          authority={authority}
+          onClose={() => setCommentedAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}

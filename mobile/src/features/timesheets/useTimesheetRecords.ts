@@ -1,0 +1,117 @@
+import {
+  fetchEntriesInRange,
+  fetchLeaveInRange,
+  fetchRecord,
+  fetchTimesheet,
+  type Client,
+} from "@hourtide/client";
+import {
+  createOpenTimesheet,
+  getTimesheetId,
+  RefusalError,
+  type LeaveRequest,
+  type Membership,
+  type Period,
+  type TimeEntry,
+  type Timesheet,
+} from "@hourtide/domain";
+import { overlayEntries, type EntryView } from "@hourtide/sync";
+import { skipToken, useQuery, type QueryKey } from "@tanstack/react-query";
+import { useMemo } from "react";
+import {
+  useClient,
+  useEntries,
+  useMemberEntries,
+  useMembership,
+  useRecords,
+  useRecordsById,
+} from "../../store";
+import { EMPTY_RANGE } from "../entries/useOwnDays";
+import { useTeamQueryKey } from "../team/teamCache";
+
+/** One person's timesheet with the hours and leave of its period. */
+export interface TimesheetRecords extends EntryView {
+  owner: Membership;
+  timesheet: Timesheet;
+  leaveRequests: readonly LeaveRequest[];
+}
+
+export interface MemberTimesheet extends Omit<TimesheetRecords, keyof EntryView> {
+  confirmedEntries: TimeEntry[];
+}
+
+interface TimesheetRecordsResult {
+  /** Null until every record is loaded. */
+  records: TimesheetRecords | null;
+  error?: unknown;
+  /** Absent for the user's own records, which stay current by themselves. */
+  refetch?: () => Promise<unknown>;
+}
+
+/** Returns a function that gives the query key of a member's timesheet with its entries. */
+export function useMemberTimesheetKey(): (userId: string, periodId?: string) => QueryKey {
+  const keyPrefix = useTeamQueryKey("timeEntries", "timesheet");
+  return (userId, periodId) => [...keyPrefix, userId, periodId];
+}
+
+async function fetchMemberTimesheet(
+  client: Client,
+  companyId: string,
+  userId: string,
+  period: Period,
+): Promise<MemberTimesheet> {
+  const [timesheet, owner, confirmedEntries, leaveRequests] = await Promise.all([
+    fetchTimesheet(client, companyId, userId, period),
+    fetchRecord(client, companyId, "memberships", userId),
+    fetchEntriesInRange(client, companyId, [userId], period),
+    fetchLeaveInRange(client, companyId, [userId], period),
+  ]);
+  if (!owner) throw new RefusalError("not-found");
+  return { owner, timesheet, confirmedEntries, leaveRequests };
+}
+
+function useOwnRecords(period: Period | undefined): TimesheetRecords | null {
+  const owner = useMembership();
+  const timesheetsById = useRecordsById("timesheets");
+  const leaveRequests = useRecords("leaveRequests");
+  const { entries, failedEntries, isComplete } = useEntries(period ?? EMPTY_RANGE);
+  return useMemo(() => {
+    if (!period || !isComplete) return null;
+    const timesheet =
+      timesheetsById.get(getTimesheetId(owner.userId, period.id)) ??
+      createOpenTimesheet(owner.userId, period);
+    return { owner, timesheet, entries, failedEntries, leaveRequests };
+  }, [period, isComplete, timesheetsById, owner, entries, failedEntries, leaveRequests]);
+}
+
+function useMemberRecords(userId: string, period: Period | undefined): TimesheetRecordsResult {
+  const client = useClient();
+  const { companyId } = useMembership();
+  const queuedEntries = useMemberEntries();
+  const getQueryKey = useMemberTimesheetKey();
+  const { data, error, refetch } = useQuery({
+    queryKey: getQueryKey(userId, period?.id),
+    queryFn: period ? () => fetchMemberTimesheet(client, companyId, userId, period) : skipToken,
+    staleTime: 0,
+  });
+  const records = useMemo(() => {
+    if (!data) return null;
+    const memberEntries = queuedEntries.filter((entry) => entry.userId === userId);
+    return {
+      ...data,
+      ...overlayEntries(companyId, data.timesheet, data.confirmedEntries, memberEntries),
+    };
+  }, [data, queuedEntries, companyId, userId]);
+  return { records, error, refetch };
+}
+
+/** Reads the user's own timesheet from the local copy, and anyone else's from the server. */
+export function useTimesheetRecords(
+  userId: string,
+  period: Period | undefined,
+): TimesheetRecordsResult {
+  const isOwner = useMembership().userId === userId;
+  const ownRecords = useOwnRecords(isOwner ? period : undefined);
+  const memberResult = useMemberRecords(userId, isOwner ? undefined : period);
+  return isOwner ? { records: ownRecords } : memberResult;
+}

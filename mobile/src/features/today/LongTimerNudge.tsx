@@ -1,0 +1,21 @@
+import { LONG_TIMER_MILLISECONDS } from "@hourtide/domain";
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import type { ReactNode } from "react";
+import { useAppNavigation } from "../../navigation/routes";
+import { MILLISECONDS_PER_MINUTE, useElapsedMilliseconds } from "../timer/useElapsedMilliseconds";
+import { Nudge } from "./Nudge";
+
+export function LongTimerNudge({ startedAt }: { startedAt: number }): ReactNode {
+  const navigation = useAppNavigation();
+  const milliseconds = useElapsedMilliseconds(startedAt, MILLISECONDS_PER_MINUTE);
+  if (milliseconds <= LONG_TIMER_MILLISECONDS) return null;
+  return (
+    <Nudge
+      icon={AlarmClock}
+      tone="warning"
+      title="Still working?"
+      message="The timer has run for more than 12 hours."
+      onPress={() => navigation.navigate("Timer")}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import {
+  calculatePayrollFigures,
+  getWeekday,
+  getWeekdayName,
+  type DaySummary,
+} from "@hourtide/domain";
+import { opacities, radii, spacing } from "@hourtide/tokens";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { useAppNavigation } from "../../navigation/routes";
+import { useToday } from "../../store";
+import { createStyles, Text } from "../../ui";
+import { formatHours } from "../entries/formatWorkedTime";
+
+/** The week at a glance. It opens the weekly report. */
+export function WeekBars({ days }: { days: readonly DaySummary[] }): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const maxHundredths = Math.max(
+    1,
+    ...days.flatMap((day) => [day.workedHundredths, day.expectedHundredths]),
+  );
+  return (
+    <Pressable
+      role="button"
+      aria-label={`This week: ${formatHours(calculatePayrollFigures(days).workedHundredths)}`}
+      accessibilityHint="Opens the weekly report"
+      onPress={() => navigation.navigate("Reports")}
+      style={({ pressed }) => [styles.week, pressed && styles.pressed]}
+    >
+      {days.map(({ date, workedHundredths }) => (
+        <View key={date} aria-hidden style={styles.day}>
+          <View style={styles.track}>
+            <View
+              style={[
+                styles.bar,
+                date !== today && styles.otherDayBar,
+                { height: `${(workedHundredths / maxHundredths) * 100}%` },
+              ]}
+            />
+          </View>
+          <Text
+            variant="micro"
+            color={date === today ? "primary" : "muted"}
+            maxFontSizeMultiplier={1.2}
+          >
+            {getWeekdayName(getWeekday(date)).charAt(0)}
+          </Text>
+        </View>
+      ))}
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones }) => ({
+  week: { flexGrow: 1, minWidth: 105, maxWidth: 154, flexDirection: "row", paddingTop: spacing.xs },
+  day: { flex: 1, alignItems: "center", gap: spacing.xs },
+  track: {
+    width: 10,
+    height: 50,
+    justifyContent: "flex-end",
+    overflow: "hidden",
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceMuted,
+  },
+  bar: { borderRadius: radii.full, backgroundColor: tones.brand.solid },
+  otherDayBar: { opacity: 0.5 },
+  pressed: { opacity: opacities.pressed },
+}));
