@@ -1,9 +1,10 @@
-import { formatDays, formatLeaveYear } from "@hourtide/domain";
+import { formatLeaveYear } from "@hourtide/domain";
 import { radii, spacing, type Tone } from "@hourtide/tokens";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Card, FigureRow, Icon, Row, Stack, Text, createStyles, useTheme } from "../../ui";
+import { describeDaysLeft } from "./describeDaysLeft";
 import type { LeaveTypeBalance } from "./useBalances";
 
 const USAGE_PARTS = [
@@ -22,8 +23,7 @@ export function BalanceCard({ balance, onPress, style }: BalanceCardProps): Reac
   const styles = useStyles();
   const { tones } = useTheme();
   const { leaveType, leaveYear, entitled, left } = balance;
-  const isOverdrawn = left.lessThan(0);
-  const headline = `${formatDays(left.abs())} ${isOverdrawn ? "over" : "left"}`;
+  const headline = describeDaysLeft(left);
   const usage = USAGE_PARTS.map(({ field, label, tone }) => ({
     label,
     days: balance[field],
@@ -52,7 +52,7 @@ export function BalanceCard({ balance, onPress, style }: BalanceCardProps): Reac
           <Text variant="label" color="muted" numberOfLines={1}>
             {leaveType.name} · {formatLeaveYear(leaveYear)}
           </Text>
-          <Text variant="title" color={isOverdrawn ? "danger" : "default"}>
+          <Text variant="title" color={left.lessThan(0) ? "warning" : "default"}>
             {headline}
           </Text>
         </Stack>

@@ -25,6 +25,7 @@ import {
 import { LeaveCard } from "../leave/LeaveCard";
 import { useOwnMember } from "../team/useMember";
 import { BalanceCard } from "./BalanceCard";
+import { describeDaysLeft } from "./describeDaysLeft";
 import { useBalances, type LeaveTypeBalance } from "./useBalances";
 
 export function BalanceDetailScreen({ route }: ScreenProps<"BalanceDetail">): ReactNode {
@@ -47,7 +48,7 @@ function formatSignedDays(days: Decimal): string {
 }
 
 function BalanceDetail({ balance }: { balance: LeaveTypeBalance }): ReactNode {
-  const { leaveType, leaveYear, lines, left, upcomingLapse } = balance;
+  const { leaveType, leaveYear, lines, left, leftAtYearEnd, upcomingLapse } = balance;
   const today = useToday();
   const absences = listAbsences([useOwnMember()], useRecords("leaveRequests"), leaveYear).filter(
     ({ request }) => request.leaveTypeId === leaveType.id,
@@ -83,6 +84,12 @@ function BalanceDetail({ balance }: { balance: LeaveTypeBalance }): ReactNode {
           ))}
           <Divider />
           <LineRow label="Left" value={formatDays(left).replace("-", "−")} variant="subheading" />
+          {leftAtYearEnd && (
+            <Text variant="caption" color="muted">
+              You earn days each month. With no further requests, you end the leave year with{" "}
+              {describeDaysLeft(leftAtYearEnd)}.
+            </Text>
+          )}
         </Card>
       </Section>
     </SectionListScreen>

@@ -1,4 +1,5 @@
 import { calculateBalance, type Balance, type LeaveType } from "@hourtide/domain";
+import type Decimal from "decimal.js";
 import { useMemo } from "react";
 import {
   useCompany,
@@ -11,6 +12,8 @@ import {
 
 export interface LeaveTypeBalance extends Balance {
   leaveType: LeaveType;
+  /** For a monthly allowance: `left` once all of the year's days are earned. */
+  leftAtYearEnd: Decimal | undefined;
 }
 
 /** The user's balances for the current leave year, largest entitlement first, from the local copy. */
@@ -28,11 +31,14 @@ export function useBalances(): LeaveTypeBalance[] {
     return leaveTypes
       .filter(({ active }) => active)
       .flatMap((leaveType) => {
-        const balance = calculateBalance(
-          { company, member, leaveType, leaveRequests, calendar },
-          today,
-        );
-        return balance ? [{ ...balance, leaveType }] : [];
+        const input = { company, member, leaveType, leaveRequests, calendar };
+        const balance = calculateBalance(input, today);
+        if (!balance) return [];
+        const isMonthly = leaveType.allowance?.accrual === "monthly";
+        const closingBalance = isMonthly
+          ? calculateBalance(input, balance.leaveYear.endDate)
+          : null;
+        return [{ ...balance, leaveType, leftAtYearEnd: closingBalance?.left }];
       })
       .sort(
         (first, second) =>

@@ -1,4 +1,11 @@
-import { containsDate, countLeaveDays, groupBy, type IsoDate } from "@hourtide/domain";
+import {
+  containsDate,
+  countDayParts,
+  countLeaveDays,
+  groupBy,
+  type DayPart,
+  type IsoDate,
+} from "@hourtide/domain";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useIsDownloaded, useToday, useWorkCalendar } from "../../store";
@@ -27,7 +34,13 @@ const LEGEND: LegendItem[] = [
 ];
 
 function describeItem(item: CalendarItem): string {
-  return item.kind === "leave" ? `${item.record.decision} time off` : item.record.name;
+  if (item.kind !== "leave") return item.record.name;
+  return `${item.record.decision} ${item.part === "full" ? "time" : item.part} off`;
+}
+
+function getLeaveCaption(parts: DayPart[]): string | undefined {
+  if (parts.length === 0) return undefined;
+  return countDayParts(parts).lessThan(1) ? "½ off" : "off";
 }
 
 export function HolidaysScreen(): ReactNode {
@@ -43,12 +56,12 @@ export function HolidaysScreen(): ReactNode {
 
   function getDayAppearance(date: IsoDate): DayAppearance {
     const dayItems = itemsByDate.get(date) ?? [];
+    const leaveItems = dayItems.filter((item) => item.kind === "leave");
     const kinds = dayItems.map(({ kind }) => kind);
     return {
       descriptions: dayItems.map(describeItem),
-      highlight: getLeaveHighlight(
-        dayItems.flatMap((item) => (item.kind === "leave" ? item.record : [])),
-      ),
+      highlight: getLeaveHighlight(leaveItems.map(({ record }) => record)),
+      caption: getLeaveCaption(leaveItems.map(({ part }) => part)),
       muted: !isWorkingDay(date),
       markers: (
         <>

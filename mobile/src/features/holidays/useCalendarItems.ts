@@ -3,6 +3,7 @@ import {
   listAbsences,
   type CompanyHoliday,
   type DateRange,
+  type DayPart,
   type IsoDate,
   type LeaveRequest,
 } from "@hourtide/domain";
@@ -15,7 +16,7 @@ import { useOwnMember } from "../team/useMember";
 export type CalendarItem = { date: IsoDate } & (
   | { kind: "company"; record: CompanyHoliday }
   | { kind: "personal"; record: LocalHoliday }
-  | { kind: "leave"; record: LeaveRequest }
+  | { kind: "leave"; record: LeaveRequest; part: DayPart }
 );
 
 /** Every company and personal holiday, and the user's leave within `month`, by date. */
@@ -34,7 +35,9 @@ export function useCalendarItems(month: DateRange): CalendarItem[] {
       items.push({ kind: "personal", date: record.date, record });
     }
     for (const { request, portions } of listAbsences([member], requests, month)) {
-      for (const { date } of portions) items.push({ kind: "leave", date, record: request });
+      for (const { date, part } of portions) {
+        items.push({ kind: "leave", date, part, record: request });
+      }
     }
     return items.sort((first, second) => compareKeys(first.date, second.date));
   }, [member, companyHolidays, personalHolidays, requests, month]);

@@ -33,7 +33,8 @@ export function CancelFromDateSheet({
   const today = useToday();
   const form = useForm({
     resolver: zodResolver(createPartialCancelFormSchema(request)),
-    defaultValues: { fromDate: canCancelFrom(request, today) ? today : request.endDate },
+    // With a default date, a double tap on the button that opens the sheet could cancel days.
+    defaultValues: { fromDate: "" },
     mode: "onChange",
   });
   const fromDate = useWatch({ control: form.control, name: "fromDate" });

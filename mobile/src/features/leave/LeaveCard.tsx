@@ -38,7 +38,7 @@ export function LeaveCard({ request, days, ownerName, children }: LeaveCardProps
       style={styles.card}
       onPress={() => navigation.push("LeaveDetail", { requestId: request.id })}
     >
-      <Row gap="ms">
+      <Row gap="ms" style={styles.summary}>
         {ownerName ? (
           <Avatar name={ownerName} />
         ) : (
@@ -63,5 +63,6 @@ export function LeaveCard({ request, days, ownerName, children }: LeaveCardProps
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.ms },
+  summary: { alignItems: "flex-start" },
   title: { flexShrink: 1 },
 });

@@ -5,8 +5,6 @@ import { Icon, Row, Stack, Text } from "../../ui";
 import { LeaveCard } from "../leave/LeaveCard";
 import type { Member } from "./useMember";
 
-const MAX_NAMED_OVERLAP_COUNT = 2;
-
 interface AbsenceCardProps {
   owner: Member;
   request: LeaveRequest;
@@ -15,13 +13,13 @@ interface AbsenceCardProps {
 }
 
 function describeOverlaps(names: readonly string[]): string {
-  const unnamedCount = names.length - MAX_NAMED_OVERLAP_COUNT;
-  const listedNames = names.slice(0, MAX_NAMED_OVERLAP_COUNT).join(", ");
-  return `Also away: ${listedNames}${unnamedCount > 0 ? ` and ${unnamedCount} more` : ""}`;
+  const label = names.length === 1 ? "Also away" : `${names.length} others away`;
+  return `${label}: ${names.join(", ")}`;
 }
 
 /** A team member's request. */
 export function AbsenceCard({ owner, request, overlapNames = [] }: AbsenceCardProps): ReactNode {
+  const overlapColor = request.decision === "pending" ? "warning" : "muted";
   return (
     <LeaveCard
       request={request}
@@ -30,9 +28,9 @@ export function AbsenceCard({ owner, request, overlapNames = [] }: AbsenceCardPr
     >
       {overlapNames.length > 0 && (
         <Row>
-          <Icon icon={Users} size="sm" color="warning" />
+          <Icon icon={Users} size="sm" color={overlapColor} />
           <Stack fill>
-            <Text variant="caption" color="warning">
+            <Text variant="caption" color={overlapColor} numberOfLines={2}>
               {describeOverlaps(overlapNames)}
             </Text>
           </Stack>

@@ -1,4 +1,4 @@
-import { formatDateRange, formatHundredths, REFUSAL_MESSAGES } from "@hourtide/domain";
+import { formatDateRange, REFUSAL_MESSAGES } from "@hourtide/domain";
 import { spacing } from "@hourtide/tokens";
 import { FlashList } from "@shopify/flash-list";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useToday } from "../../store";
 import { Button, Icon, ListRow, Sheet, Text } from "../../ui";
+import { formatHours } from "../entries/formatWorkedTime";
 import type { ApprovalResult } from "./useApproveTimesheets";
 
 const MAX_UNVIRTUALIZED_ROW_COUNT = 8;
@@ -54,7 +55,7 @@ function ResultRow({ result }: { result: ApprovalResult }): ReactNode {
       accessible
       leading={<Icon icon={refusal ? CircleAlert : CircleCheck} size="lg" color={tone} />}
       title={ownerName}
-      subtitle={`${dates} · ${formatHundredths(timesheet.totalHundredths)} h`}
+      subtitle={`${dates} · ${formatHours(timesheet.totalHundredths)}`}
       trailing={
         !refusal && (
           <Text variant="label" color={tone}>

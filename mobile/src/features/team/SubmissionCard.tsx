@@ -1,9 +1,9 @@
-import { formatHundredths } from "@hourtide/domain";
 import { spacing } from "@hourtide/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { Card, Checkbox, ListRow, Text } from "../../ui";
+import { formatHours } from "../entries/formatWorkedTime";
 import type { Submission } from "./useTimesheetQueue";
 
 interface SubmissionCardProps {
@@ -16,7 +16,7 @@ interface SubmissionCardProps {
 function describeDifference(differenceHundredths: number): string {
   if (differenceHundredths === 0) return "As expected";
   const direction = differenceHundredths < 0 ? "under" : "over";
-  return `${formatHundredths(Math.abs(differenceHundredths))} h ${direction} expected`;
+  return `${formatHours(Math.abs(differenceHundredths))} ${direction} expected`;
 }
 
 export function SubmissionCard({
@@ -27,7 +27,7 @@ export function SubmissionCard({
 }: SubmissionCardProps): ReactNode {
   const navigation = useAppNavigation();
   const { id: timesheetId, totalHundredths } = timesheet;
-  const hours = `${formatHundredths(totalHundredths)} h`;
+  const hours = formatHours(totalHundredths);
   const isAsExpected = expectedHundredths === undefined || expectedHundredths === totalHundredths;
   const comparison =
     expectedHundredths === undefined

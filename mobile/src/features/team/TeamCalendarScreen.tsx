@@ -11,7 +11,6 @@ import {
   Banner,
   MonthCalendar,
   SectionListScreen,
-  Text,
   useMonthSelection,
   type DayAppearance,
   type LegendItem,
@@ -62,16 +61,8 @@ export function TeamCalendarScreen(): ReactNode {
       ],
       highlight,
       muted: !calendar.isWorkingDay(date),
-      markers: (
-        <>
-          {holidayName && <HolidayMarker kind="company" />}
-          {highlight && (
-            <Text variant="micro" color={highlight.tone} allowFontScaling={false} numberOfLines={1}>
-              {awayCount} off
-            </Text>
-          )}
-        </>
-      ),
+      markers: holidayName !== null && <HolidayMarker kind="company" />,
+      caption: awayCount > 0 ? `${awayCount} off` : undefined,
     };
   }
 

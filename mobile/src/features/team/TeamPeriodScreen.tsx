@@ -42,10 +42,8 @@ export function TeamPeriodScreen(): ReactNode {
   return <TeamPeriodList period={period} onDateChange={setDate} />;
 }
 
-function describeProgress(memberPeriods: readonly MemberPeriod[]): string | undefined {
-  if (memberPeriods.length === 0) return undefined;
-  const submitted = memberPeriods.filter(({ timesheet }) => !isEditableStatus(timesheet.status));
-  return `${submitted.length} of ${memberPeriods.length} submitted`;
+function isSubmitted({ timesheet }: MemberPeriod): boolean {
+  return !isEditableStatus(timesheet.status);
 }
 
 interface TeamPeriodListProps {
@@ -61,6 +59,8 @@ function TeamPeriodList({ period, onDateChange }: TeamPeriodListProps): ReactNod
   const teamPeriod = useTeamPeriod(period);
   const reminder = useRemindMembers(period.id);
   const memberPeriods = teamPeriod.data ?? [];
+  const submittedPeriods = memberPeriods.filter(isSubmitted);
+  const unsubmittedPeriods = memberPeriods.filter((item) => !isSubmitted(item));
   const periodIndex = periods.indexOf(period);
 
   function canRemind({ member, timesheet }: MemberPeriod): boolean {
@@ -72,7 +72,7 @@ function TeamPeriodList({ period, onDateChange }: TeamPeriodListProps): ReactNod
     <ListScreen
       title={TITLE}
       onRefresh={refreshTeam}
-      data={memberPeriods}
+      data={[...unsubmittedPeriods, ...submittedPeriods]}
       keyExtractor={({ member }) => member.userId}
       renderItem={({ item }) => (
         <MemberPeriodCard
@@ -109,7 +109,9 @@ function TeamPeriodList({ period, onDateChange }: TeamPeriodListProps): ReactNod
     >
       <PeriodStepper
         title={formatDateRange(period, today)}
-        subtitle={describeProgress(memberPeriods)}
+        subtitle={
+          teamPeriod.data && `${submittedPeriods.length} of ${memberPeriods.length} submitted`
+        }
         hasPrevious={periodIndex > 0}
         hasNext={periodIndex < periods.length - 1}
         onStep={(direction) => onDateChange((periods[periodIndex + direction] ?? period).startDate)}

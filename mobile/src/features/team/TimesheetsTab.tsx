@@ -1,4 +1,4 @@
-import { formatDateRange, formatHundredths, groupBy } from "@hourtide/domain";
+import { formatDateRange, groupBy, sumBy } from "@hourtide/domain";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Users from "lucide-react-native/icons/users";
 import { useState, type ReactNode } from "react";
@@ -15,6 +15,7 @@ import {
   useConfirm,
   type ListSection,
 } from "../../ui";
+import { formatHours } from "../entries/formatWorkedTime";
 import { ApprovalResultsSheet } from "./ApprovalResultsSheet";
 import { LoadingState } from "./LoadingState";
 import { RefreshErrorBanner } from "./RefreshErrorBanner";
@@ -24,15 +25,12 @@ import { useApproveTimesheets } from "./useApproveTimesheets";
 import { useTimesheetQueue, type Submission } from "./useTimesheetQueue";
 
 function describeSubmissions(submissions: readonly Submission[]): string {
-  const totalHundredths = submissions.reduce(
-    (sum, { timesheet }) => sum + timesheet.totalHundredths,
-    0,
-  );
+  const totalHundredths = sumBy(submissions, ({ timesheet }) => timesheet.totalHundredths);
   const differingCount = submissions.filter(
     ({ timesheet, expectedHundredths }) =>
       expectedHundredths !== undefined && expectedHundredths !== timesheet.totalHundredths,
   ).length;
-  const total = `${formatHundredths(totalHundredths)} h in total.`;
+  const total = `${formatHours(totalHundredths)} in total.`;
   if (differingCount === 0) return total;
   const subject =
     differingCount === 1 ? "1 timesheet differs" : `${differingCount} timesheets differ`;

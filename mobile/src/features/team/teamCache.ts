@@ -16,7 +16,7 @@ export function useTeamQueryKey(collectionName: CollectionName, ...filters: unkn
   return [...TEAM_QUERY_KEY, useMembership().companyId, collectionName, ...filters];
 }
 
-/** Returns a function that refetches the mounted team queries. */
+/** Returns a function that refetches the mounted team queries, or only the stale ones. */
 export function useRefreshTeam(): (filter?: { stale: true }) => Promise<void> {
   const queryClient = useQueryClient();
   return useCallback(

@@ -1,4 +1,4 @@
-import { MAX_BATCH_SIZE, splitIntoChunks, type Membership } from "@hourtide/domain";
+import { MAX_BATCH_SIZE, splitIntoChunks, sumBy, type Membership } from "@hourtide/domain";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useClient, useMembership } from "../../store";
 import { showErrorToast, showToast } from "../../ui";
@@ -30,7 +30,7 @@ export function useRemindMembers(
           client.callOperation("remindMembers", { companyId, periodId, userIds }),
         ),
       );
-      return replies.reduce((total, { remindedCount }) => total + remindedCount, 0);
+      return sumBy(replies, ({ remindedCount }) => remindedCount);
     },
     onSuccess: showReminderToast,
     onError: showErrorToast,

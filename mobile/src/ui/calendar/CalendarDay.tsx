@@ -22,6 +22,8 @@ export interface DayAppearance {
   muted?: boolean;
   /** Drawn under the number. */
   markers?: ReactNode;
+  /** A few characters that follow `markers`. */
+  caption?: string;
 }
 
 interface CalendarDayProps extends DayAppearance {
@@ -45,7 +47,8 @@ function getNumberColor({ isToday, highlight, muted }: CalendarDayProps): Conten
 }
 
 export function CalendarDay(props: CalendarDayProps): ReactNode {
-  const { date, descriptions, highlight, muted, markers, isToday, isSelected, onPress } = props;
+  const { date, descriptions, highlight, muted, markers, caption, isToday, isSelected, onPress } =
+    props;
   const theme = useTheme();
   const styles = useStyles();
   const label = [formatDateAs(date, "dddd D MMMM"), isToday && "today", ...descriptions];
@@ -73,7 +76,19 @@ export function CalendarDay(props: CalendarDayProps): ReactNode {
         >
           {Number(date.slice(-2))}
         </Text>
-        <View style={styles.markers}>{markers}</View>
+        <View style={styles.markers}>
+          {markers}
+          {caption ? (
+            <Text
+              variant="micro"
+              color={highlight?.tone}
+              allowFontScaling={false}
+              numberOfLines={1}
+            >
+              {caption}
+            </Text>
+          ) : null}
+        </View>
       </View>
     </Pressable>
   );
