@@ -22,6 +22,10 @@ function getActorFields(callerKind) {
     : {};
 }
 
+function buildRangeRequest({ today }) {
+  return { range: { startDate: today, endDate: today } };
+}
+
 async function submitTimesheet(company) {
   await company.setTimesheetStatus(company.employee, company.previousPeriod, "submitted");
   return readTarget(company, company.employee, company.previousPeriod);
@@ -226,6 +230,27 @@ export const OPERATION_SAMPLES = {
     callers: ADMINISTRATORS,
     buildRequest: ({ today }) => ({
       holiday: { id: randomUUID(), date: today, name: "Founders' Day", active: false },
+    }),
+  },
+
+  getOverview: {
+    callers: ADMINISTRATORS,
+    buildRequest: ({ currentPeriod }) => ({ periodId: currentPeriod.id }),
+  },
+  listPayroll: { callers: ADMINISTRATORS, buildRequest: buildRangeRequest },
+  listLockChanges: { callers: ADMINISTRATORS, buildRequest: buildRangeRequest },
+  listHours: { callers: ADMINISTRATORS, buildRequest: buildRangeRequest },
+  listEntries: { callers: ADMINISTRATORS, buildRequest: buildRangeRequest },
+  listLeave: { callers: ADMINISTRATORS, buildRequest: buildRangeRequest },
+  listPendingLeave: { callers: ADMINISTRATORS, buildRequest: () => ({}) },
+  listBalances: { callers: ADMINISTRATORS, buildRequest: ({ today }) => ({ date: today }) },
+  recordExport: {
+    callers: ADMINISTRATORS,
+    buildRequest: (company) => ({
+      ...buildRangeRequest(company),
+      kind: "payroll-summary",
+      format: "csv",
+      rowCount: 4,
     }),
   },
 

@@ -7,14 +7,18 @@ import {
   groupBy,
   indexById,
   isStoredTotalExact,
+  listLockDifferences,
+  listPayrollItems,
   reportEntrySchema,
   reportPersonSchema,
   timesheetSchema,
   type DateRange,
   type Membership,
-  type OperationReply,
   type ParsedRequest,
   type PayrollRecords,
+  type PayrollRow,
+  type ReportPage,
+  type Timesheet,
 } from "@hourtide/domain";
 import { CompanyReader } from "../platform/companyStore";
 import { loadReportPeriods, type ReportPeriods } from "./loadReportPeriods";
@@ -25,21 +29,26 @@ const PERSON_DAYS_PER_PAGE = 12_000;
 
 const storedTimesheetSchema = timesheetSchema.omit({ changedAt: true, lastEvent: true });
 
-/** Returns every member's timesheet of every period, and the entries that their totals need. */
+type TimesheetFilter = (timesheet: Pick<Timesheet, "lockedFigures">) => boolean;
+
+/** Returns the members' timesheets of `periods`, and the entries that their totals need. */
 async function loadWorkedTime(
   reader: CompanyReader,
   members: readonly Membership[],
   range: DateRange,
   { periods, periodsRange }: ReportPeriods,
+  includesTimesheet: TimesheetFilter,
 ): Promise<Pick<PayrollRecords, "timesheets" | "entries">> {
   const storedByUserId = await loadTimesheets(reader, storedTimesheetSchema, members, periodsRange);
   const storedById = indexById([...storedByUserId.values()].flat());
-  const timesheets = periods.flatMap((period) =>
-    members.map(
-      ({ userId }) =>
-        storedById.get(getTimesheetId(userId, period.id)) ?? createOpenTimesheet(userId, period),
-    ),
-  );
+  const timesheets = periods
+    .flatMap((period) =>
+      members.map(
+        ({ userId }) =>
+          storedById.get(getTimesheetId(userId, period.id)) ?? createOpenTimesheet(userId, period),
+      ),
+    )
+    .filter(includesTimesheet);
   const untotalledByPeriodId = groupBy(
     timesheets.filter((timesheet) => !isStoredTotalExact(timesheet, range)),
     ({ periodId }) => periodId,
@@ -57,11 +66,10 @@ async function loadWorkedTime(
   return { timesheets, entries: entryLists.flat() };
 }
 
-export async function listPayroll({
-  companyId,
-  range,
-  cursor,
-}: ParsedRequest<"listPayroll">): Promise<OperationReply<"listPayroll">> {
+async function loadPayrollPage(
+  { companyId, range, cursor }: ParsedRequest<"listPayroll">,
+  includesTimesheet: TimesheetFilter,
+): Promise<ReportPage<PayrollRow>> {
   const reader = new CompanyReader(companyId);
   const [company, holidays, reportPeriods] = await Promise.all([
     reader.getCompany(),
@@ -88,4 +96,24 @@ export async function listPayroll({
       )
       .filter((row) => belongsInPayroll(row, range));
   });
+}
+
+export function listPayroll(
+  request: ParsedRequest<"listPayroll">,
+): Promise<ReportPage<PayrollRow>> {
+  return loadPayrollPage(request, () => true);
+}
+
+export async function listLockChanges(
+  request: ParsedRequest<"listLockChanges">,
+): Promise<ReportPage<PayrollRow>> {
+  const [page, leaveTypes] = await Promise.all([
+    loadPayrollPage(request, ({ lockedFigures }) => lockedFigures !== null),
+    new CompanyReader(request.companyId).list("leaveTypes"),
+  ]);
+  const items = listPayrollItems(leaveTypes);
+  const rows = page.rows.filter(({ timesheets }) =>
+    timesheets.some(({ lock }) => listLockDifferences(lock, items).length > 0),
+  );
+  return { ...page, rows };
 }

@@ -4,12 +4,13 @@ import { listBalances } from "./listBalances";
 import { listEntries } from "./listEntries";
 import { listHours } from "./listHours";
 import { listLeave, listPendingLeave } from "./listLeave";
-import { listPayroll } from "./listPayroll";
+import { listLockChanges, listPayroll } from "./listPayroll";
 import { recordExport } from "./recordExport";
 
 export const reportHandlers: Handlers<"reports"> = {
   getOverview,
   listPayroll,
+  listLockChanges,
   listHours,
   listEntries,
   listBalances,

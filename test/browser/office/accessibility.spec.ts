@@ -1,9 +1,11 @@
 import { expect, expectAccessible, test } from "../../support/browser";
+import { IMPORT_TOURS } from "./importTours";
 import { openDialog, openPage } from "./pageActions";
+import { PAYROLL_TOURS } from "./payrollTours";
 import { SETUP_TOURS } from "./setupTours";
 import type { Tour } from "./tours";
 
-const TOURS: Record<string, Tour> = { ...SETUP_TOURS };
+const TOURS: Record<string, Tour> = { ...SETUP_TOURS, ...IMPORT_TOURS, ...PAYROLL_TOURS };
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
@@ -14,9 +16,10 @@ async function expectAccessibleInBothSchemes(page) {
   }
 }
 
+/** A focusable region, such as the calendar, scrolls sideways by design. */
 function listClippedElements(page) {
   return page
-    .locator("body *:not(svg *)")
+    .locator("body *:not(svg *, [role=region][tabindex] *)")
     .evaluateAll((elements) =>
       elements
         .filter((element) => element.getBoundingClientRect().right > window.innerWidth + 1)

@@ -97,6 +97,7 @@ export function usePreload(...collectionNames: SmallCollectionName[]): void {
 export function useActivityQuery<Data>(
   key: readonly unknown[],
   fetchData: (client: Client, companyId: string, signal: AbortSignal) => Promise<Data>,
+  isEnabled = true,
 ): UseQueryResult<Data> {
   const client = useClient();
   const { companyId } = useMembership();
@@ -105,6 +106,7 @@ export function useActivityQuery<Data>(
     queryFn: ({ signal }) => fetchData(client, companyId, signal),
     // Staff change this data from their phones, so each visit to a page reads it again.
     staleTime: 0,
+    enabled: isEnabled,
   });
 }
 

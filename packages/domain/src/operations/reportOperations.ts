@@ -58,6 +58,12 @@ export const reportOperations = {
     request: rangeRequestSchema,
     reply: createPageSchema(payrollRowSchema),
   },
+  /** As `listPayroll`, over once-locked timesheets only, for the people whose figures changed since. */
+  listLockChanges: {
+    access: "administrator",
+    request: rangeRequestSchema,
+    reply: createPageSchema(payrollRowSchema),
+  },
   listHours: {
     access: "administrator",
     request: rangeRequestSchema,

@@ -54,7 +54,7 @@ export function DailyHoursChart({
         <YAxis width="auto" {...AXIS_PROPS} />
         <Tooltip
           isAnimationActive={false}
-          cursor={{ fill: "var(--color-surface-muted)", radius: 8 }}
+          cursor={{ fill: "var(--color-surface-muted)", stroke: "none", radius: 8 }}
           content={({ label }) => (
             <p className="rounded-sm bg-inverse-surface px-3 py-1.5 text-label text-on-inverse-surface">
               {bars.find(({ weekday }) => weekday === label)?.description}

@@ -10,6 +10,7 @@ import { getPeriodPath } from "../periods/periodPaths";
 import { usePeriodToClose } from "../periods/usePeriods";
 import { OverviewLists, OverviewStats } from "./Overview";
 import { RecentHours } from "./RecentHours";
+import { RecentLockChanges } from "./RecentLockChanges";
 import { SetupPrompt } from "./SetupPrompt";
 
 export function DashboardPage(): ReactElement {
@@ -39,6 +40,7 @@ export function DashboardPage(): ReactElement {
     >
       <SetupPrompt />
       <QueryView query={query}>{(data) => <OverviewStats {...data} period={period} />}</QueryView>
+      <RecentLockChanges />
       <div className="grid grid-cols-1 gap-4 md:grid-cols-2">
         <RecentHours />
         {query.data && <OverviewLists {...query.data} />}

@@ -65,7 +65,7 @@ export function LeaveTable({ requests, isQueue = false, empty }: LeaveTableProps
   const [openRow, setOpenRow] = useState<LeaveRow | null>(null);
   const columns: DataColumn<LeaveRow>[] = [
     createPersonColumn((row) => ({ onClick: () => setOpenRow(row) })),
-    { heading: "Type", getValue: ({ leaveType }) => leaveType.name },
+    { heading: "Type", className: "min-w-32", getValue: ({ leaveType }) => leaveType.name },
     {
       heading: "Dates",
       className: "whitespace-nowrap",

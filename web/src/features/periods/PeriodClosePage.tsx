@@ -10,9 +10,10 @@ import { ExportMenu } from "../reports/ExportMenu";
 import { LockDifferences } from "../reports/LockDifferences";
 import { usePayrollQuery } from "../reports/reportQueries";
 import { LockAllDialog } from "./LockAllDialog";
+import { OpenRequestLinks } from "./OpenRequestLinks";
 import { PeriodPicker } from "./PeriodPicker";
 import { filterPeriodRows, toPeriodRows } from "./periodRows";
-import { PeriodSummary } from "./PeriodSummary";
+import { PeriodStats } from "./PeriodStats";
 import { PeriodTable } from "./PeriodTable";
 import { useSelectedPeriod } from "./usePeriods";
 
@@ -42,14 +43,17 @@ export function PeriodClosePage(): ReactElement {
         </>
       }
     >
-      <PeriodPicker period={period} hidesLabel onChange={selectPeriod} />
+      <div className="flex flex-wrap justify-between gap-2 max-sm:*:grow">
+        <PeriodPicker period={period} hidesLabel onChange={selectPeriod} />
+        <OpenRequestLinks period={period} rows={rows} />
+      </div>
       <QueryView query={query}>
         {() => (
           <>
-            <PeriodSummary period={period} rows={rows} />
-            <NoApproverBanner person={administrator} />
-            <LockDifferences payrollRows={rows} />
+            <PeriodStats period={period} rows={rows} />
+            <LockDifferences payrollRows={rows} startsCollapsed />
             <PeriodTable period={period} rows={rows} />
+            <NoApproverBanner person={administrator} />
           </>
         )}
       </QueryView>

@@ -1,11 +1,19 @@
-import { sumHundredths, TIMESHEET_STATUS_LABELS, type Period } from "@hourtide/domain";
+import {
+  formatDifference,
+  listLockDifferences,
+  sumHundredths,
+  TIMESHEET_STATUS_LABELS,
+  toHours,
+  type PayrollFigures,
+  type Period,
+} from "@hourtide/domain";
 import { ListChecks } from "lucide-react";
 import { useMemo, type ReactElement } from "react";
 import { useSearchParameter } from "../../hooks/useSearchParameter";
 import { EmptyState } from "../../ui/EmptyState";
 import { Select } from "../../ui/forms/Select";
 import { StatusPill } from "../../ui/StatusPill";
-import type { DataColumn } from "../../ui/table/DataColumn";
+import { renderCell, type DataColumn } from "../../ui/table/DataColumn";
 import { DataTable } from "../../ui/table/DataTable";
 import {
   createHoursColumn,
@@ -17,6 +25,28 @@ import { getTimesheetPath } from "./periodPaths";
 import { filterPeriodRows, PERIOD_FILTERS, type PeriodRow } from "./periodRows";
 import { RemindButton } from "./RemindButton";
 import { TimesheetStatusPill } from "./TimesheetStatusPill";
+
+/** A column of hours whose cells also show the first locked figure, where that differs. */
+function createFigureColumn(
+  label: string,
+  getHundredths: (figures: PayrollFigures) => number,
+): DataColumn<PeriodRow> {
+  const column = createHoursColumn<PeriodRow>(label, ({ figures }) => getHundredths(figures));
+  const item = { label, getValue: (figures: PayrollFigures) => toHours(getHundredths(figures)) };
+  return {
+    ...column,
+    render: (row) => (
+      <>
+        {renderCell(column, row)}
+        {listLockDifferences(row.timesheet.lock, [item]).map(({ first, difference }) => (
+          <p key={label} className="text-caption font-medium text-warning-text">
+            {formatDifference(difference)} from {first.toFixed(2)}
+          </p>
+        ))}
+      </>
+    ),
+  };
+}
 
 const COLUMNS: DataColumn<PeriodRow>[] = [
   createPersonColumn(({ timesheet }) => ({ to: getTimesheetPath(timesheet) })),
@@ -32,9 +62,9 @@ const COLUMNS: DataColumn<PeriodRow>[] = [
       </div>
     ),
   },
-  createHoursColumn("Worked", ({ figures }) => figures.workedHundredths, "font-semibold"),
-  createHoursColumn("Leave", ({ figures }) => sumHundredths(figures.leave)),
-  createHoursColumn("Expected", ({ figures }) => figures.expectedHundredths),
+  createFigureColumn("Worked", (figures) => figures.workedHundredths),
+  createFigureColumn("Leave", (figures) => sumHundredths(figures.leave)),
+  createFigureColumn("Expected", (figures) => figures.expectedHundredths),
 ];
 
 export function PeriodTable({

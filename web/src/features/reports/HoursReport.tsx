@@ -3,14 +3,12 @@ import { Clock } from "lucide-react";
 import { useMemo, useState, type ReactElement } from "react";
 import { Dialog } from "../../ui/Dialog";
 import { EmptyState } from "../../ui/EmptyState";
-import { QueryView } from "../../ui/QueryView";
 import type { DataColumn } from "../../ui/table/DataColumn";
 import { DataTable } from "../../ui/table/DataTable";
 import { RowTitle } from "../../ui/table/RowTitle";
 import { HoursBars } from "./HoursBars";
 import { totalByDimension, useHoursCells, type Dimension, type NamedTotal } from "./hoursTotals";
 import { createHoursColumn, UNAPPROVED_COLUMN } from "./reportColumns";
-import { useHoursQuery } from "./reportQueries";
 
 const DIMENSIONS: Record<Dimension, { heading: string; plural: string; breakdown: Dimension }> = {
   person: { heading: "Person", plural: "People", breakdown: "project" },
@@ -21,17 +19,14 @@ const DIMENSIONS: Record<Dimension, { heading: string; plural: string; breakdown
 interface HoursReportProps {
   range: DateRange;
   dimension: Dimension;
+  rows: readonly HoursRow[];
 }
 
 function getSearchText({ name, detail = "" }: NamedTotal): string {
   return `${name} ${detail}`;
 }
 
-function HoursTable({
-  range,
-  dimension,
-  rows,
-}: HoursReportProps & { rows: HoursRow[] }): ReactElement {
+export function HoursReport({ range, dimension, rows }: HoursReportProps): ReactElement {
   const { heading, plural, breakdown } = DIMENSIONS[dimension];
   const cells = useHoursCells(rows);
   const totals = useMemo(() => totalByDimension(cells, dimension), [cells, dimension]);
@@ -91,9 +86,4 @@ function HoursTable({
       )}
     </>
   );
-}
-
-export function HoursReport(props: HoursReportProps): ReactElement {
-  const query = useHoursQuery(props.range);
-  return <QueryView query={query}>{(rows) => <HoursTable {...props} rows={rows} />}</QueryView>;
 }

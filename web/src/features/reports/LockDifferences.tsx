@@ -40,16 +40,18 @@ interface LockDifferencesProps {
   payrollRows: readonly PayrollRow[];
   /** Omits the columns that say whose timesheet a row belongs to. */
   isSingleTimesheet?: boolean;
+  startsCollapsed?: boolean;
 }
 
 /** Lists each figure that differs from its timesheet's first lock. Draws nothing without any. */
 export function LockDifferences({
   payrollRows,
   isSingleTimesheet = false,
+  startsCollapsed = false,
 }: LockDifferencesProps): ReactElement | null {
   const leaveTypes = useRecords("leaveTypes");
   const today = useToday();
-  const [isExpanded, setIsExpanded] = useState(true);
+  const [isExpanded, setIsExpanded] = useState(!startsCollapsed);
   const rows = useMemo(() => {
     const items = listPayrollItems(leaveTypes);
     return payrollRows.flatMap(({ person, timesheets }) =>

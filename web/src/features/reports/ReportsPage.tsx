@@ -2,24 +2,14 @@ import { reportRangeSchema, type DateRange } from "@hourtide/domain";
 import { CalendarSearch } from "lucide-react";
 import { useState, type ReactElement } from "react";
 import { usePreload } from "../../hooks/companyData";
-import { useSearchParameter } from "../../hooks/useSearchParameter";
 import { EmptyState } from "../../ui/EmptyState";
 import { Select } from "../../ui/forms/Select";
 import { Page } from "../../ui/Page";
-import { Tabs } from "../../ui/Tabs";
 import { PeriodPicker } from "../periods/PeriodPicker";
 import { useSelectedPeriod } from "../periods/usePeriods";
 import { DateRangeFields } from "./DateRangeFields";
 import { ExportMenu } from "./ExportMenu";
-import { HoursReport } from "./HoursReport";
-import { PayrollReport } from "./PayrollReport";
-
-const TABS = [
-  { value: "payroll", label: "Payroll" },
-  { value: "person", label: "People" },
-  { value: "project", label: "Projects" },
-  { value: "account", label: "Accounts" },
-] as const;
+import { ReportTabs } from "./ReportTabs";
 
 const RANGE_MODES = [
   { value: "period", label: "By period" },
@@ -30,8 +20,6 @@ export function ReportsPage(): ReactElement {
   usePreload("periods", "leaveTypes", "projects", "accounts");
   const [period, selectPeriod] = useSelectedPeriod();
   const [typedRange, setTypedRange] = useState<DateRange | null>(null);
-  const [tabParameter, setTab] = useSearchParameter("tab");
-  const tab = TABS.find(({ value }) => value === tabParameter)?.value ?? "payroll";
   const range = reportRangeSchema.safeParse(typedRange ?? period).data;
 
   return (
@@ -55,13 +43,7 @@ export function ReportsPage(): ReactElement {
         )}
       </div>
       {range ? (
-        <Tabs label="Report" tabs={TABS} value={tab} onChange={setTab}>
-          {tab === "payroll" ? (
-            <PayrollReport range={range} />
-          ) : (
-            <HoursReport range={range} dimension={tab} />
-          )}
-        </Tabs>
+        <ReportTabs range={range} />
       ) : (
         <div className="card">
           <EmptyState

@@ -22,11 +22,14 @@ export function usePayrollQuery(range: DateRange): UseQueryResult<PayrollRow[]> 
   );
 }
 
-export function useHoursQuery(range: DateRange): UseQueryResult<HoursRow[]> {
-  return useActivityQuery(["hours", range.startDate, range.endDate], (client, companyId, signal) =>
-    fetchAllPages(
-      (cursor) => client.callOperation("listHours", { companyId, range, cursor }),
-      signal,
-    ),
+export function useHoursQuery(range: DateRange, isEnabled = true): UseQueryResult<HoursRow[]> {
+  return useActivityQuery(
+    ["hours", range.startDate, range.endDate],
+    (client, companyId, signal) =>
+      fetchAllPages(
+        (cursor) => client.callOperation("listHours", { companyId, range, cursor }),
+        signal,
+      ),
+    isEnabled,
   );
 }

@@ -33,7 +33,7 @@ import { useEntryCorrection } from "./useEntryCorrection";
 
 const MODE_OPTIONS = [
   { value: "hours", label: "Number of hours" },
-  { value: "times", label: "Start and end times" },
+  { value: "times", label: "Start and end" },
 ];
 
 type CorrectionValues = EntryFormValues & { reason: string };
@@ -148,17 +148,29 @@ export function EntryDialog({
           options={projectOptions}
         />
       </FieldRow>
-      <FieldRow>
-        <SelectField control={control} name="mode" label="Enter as" options={MODE_OPTIONS} />
+      <div className="grid grid-cols-2 gap-4 sm:auto-cols-fr sm:grid-flow-col sm:grid-cols-none">
+        <SelectField
+          className="max-sm:col-span-2"
+          control={control}
+          name="mode"
+          label="Enter as"
+          options={MODE_OPTIONS}
+        />
         {values.mode === "hours" ? (
-          <TextField control={control} name="hoursText" label="Hours" placeholder="7.5 or 7:30" />
+          <TextField
+            control={control}
+            name="hoursText"
+            label="Hours"
+            placeholder="7.5 or 7:30"
+            className="max-sm:col-span-2"
+          />
         ) : (
-          <div className="grid grid-cols-2 gap-2">
+          <>
             <TextField control={control} name="startTime" label="Start" type="time" />
             <TextField control={control} name="endTime" label="End" type="time" />
-          </div>
+          </>
         )}
-      </FieldRow>
+      </div>
       {overnightPart && (
         <Banner tone="info">
           This runs overnight: {formatHundredths(overnightPart.hundredths)} h are saved on{" "}

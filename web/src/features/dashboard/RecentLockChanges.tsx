@@ -1,0 +1,25 @@
+import { fetchAllPages } from "@hourtide/client";
+import { addMonths } from "@hourtide/domain";
+import type { ReactElement } from "react";
+import { useActivityQuery, useToday } from "../../hooks/companyData";
+import { Banner } from "../../ui/Banner";
+import { LockDifferences } from "../reports/LockDifferences";
+
+const LOOKBACK_MONTH_COUNT = 2;
+
+/** Leave that is decided or cancelled on a phone can change a period that was already paid. */
+export function RecentLockChanges(): ReactElement {
+  const today = useToday();
+  const range = { startDate: addMonths(today, -LOOKBACK_MONTH_COUNT), endDate: today };
+  const query = useActivityQuery(["lockChanges", today], (client, companyId, signal) =>
+    fetchAllPages(
+      (cursor) => client.callOperation("listLockChanges", { companyId, range, cursor }),
+      signal,
+    ),
+  );
+  if (query.isLoadingError)
+    return (
+      <Banner tone="warning">Locked timesheets could not be checked for later changes.</Banner>
+    );
+  return <LockDifferences payrollRows={query.data ?? []} startsCollapsed />;
+}
