@@ -14,3 +14,9 @@ test("replaces each operand of an allow or return statement in turn", () => {
 test("refuses nested conditions, which it would cut apart", () => {
   expect(() => weakenConditions("return a && (b || c);")).toThrow("Line 1");
 });
+
+test("keeps a string literal in one condition", () => {
+  expect(weakenConditions("return a.matches('(b|c);');")).toMatchObject([
+    { rules: "return true;" },
+  ]);
+});

@@ -6,8 +6,8 @@ export interface WeakenedRules {
   rules: string;
 }
 
-/** An operand starts after one of these tokens, and ends at `&&`, `||` or `;`. */
-const OPERAND_PATTERN = /(?<=\breturn |: if |&& |\|\| )[^;&|]*[^;&|\s]/g;
+/** An operand starts after one of these tokens, and ends at `&&`, `||` or `;` outside a string. */
+const OPERAND_PATTERN = /(?<=\breturn |: if |&& |\|\| )(?:'[^']*'|[^;&|'])+?(?=\s*[;&|])/g;
 
 const BLOCK_START_PATTERN = /\bfunction |\bmatch \S*\/(\w+)\/\{\w+\} /g;
 
