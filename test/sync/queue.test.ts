@@ -1,3 +1,4 @@
+import { groupBy } from "@hourtide/domain";
 import { selectCollection } from "@hourtide/sync";
 import { expect, test } from "vitest";
 import { createTestCompany } from "../support";
@@ -73,6 +74,34 @@ test("an entry for a timesheet that was locked meanwhile fails, and is sent on r
   expect(await company.readRecords("timeEntries", { date: previousPeriod.endDate })).toHaveLength(
     1,
   );
+});
+
+test("one denied entry in a batch fails alone", async () => {
+  const company = await createTestCompany();
+  const phone = await openTestPhone(company);
+  phone.getEngine().setOnline(false);
+  for (const projectId of [company.project.id, "unknown", company.otherProject.id]) {
+    await phone.saveEntry({ projectId });
+  }
+  phone.getEngine().setOnline(true);
+  await expect
+    .poll(() => phone.getState().queue)
+    .toMatchObject([{ failure: { code: "no-such-project" } }]);
+  expect(await company.readRecords("timeEntries")).toHaveLength(2);
+});
+
+test("queued entries share commits that stay within 20 rule look-ups", async () => {
+  const company = await createTestCompany();
+  const phone = await openTestPhone(company);
+  phone.getEngine().setOnline(false);
+  for (const { startDate } of company.periods.slice(0, 12)) {
+    await phone.saveEntry({ date: startDate });
+  }
+  phone.getEngine().setOnline(true);
+  await phone.waitForEmptyQueue();
+  const commits = groupBy(await company.readRecords("timeEntries"), ({ createdAt }) => createdAt);
+  // 9 entries need the membership, the project, 9 periods and 9 timesheets.
+  expect([...commits.values()].map(({ length }) => length).sort()).toEqual([3, 9]);
 });
 
 test("an entry queued for a project that was archived meanwhile syncs", async () => {

@@ -84,6 +84,10 @@ export function createSessionStore(client: Client, storage: KeyValueStorage): St
   }
 
   handleSession(client.session.store.getState());
-  client.session.store.subscribe(handleSession);
+  client.session.store.subscribe((session, previous) => {
+    // The sign-in was revoked while the app was closed, and its user is already on screen.
+    const wasRevoked = engine && previous.status === "starting" && session.status === "signed-out";
+    handleSession(wasRevoked ? { ...session, notice: "session-expired" } : session);
+  });
   return store;
 }

@@ -25,8 +25,8 @@ export type WriteResult = "accepted" | "denied";
 export interface EntryWrite {
   entry: EntryInput;
   periodId: string;
-  /** A create is denied if the document exists, and an update if it does not. */
-  isCreate: boolean;
+  /** The stored version's period. Null creates the entry, which is denied if it exists. */
+  storedPeriodId: string | null;
 }
 
 /** The server, as one user. Every promise settles within a timeout and rejects with RefusalError. */

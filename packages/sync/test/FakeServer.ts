@@ -87,11 +87,11 @@ export class FakeServer {
     return getAccessRefusal(this.getRecord(companyId, "memberships", session.userId), session);
   }
 
-  writeEntry(session, companyId, { entry, periodId, isCreate }) {
+  writeEntry(session, companyId, { entry, periodId, storedPeriodId }) {
     const stored = this.getRecord(companyId, "timeEntries", entry.id);
     const isAllowed =
       this.canReplace(session, companyId, stored, entry) &&
-      isCreate === (stored === null) &&
+      (storedPeriodId === null) === (stored === null) &&
       periodId === this.getPeriod(companyId, entry.date)?.id &&
       !this.getEntryRefusal(companyId, stored, entry);
     if (!isAllowed) return "denied";

@@ -1,15 +1,20 @@
-import { getAccessRefusal, RefusalError, type CollectionName } from "@hourtide/domain";
-import type { Transport, WriteResult } from "@hourtide/sync";
-import { doc, serverTimestamp, setDoc, type DocumentData } from "firebase/firestore";
+import {
+  getAccessRefusal,
+  getTimesheetId,
+  RefusalError,
+  type CollectionName,
+} from "@hourtide/domain";
+import type { EntryWrite, Transport, WriteResult } from "@hourtide/sync";
+import { doc, serverTimestamp, type DocumentData } from "firebase/firestore";
 import type { Client } from "../client";
 import { fetchRecord, getCollection } from "../reads/documents";
-import { isPermissionDenied, runRequest } from "../runRequest";
+import { runRequest } from "../runRequest";
+import { createDocumentWriter } from "./documentWriter";
 import { watchChanges } from "./watchChanges";
 
 /** Create one for each sign-in. It refuses requests unless `userId` is the signed-in user. */
 export function createTransport(client: Client, userId: string): Transport {
-  // The SDK keeps a write after our timeout. A retry awaits that write instead of adding a copy.
-  const pendingWrites = new Map<string, Promise<WriteResult>>();
+  const writeDocument = createDocumentWriter();
 
   function runAsUser<T>(request: () => Promise<T>): Promise<T> {
     const state = client.session.store.getState();
@@ -18,31 +23,38 @@ export function createTransport(client: Client, userId: string): Transport {
       : Promise.reject(new RefusalError("session-expired"));
   }
 
-  function writeDocument(
+  function writeRecord(
     companyId: string,
     collectionName: CollectionName,
     { id, ...fields }: DocumentData & { id: string },
+    lookupPaths: readonly string[] = [],
   ): Promise<WriteResult> {
-    const writeKey = JSON.stringify([companyId, collectionName, id, fields]);
+    return runAsUser(() =>
+      writeDocument({
+        reference: doc(getCollection(client, companyId, collectionName), id),
+        fields,
+        lookupKeys: [`memberships/${userId}`, ...lookupPaths].map((path) => `${companyId}/${path}`),
+      }),
+    );
+  }
 
-    async function sendWrite(): Promise<WriteResult> {
-      const reference = doc(getCollection(client, companyId, collectionName), id);
-      try {
-        // Merging leaves an entry's `createdAt` as the server set it.
-        await setDoc(reference, { ...fields, changedAt: serverTimestamp() }, { merge: true });
-        return "accepted";
-      } catch (error) {
-        if (isPermissionDenied(error)) return "denied";
-        throw error;
-      }
-    }
-
-    return runAsUser(() => {
-      const write =
-        pendingWrites.get(writeKey) ?? sendWrite().finally(() => pendingWrites.delete(writeKey));
-      pendingWrites.set(writeKey, write);
-      return write;
-    });
+  function writeEntry(
+    companyId: string,
+    { entry, periodId, storedPeriodId }: EntryWrite,
+  ): Promise<WriteResult> {
+    const record = {
+      ...entry,
+      periodId,
+      enteredBy: userId,
+      enteredByName: null,
+      ...(storedPeriodId === null && { createdAt: serverTimestamp() }),
+    };
+    return writeRecord(companyId, "timeEntries", record, [
+      `projects/${entry.projectId}`,
+      `periods/${periodId}`,
+      `timesheets/${getTimesheetId(userId, periodId)}`,
+      `timesheets/${getTimesheetId(userId, storedPeriodId ?? periodId)}`,
+    ]);
   }
 
   return {
@@ -57,16 +69,9 @@ export function createTransport(client: Client, userId: string): Transport {
       }),
     fetchServerTime: (companyId) =>
       runAsUser(async () => (await client.callOperation("getServerTime", { companyId })).now),
-    writeEntry: (companyId, { entry, periodId, isCreate }) =>
-      writeDocument(companyId, "timeEntries", {
-        ...entry,
-        periodId,
-        enteredBy: userId,
-        enteredByName: null,
-        ...(isCreate && { createdAt: serverTimestamp() }),
-      }),
-    writeHoliday: (companyId, holiday) => writeDocument(companyId, "personalHolidays", holiday),
-    writeReadMark: (companyId, id) => writeDocument(companyId, "notifications", { id, read: true }),
+    writeEntry,
+    writeHoliday: (companyId, holiday) => writeRecord(companyId, "personalHolidays", holiday),
+    writeReadMark: (companyId, id) => writeRecord(companyId, "notifications", { id, read: true }),
     saveMemberEntry: (companyId, entry) =>
       runAsUser(async () => {
         await client.callOperation("saveMemberEntry", { companyId, entry });

@@ -7,6 +7,7 @@ import {
   type DateRange,
   type EntryInput,
 } from "@hourtide/domain";
+import { getMembershipFailure } from "../queue/failures";
 import { findItem, type EntryItem } from "../queue/queueItems";
 import type { SyncContext } from "../syncContext";
 import { selectRecord } from "../syncState";
@@ -38,6 +39,7 @@ export function createEntryActions(
     return queue.saveItems(items);
   }
 
+  /** An unconfirmed entry also gets a deletion, because an earlier send may have landed. */
   async function deleteEntry(
     companyId: string,
     entry: EntryInput,
@@ -46,10 +48,10 @@ export function createEntryActions(
     await copy.loadEntryMonths(companyId, [entry.date]);
     const state = store.getState();
     const queuedItem = findItem(state.queue, companyId, "entry", entry.id);
-    const confirmedEntry = selectRecord(state, companyId, "timeEntries", entry.id);
-    const isOnServer = entry.userId !== userId || (confirmedEntry && !confirmedEntry.deleted);
-    if (queuedItem?.failure && !isOnServer) return queue.removeItems([queuedItem]);
+    if (queuedItem && getMembershipFailure(state, companyId))
+      return queue.removeItems([queuedItem]);
 
+    const confirmedEntry = selectRecord(state, companyId, "timeEntries", entry.id);
     // The deletion carries the confirmed date: an unsent edit may have named a closed timesheet.
     const draft = {
       ...(confirmedEntry ?? entry),

@@ -39,7 +39,7 @@ function predictFailure(
   const { id, userId, date } = entry;
   const confirmedEntry = selectRecord(state, companyId, "timeEntries", id);
   // Deleting an unsent entry is always allowed.
-  if (entry.deleted && !confirmedEntry) return null;
+  if (entry.deleted && (!confirmedEntry || confirmedEntry.deleted)) return null;
 
   const period = selectPeriod(state, companyId, date);
   if (!period && selectCollection(state, companyId, "periods").isDownloaded) {

@@ -160,9 +160,13 @@ describe("refusals", () => {
   });
 
   test("a failed entry can be deleted offline", async () => {
-    const { phone, listFailedEntries } = await createLateEntry();
+    const { phone, listFailedEntries, waitForSync } = await createLateEntry();
     phone.setLinkMode("cut");
     await phone.waitFor(phone.actions.deleteEntry(COMPANY_ID, listFailedEntries()[0]));
+    expect(listFailedEntries()).toEqual([]);
+
+    phone.setLinkMode("up");
+    await waitForSync();
     expect(phone.state.queue).toEqual([]);
   });
 

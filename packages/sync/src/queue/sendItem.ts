@@ -87,7 +87,11 @@ async function sendOwnEntry(
   if (!period && record.deleted && !knownEntry) return { failure: null };
   if (!period) return { failure: createFailure("no-such-period") };
 
-  const write = { entry: record, periodId: period.id, isCreate: knownEntry === null };
+  const write = {
+    entry: record,
+    periodId: period.id,
+    storedPeriodId: knownEntry?.periodId ?? null,
+  };
   if ((await transport.writeEntry(companyId, write)) === "accepted") {
     const entry = {
       ...record,
@@ -106,9 +110,9 @@ async function sendOwnEntry(
   if (entry && entry.updatedAt >= record.updatedAt) return { failure: null, entry };
   if (!entry && record.deleted) return { failure: null };
   const failure = await diagnoseEntry(transport, item, [period.id, entry?.periodId ?? period.id]);
-  if (failure) return { failure, entry };
+  if (failure) return { failure: record.deleted && entry?.deleted ? null : failure, entry };
   // The reply to an earlier create was lost, so the write must be repeated as an update.
-  if (write.isCreate && entry) return sendOwnEntry(context, item, entry);
+  if (!knownEntry && entry) return sendOwnEntry(context, item, entry);
   // The cause has passed, or the period was retired and the copy has yet to learn of it.
   throw new RefusalError("unexpected");
 }

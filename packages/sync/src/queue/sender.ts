@@ -8,7 +8,7 @@ import { SendLoop } from "./sendLoop";
 const OWN_BATCH_SIZE = 100;
 
 /**
- * Sends the queue of every company. The user's own documents are pipelined on one ordered stream.
+ * Sends the queue of every company. The user's own documents go in batches on one ordered stream.
  * Entries for team members are separate function calls, so they go one at a time to keep their
  * order, and in a loop of their own so that they delay nothing else.
  */
