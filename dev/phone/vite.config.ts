@@ -8,13 +8,16 @@ const EXTENSIONS = [".web.js", ".mjs", ".js", ".ts", ".tsx", ".json"];
 /** Some React Native libraries publish JSX in `.js` files. */
 const MODULE_TYPES = { ".js": "jsx" } as const;
 
+const APP_SOURCE = /\/mobile\/src\/.*\.tsx?$/;
+const WORKLET_LIBRARIES = /\/(@gorhom\/bottom-sheet|react-native-keyboard-controller)\/.*\.js$/;
+
 /** Reanimated's hooks find their dependencies through the closures that this Babel plugin records. */
-function compileWorklets(): Plugin {
+function compileWorklets(pathPattern: RegExp): Plugin {
   return {
     name: "compile-worklets",
     transform: {
       filter: {
-        id: /\/(mobile\/src|@gorhom\/bottom-sheet|react-native-keyboard-controller)\/.*\.[jt]sx?$/,
+        id: pathPattern,
         code: /worklet|react-native-reanimated/,
       },
       async handler(code, id) {
@@ -35,7 +38,7 @@ function compileWorklets(): Plugin {
 export default defineConfig(({ mode }) => {
   const define = { global: "globalThis", __DEV__: String(mode !== "production") };
   return {
-    plugins: [react(), compileWorklets()],
+    plugins: [react(), compileWorklets(APP_SOURCE), compileWorklets(WORKLET_LIBRARIES)],
     define,
     resolve: {
       alias: [{ find: /^react-native$/, replacement: "react-native-web" }],
@@ -43,7 +46,7 @@ export default defineConfig(({ mode }) => {
     },
     optimizeDeps: {
       rolldownOptions: {
-        plugins: [compileWorklets()],
+        plugins: [compileWorklets(WORKLET_LIBRARIES)],
         moduleTypes: MODULE_TYPES,
         resolve: { extensions: EXTENSIONS },
         transform: { define },

@@ -16,7 +16,11 @@ const HERMES_BINARIES = {
 const require = createRequire(import.meta.url);
 
 function writeBundle(platform, bundlePath) {
-  const options = [`--platform=${platform}`, `--bundle-output=${bundlePath}`];
+  const options = [
+    `--platform=${platform}`,
+    `--bundle-output=${bundlePath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, `${platform}-assets`)}`,
+  ];
   execFileSync(
     "react-native",
     ["bundle", "--entry-file=index.js", "--dev=false", "--minify=true", ...options],

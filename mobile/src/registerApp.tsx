@@ -2,7 +2,7 @@ import { AppRegistry } from "react-native";
 import { App, type AppProps } from "./App";
 
 /** The component name that MainActivity.kt and AppDelegate.swift launch. */
-export const APP_KEY = "Hourtide";
+const APP_KEY = "Hourtide";
 
 export function registerApp(props: AppProps): void {
   AppRegistry.registerComponent(APP_KEY, () => () => <App {...props} />);

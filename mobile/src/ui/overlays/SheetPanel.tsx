@@ -5,21 +5,18 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { motion, radii, spacing } from "@hourtide/tokens";
 import { useContext, useEffect, useRef, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
+import { StyleSheet, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle } from "react-native-reanimated";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { ErrorBanner } from "../ErrorBanner";
-import { useBottomMargin } from "../layout";
 import { createStyles } from "../theme";
 import { useAnnouncement } from "../useAnnouncement";
 import { Backdrop } from "./Backdrop";
 import { IsClosingContext } from "./overlayStore";
 import { SheetContext } from "./sheetContext";
 import { SheetHeader } from "./SheetHeader";
+import { SheetScrollView } from "./SheetScrollView";
+import { useSheetLayout } from "./useSheetLayout";
 
-/** Room under the status bar for the sheet's header at its largest text size. */
-const HEADER_ALLOWANCE = 84;
 const ANIMATION = { duration: motion.durations.normal, easing: Easing.out(Easing.cubic) };
 
 export interface SheetContentProps {
@@ -49,11 +46,7 @@ export function SheetPanel({
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const isClosing = useContext(IsClosingContext);
-  const topInset = useSafeAreaInsets().top;
-  const bottomMargin = useBottomMargin();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const maxHeight = useSafeAreaFrame().height - topInset - HEADER_ALLOWANCE - keyboardHeight;
-  const paddingBottom = keyboardHeight > 0 ? spacing.ms : bottomMargin;
+  const { topInset, maxHeight, paddingBottom, isKeyboardOpen } = useSheetLayout();
   useAnnouncement(title);
 
   useEffect(() => {
@@ -90,14 +83,7 @@ export function SheetPanel({
               {fullHeight ? (
                 children
               ) : (
-                <ScrollView
-                  tabIndex={0}
-                  alwaysBounceVertical={false}
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}
-                >
-                  {children}
-                </ScrollView>
+                <SheetScrollView isKeyboardOpen={isKeyboardOpen}>{children}</SheetScrollView>
               )}
               {footer ? (
                 <View style={styles.footer}>
@@ -135,7 +121,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.sm },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

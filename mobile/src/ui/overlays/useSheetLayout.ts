@@ -1,0 +1,33 @@
+import { spacing } from "@hourtide/tokens";
+import { Platform } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBottomMargin } from "../layout";
+
+/** Room under the status bar for the sheet's header at its largest text size. */
+const HEADER_ALLOWANCE = 84;
+
+interface SheetLayout {
+  topInset: number;
+  /** The height available to the content and footer, between the header and the keyboard. */
+  maxHeight: number;
+  paddingBottom: number;
+  isKeyboardOpen: boolean;
+}
+
+export function useSheetLayout(): SheetLayout {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const bottomMargin = useBottomMargin();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const isKeyboardOpen = keyboardHeight > 0;
+  // The sheet rises by React Native's keyboard height, which on Android omits the navigation bar.
+  const keyboardOverlap = Platform.OS === "android" ? insets.bottom : 0;
+
+  return {
+    topInset: insets.top,
+    maxHeight: frame.height - insets.top - HEADER_ALLOWANCE - keyboardHeight,
+    paddingBottom: isKeyboardOpen ? keyboardOverlap + spacing.ms : bottomMargin,
+    isKeyboardOpen,
+  };
+}
