@@ -70,6 +70,14 @@ describe("importHours", () => {
     expect(await company.readRecords("timeEntries")).toMatchObject([getFields()]);
   });
 
+  test("a row whose end time has changed since its import is not added beside it", async () => {
+    await importEntries(buildTimes("09:00", "17:00"));
+
+    expect(await importEntries({ ...buildTimes("09:00", "16:00"), hundredths: 700 })).toMatchObject(
+      [{ action: "refuse", field: "startTime" }],
+    );
+  });
+
   test("stored hours count towards the 24 hours of a day", async () => {
     await company.addEntry(company.employee, {
       date: company.previousPeriod.startDate,

@@ -31,20 +31,23 @@ export interface PlannedEntry {
   periodId: string | null;
 }
 
+type ComparableEntry = WorkedTime & Pick<TimeEntry, "userId" | "note">;
+
 /**
- * Returns a key that is equal for the same work. A start time identifies it without the note, and
- * counts as an export shows it, whichever time zone the file was read in.
+ * Returns a key that is equal for the same piece of work, whatever its hours. A start time
+ * identifies it without the note, and counts as an export shows it, in any time zone.
  */
-function getFingerprint(
-  entry: WorkedTime & Pick<TimeEntry, "userId" | "note">,
-  project: string,
-): string {
-  const { userId, date, hundredths, startAt, timeZone, note } = entry;
+function getWorkKey(entry: ComparableEntry, project: string): string {
+  const { userId, date, startAt, timeZone, note } = entry;
   const detail =
     startAt === null
       ? { note: note.replace(/\s+/g, " ").trim().normalize() }
       : { start: getClockTimeInZone(Math.ceil(startAt / 1000) * 1000, timeZone) };
-  return JSON.stringify([userId, date, hundredths, project, detail]);
+  return JSON.stringify([userId, date, project, detail]);
+}
+
+function getFingerprint(entry: ComparableEntry, project: string): string {
+  return `${entry.hundredths}${getWorkKey(entry, project)}`;
 }
 
 function getDayKey({ userId, date }: Pick<TimeEntry, "userId" | "date">): string {
@@ -76,6 +79,16 @@ export function planHoursImport(
     liveEntries.filter(({ timeZone }) => isTimeZone(timeZone)),
     (entry) => getFingerprint(entry, entry.projectId),
   );
+  const importedFingerprints = new Set(
+    entries.map((entry) => getFingerprint(entry, entry.projectId)),
+  );
+  // A row that starts with one of these entries is an edited copy of it, not further work.
+  const unlistedWorkKeys = new Set(
+    [...storedByFingerprint]
+      .flatMap(([fingerprint, stored]) => (importedFingerprints.has(fingerprint) ? [] : stored))
+      .filter(({ startAt }) => startAt !== null)
+      .map((entry) => getWorkKey(entry, entry.projectId)),
+  );
   const entriesByDay = groupBy<CountableEntry, string>(liveEntries, getDayKey);
   const timesheetsById = indexById(state.timesheets);
 
@@ -84,6 +97,12 @@ export function planHoursImport(
     if (stored?.deleted) return refuseRow(null, "This entry was imported before, then deleted.");
     const duplicates = storedByFingerprint.get(getFingerprint(entry, entry.projectId)) ?? [];
     if (stored || duplicates.length > entry.occurrence) return acceptRow("keep");
+    if (unlistedWorkKeys.has(getWorkKey(entry, entry.projectId))) {
+      return refuseRow(
+        "startTime",
+        "An entry on this project already starts at this time, with different hours.",
+      );
+    }
 
     const startsOnDate =
       entry.startAt === null || getDateInZone(entry.startAt, entry.timeZone) === entry.date;

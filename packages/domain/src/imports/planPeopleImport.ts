@@ -130,7 +130,7 @@ function describePerson(
   for (const { id, name } of leaveTypes) {
     const allowance = person.allowances.find(({ leaveTypeId }) => leaveTypeId === id);
     fields[`${name} allowance`] = allowance ? `${allowance.daysPerYear} a year` : "Company default";
-    fields[`${name} balance`] = findOpeningBalance(person, id)?.reason ?? NO_VALUE;
+    fields[`${name} left`] = findOpeningBalance(person, id)?.reason ?? NO_VALUE;
   }
   return fields;
 }

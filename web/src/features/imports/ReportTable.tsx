@@ -16,39 +16,49 @@ type ShownLine = ReportLine & { id: string };
 interface ReportTableProps {
   label: string;
   lines: readonly ReportLine[];
-  isRefused: boolean;
+  hasProblems: boolean;
 }
 
-/** Leaves out the columns that are empty in every line. */
-function buildColumns(lines: readonly ReportLine[], isRefused: boolean): DataColumn<ShownLine>[] {
-  const columns: DataColumn<ReportLine>[] = [
-    {
-      heading: "In the file",
-      getValue: ({ row, action }) => (action === "refuse" || action === "notice" ? (row ?? 0) : 0),
-      render: ({ row, column }) =>
-        row && (
-          <>
-            <p className="text-body-strong whitespace-nowrap tabular-nums">Row {row}</p>
-            <p className="text-caption text-text-muted">{column}</p>
-          </>
-        ),
-      className: "w-40",
-    },
-    {
-      heading: "Name",
-      getValue: ({ title }) => title,
-      render: ({ title, subtitle }) => title && <RowTitle title={title} detail={subtitle} />,
-      className: "w-1/3",
-    },
-    {
-      heading: isRefused ? "Cause" : "Details",
-      getValue: ({ detail }) => detail,
-      render: ({ detail }) =>
-        detail && <span className="whitespace-pre-line wrap-anywhere">{detail}</span>,
-    },
-  ];
-  return columns.filter(({ getValue }) => lines.some((line) => getValue?.(line)));
-}
+const RECORD_COLUMNS: DataColumn<ReportLine>[] = [
+  {
+    heading: "Name",
+    getValue: ({ title }) => title,
+    render: ({ title, subtitle }) => <RowTitle title={title} detail={subtitle} />,
+    className: "w-2/5",
+  },
+  {
+    heading: "Details",
+    getValue: ({ detail }) => detail,
+    render: ({ detail }) =>
+      detail && <span className="whitespace-pre-line wrap-anywhere">{detail}</span>,
+  },
+];
+
+const PROBLEM_COLUMNS: DataColumn<ReportLine>[] = [
+  {
+    heading: "Where",
+    getValue: ({ row, title }) => row ?? title,
+    render: ({ row, column, title }) => (
+      <RowTitle
+        title={row ? `Row ${row}` : title || "The file"}
+        detail={column ? `Column “${column}”` : ""}
+      />
+    ),
+    className: "w-1/4",
+  },
+  {
+    heading: "Cause",
+    getValue: ({ detail }) => detail,
+    render: ({ row, title, subtitle, detail }) => (
+      <div className="wrap-anywhere">
+        <p>{detail}</p>
+        <p className="text-caption text-text-muted">
+          {[row && title, subtitle].filter(Boolean).join(" · ")}
+        </p>
+      </div>
+    ),
+  },
+];
 
 function downloadLines(label: string, lines: readonly ReportLine[]): void {
   const text = writeCsv({
@@ -70,13 +80,19 @@ function getSearchText({ row, column, title, subtitle, detail }: ReportLine): st
   return [row, column, title, subtitle, detail].join(" ");
 }
 
-export function ReportTable({ label, lines, isRefused }: ReportTableProps): ReactElement {
+export function ReportTable({ label, lines, hasProblems }: ReportTableProps): ReactElement {
   const shownLines = useMemo(
     () =>
       lines.slice(0, MAX_SHOWN_LINE_COUNT).map((line, index) => ({ ...line, id: String(index) })),
     [lines],
   );
-  const columns = useMemo(() => buildColumns(shownLines, isRefused), [shownLines, isRefused]);
+  const columns = useMemo(
+    () =>
+      hasProblems
+        ? PROBLEM_COLUMNS
+        : RECORD_COLUMNS.filter(({ getValue }) => lines.some((line) => getValue?.(line))),
+    [lines, hasProblems],
+  );
   return (
     <>
       {lines.length > shownLines.length && (

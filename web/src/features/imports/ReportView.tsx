@@ -91,7 +91,7 @@ export function ReportView({
           <ReportTable
             label={LABELS[selectedAction][stage]}
             lines={selectedLines}
-            isRefused={selectedAction === "refuse"}
+            hasProblems={selectedAction === "refuse" || selectedAction === "notice"}
           />
         </Tabs>
       )}

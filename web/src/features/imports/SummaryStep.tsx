@@ -18,7 +18,7 @@ export function SummaryStep({ report, destination, onRestart }: SummaryStepProps
     <>
       <Banner tone={skippedCount > 0 ? "warning" : "success"} title="Import finished">
         {skippedCount > 0 &&
-          `${formatQuantity(skippedCount, "row was", "rows were")} skipped. You can correct the file and import it again: nothing is added twice.`}
+          `${formatQuantity(skippedCount, "row was", "rows were")} skipped. Correct what is listed below, then import the file again to add only that.`}
       </Banner>
       <ReportView report={report} stage="summary" />
       <StepActions>

@@ -7,7 +7,7 @@ import {
   sumHundredths,
 } from "@hourtide/domain";
 import { formatCount } from "../../../ui/formatCount";
-import type { EntryResult } from "./hoursReport";
+import type { EntryResult } from "./assignEntries";
 import {
   createLine,
   sendBatches,

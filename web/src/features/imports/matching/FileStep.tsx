@@ -91,7 +91,7 @@ export function FileStep<Result extends ReadResult<unknown>>({
       </QueryView>
       <StepActions>
         <Button variant="secondary" onClick={onBack}>
-          Choose another file
+          Back
         </Button>
         <Button
           disabled={!result || Boolean(fileProblem) || !isComplete}

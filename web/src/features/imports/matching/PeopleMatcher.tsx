@@ -7,7 +7,7 @@ import { formatCount, formatQuantity } from "../../../ui/formatCount";
 import { Combobox, type ComboboxOption } from "../../../ui/forms/Combobox";
 import { Section } from "../../../ui/Section";
 import { RowTitle } from "../../../ui/table/RowTitle";
-import type { MatchedPerson } from "../jobs/createHoursJob";
+import type { MatchedPerson } from "../jobs/assignEntries";
 
 /** By person key: a user id, `NEW_PERSON_CHOICE`, or "" to skip the person's entries. */
 export type PersonChoices = ReadonlyMap<string, string>;
