@@ -1,1 +1,1 @@
-export { default } from "../../web/vite.config";
+export { default } from "../../web/vite.config.ts";

@@ -39,7 +39,7 @@ export const routes: RouteObject[] = [
         Component: SessionGate,
         children: Object.entries(PAGE_LOADERS).map(([path, loadPage]) => ({
           path,
-          lazy: { Component: loadPage },
+          lazy: async () => ({ Component: await loadPage() }),
         })),
       },
     ],

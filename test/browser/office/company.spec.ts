@@ -110,3 +110,15 @@ test("switching company from a person's page lists the other company's people", 
 
   await expect(getRow(page, "Wanda West")).toBeVisible();
 });
+
+test("a company stays open when a rename changes its position", async ({ page, company }) => {
+  const otherCompany = await createTestCompany({ name: "Westwind" });
+  await otherCompany.addMembership(company.administrator, { isAdministrator: true });
+  await openPage(page, company.administrator, "/company");
+
+  const dialog = await openDialog(page, "Edit");
+  await fillFields(dialog, { "Company name": "Zephyr" });
+  await submitDialog(dialog, "Save");
+
+  await expect(getButton(page, "Zephyr, switch company")).toBeVisible();
+});

@@ -103,6 +103,7 @@ async function tourPeople(page: Page, inspectView: InspectView) {
 
 async function tourPerson(page: Page, inspectView: InspectView) {
   const company = await createTourCompany();
+  const leaver = await company.addPerson({ displayName: "Lena Lund", active: false });
   await openPage(page, company.administrator, `/people/${company.supervisor.id}`);
   await inspectPage(page, LONG_PERSON_NAME, "person", inspectView);
   await inspectDialogs(
@@ -122,6 +123,9 @@ async function tourPerson(page: Page, inspectView: InspectView) {
     { allowance: "Set allowance", adjustment: "Adjust" },
     inspectView,
   );
+  await page.goto(`/#/people/${leaver.id}`);
+  await inspectPage(page, "Lena Lund", "deactivated-person", inspectView);
+  await inspectDialogs(page, { reactivate: "Reactivate" }, inspectView);
   await page.goto("/#/people/unknown");
   await inspectPage(page, "Page not found", "not-found", inspectView);
 }

@@ -1,4 +1,4 @@
-import { REFUSAL_MESSAGES } from "@hourtide/domain";
+import { REFUSAL_MESSAGES, RESEND_DELAY_MILLISECONDS } from "@hourtide/domain";
 import {
   callOperation,
   createTestCompany,
@@ -73,6 +73,17 @@ test("a two-step company opens only with the mailed code", async ({ page, allowE
 
   await fillFields(page, { Code: code });
   await getButton(page, "Verify").click();
+  await expect(getRow(page, "Website")).toBeVisible();
+});
+
+test("a resent code signs in", async ({ page }) => {
+  const { administrator } = await createTestCompany({ requireTwoStep: true });
+  await openPage(page, administrator, "/projects");
+
+  await getButton(page, "Send a new code").click({ timeout: 2 * RESEND_DELAY_MILLISECONDS });
+  await fillFields(page, { Code: await waitForTwoStepCode(administrator.email, 2) });
+  await getButton(page, "Verify").click();
+
   await expect(getRow(page, "Website")).toBeVisible();
 });
 

@@ -1,7 +1,8 @@
 import type { Membership } from "@hourtide/domain";
-import { useRef, type ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { Outlet, ScrollRestoration, useLocation } from "react-router";
 import { useMembership } from "../hooks/useMembership";
+import { usePreferencesStore } from "../store/preferencesStore";
 import { Button } from "../ui/Button";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { CompanySwitcher } from "./CompanySwitcher";
@@ -14,11 +15,17 @@ export function CompanyLayout({ memberships }: { memberships: Membership[] }): R
   const { companyId } = useMembership();
   const { pathname } = useLocation();
   const mainRef = useRef<HTMLElement>(null);
+  const selectCompany = usePreferencesStore((state) => state.selectCompany);
+  // Without a stored choice the first company by name opens, so a rename could switch company.
+  useEffect(() => {
+    selectCompany(companyId);
+  }, [companyId, selectCompany]);
+
   return (
     <div className="flex min-h-dvh">
       <Button
         onClick={() => mainRef.current?.focus()}
-        className="fixed -top-20 left-3 z-50 focus:top-3"
+        className="fixed -top-20 left-3 z-50 not-focus:opacity-0 focus:top-3"
       >
         Skip to content
       </Button>
@@ -41,7 +48,8 @@ export function CompanyLayout({ memberships }: { memberships: Membership[] }): R
           </QueryBoundary>
         </main>
       </div>
-      <ScrollRestoration />
+      {/* Every address that is typed or pasted has the same key. */}
+      <ScrollRestoration getKey={(location) => `${location.key}${location.pathname}`} />
     </div>
   );
 }

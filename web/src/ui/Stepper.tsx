@@ -13,7 +13,7 @@ interface StepperProps {
 
 export function Stepper({ unit, label, onPrevious, onNext }: StepperProps): ReactElement {
   return (
-    <div className="flex items-center justify-between rounded-control bg-surface ring ring-control-border ring-inset">
+    <div className="flex items-center justify-between rounded-control bg-surface outline -outline-offset-1 outline-control-border">
       <IconButton
         icon={ChevronLeft}
         label={`Previous ${unit}`}

@@ -1,14 +1,15 @@
 import { formatDateAs, getYear, type CompanyHoliday, type Unstamped } from "@hourtide/domain";
-import { CalendarHeart, Plus, Upload } from "lucide-react";
+import { CalendarHeart, Plus } from "lucide-react";
 import { useState, type ReactElement } from "react";
 import { usePreload, useRecords, useToday } from "../../hooks/companyData";
 import { useMembership } from "../../hooks/useMembership";
 import { useOperation } from "../../hooks/useOperation";
-import { Button, ButtonLink } from "../../ui/Button";
+import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { Page } from "../../ui/Page";
 import { Stepper } from "../../ui/Stepper";
 import type { DataColumn } from "../../ui/table/DataColumn";
+import { ImportLink } from "../imports/ImportLink";
 import { CatalogTable } from "./CatalogTable";
 import { createDraft } from "./createDraft";
 import { HolidayDialog } from "./HolidayDialog";
@@ -42,9 +43,7 @@ export function HolidaysPage(): ReactElement {
       description="No hours are expected on a holiday, and it uses up nobody's leave."
       actions={
         <>
-          <ButtonLink to="/imports?kind=holidays" variant="secondary" icon={Upload}>
-            Import
-          </ButtonLink>
+          <ImportLink kind="holidays" />
           <Button icon={Plus} onClick={() => setEditedHoliday({ ...createDraft(), date: "" })}>
             Add holiday
           </Button>

@@ -1,13 +1,14 @@
 import { groupBy, type Account, type Project, type Unstamped } from "@hourtide/domain";
-import { BriefcaseBusiness, FolderKanban, Plus, Upload } from "lucide-react";
+import { BriefcaseBusiness, FolderKanban, Plus } from "lucide-react";
 import { useState, type ReactElement } from "react";
 import { usePreload, useRecords, useRecordsById } from "../../hooks/companyData";
 import { useMembership } from "../../hooks/useMembership";
 import { useOperation } from "../../hooks/useOperation";
-import { Button, ButtonLink } from "../../ui/Button";
+import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { Page } from "../../ui/Page";
 import { Tabs } from "../../ui/Tabs";
+import { ImportLink } from "../imports/ImportLink";
 import { AccountDialog } from "./AccountDialog";
 import { CatalogTable } from "./CatalogTable";
 import { createDraft } from "./createDraft";
@@ -49,9 +50,7 @@ export function ProjectsPage(): ReactElement {
       description="People log hours on projects. Each belongs to an account, such as a client."
       actions={
         <>
-          <ButtonLink to="/imports?kind=projects" variant="secondary" icon={Upload}>
-            Import
-          </ButtonLink>
+          <ImportLink kind="projects" />
           <Button
             variant={activeAccountCount > 0 ? "secondary" : "primary"}
             icon={Plus}

@@ -2,8 +2,9 @@ import { emailSchema, getErrorMessage } from "@hourtide/domain";
 import type { ReactElement } from "react";
 import { toast } from "sonner";
 import { z } from "zod";
+import { useRefresh } from "../../hooks/companyData";
+import { useClient } from "../../hooks/useClient";
 import { useMembership } from "../../hooks/useMembership";
-import { useOperation } from "../../hooks/useOperation";
 import { FormDialog } from "../../ui/FormDialog";
 import { CheckboxField } from "../../ui/forms/Checkbox";
 import { FieldRow } from "../../ui/forms/Field";
@@ -21,7 +22,8 @@ const newPersonFormSchema = z.object({
 
 export function AddPersonDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { companyId } = useMembership();
-  const addPerson = useOperation("addPerson");
+  const client = useClient();
+  const refresh = useRefresh();
   const { sendInvitations } = useInvitations();
   const form = useZodForm(newPersonFormSchema, {
     email: "",
@@ -35,11 +37,16 @@ export function AddPersonDialog({ onClose }: { onClose: () => void }): ReactElem
     details,
     sendsInvitation,
   }: z.output<typeof newPersonFormSchema>): Promise<void> {
-    const { userId } = await addPerson.mutateAsync({ companyId, email, details });
+    const { userId } = await client.callOperation("addPerson", { companyId, email, details });
+    if (!sendsInvitation) {
+      await refresh();
+      toast.success(`${details.displayName} added`);
+      return;
+    }
     // The person now exists, so a failed invitation must not keep the form open for a second try.
     try {
-      if (sendsInvitation) await sendInvitations([userId]);
-      toast.success(`${details.displayName} ${sendsInvitation ? "added and invited" : "added"}`);
+      await sendInvitations([userId]);
+      toast.success(`${details.displayName} added and invited`);
     } catch (error) {
       toast.error(`${details.displayName} was added, but not invited. ${getErrorMessage(error)}`);
     }

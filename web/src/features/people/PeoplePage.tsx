@@ -1,8 +1,9 @@
-import { Plus, Upload } from "lucide-react";
+import { Plus } from "lucide-react";
 import { useState, type ReactElement } from "react";
 import { useMembership } from "../../hooks/useMembership";
-import { Button, ButtonLink } from "../../ui/Button";
+import { Button } from "../../ui/Button";
 import { Page } from "../../ui/Page";
+import { ImportLink } from "../imports/ImportLink";
 import { AddPersonDialog } from "./AddPersonDialog";
 import { InvitationsBanner } from "./InvitationsBanner";
 import { NoApproverBanner } from "./NoApproverBanner";
@@ -18,9 +19,7 @@ export function PeoplePage(): ReactElement {
       description="Everyone who logs hours, approves them or runs the back office."
       actions={
         <>
-          <ButtonLink to="/imports?kind=people" variant="secondary" icon={Upload}>
-            Import
-          </ButtonLink>
+          <ImportLink kind="people" />
           <Button icon={Plus} onClick={() => setIsAdding(true)}>
             Add person
           </Button>

@@ -63,7 +63,7 @@ export function ScheduleDialog({
       submitLabel="Save"
     >
       <TextField control={control} name="fromDate" type="date" label="Applies from" />
-      <div className="grid grid-cols-4 gap-2 sm:grid-cols-7">
+      <div className="grid grid-cols-[repeat(auto-fit,minmax(4rem,1fr))] gap-2 [&_input]:px-2.5">
         {listWeekdays(weekStart).map((weekday) => (
           <TextField
             key={weekday}

@@ -33,7 +33,7 @@ export function ScheduleRow({
           {formatHundredths(weeklyHundredths)} h a week
         </p>
       </div>
-      <dl className="grid grid-cols-7 gap-1 text-center @max-2xl:order-last @max-2xl:col-span-2">
+      <dl className="grid grid-cols-[repeat(auto-fit,minmax(2.5rem,1fr))] gap-1 text-center @max-2xl:order-last @max-2xl:col-span-2">
         {listWeekdays(weekStart).map((weekday) => {
           const hundredths = weekdayHundredths[weekday];
           return (
