@@ -27,7 +27,6 @@ export function CopyHoursButton({ label, sourceName, plan }: CopyHoursProps): Re
   return (
     <>
       <Button
-        fill
         compact
         variant="secondary"
         icon={Copy}

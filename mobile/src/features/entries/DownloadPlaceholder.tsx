@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useIsDownloaded, useIsOnline } from "../../store";
 import { EmptyState, Skeleton } from "../../ui";
 
-/** Stands in for hours that the local copy does not hold in full yet. */
+/** Stands in for records that the local copy does not hold in full yet. */
 export function DownloadPlaceholder(): ReactNode {
   const isOnline = useIsOnline();
   const isDownloaded = useIsDownloaded();
@@ -12,8 +12,8 @@ export function DownloadPlaceholder(): ReactNode {
     <EmptyState
       icon={CloudOff}
       tone="neutral"
-      title="Your hours aren't on this phone yet"
-      message="Connect once to download them. After that they are here offline too."
+      title="Not on this phone yet"
+      message="Connect once to download your records. After that they are here offline too."
     />
   );
 }

@@ -8,6 +8,7 @@ import { useMembership, useRecordsById, useToday } from "../../store";
 import { Banner, Button, Row, Sheet, showToast, TextField, useFormSubmit } from "../../ui";
 import { useTeam } from "../team/useTeam";
 import type { EditorTarget } from "./editorForm";
+import { formatHours } from "./formatWorkedTime";
 import { OverlapWarning } from "./OverlapWarning";
 import { OwnerField } from "./OwnerField";
 import { ProjectFields } from "./ProjectFields";
@@ -47,7 +48,8 @@ function EditorSheet({
   const members = target.member
     ? [target.member]
     : (team.data?.filter(({ active }) => active) ?? []);
-  const { form, workedTimes, otherEntries, closedTimesheet, saveEntry } = useEntryEditor(target);
+  const { form, workedTimes, otherEntries, loggedHundredths, closedTimesheet, saveEntry } =
+    useEntryEditor(target);
   const { isDirty } = form.formState;
 
   const { submit, isSubmitting, error } = useFormSubmit(form, async (values) => {
@@ -90,6 +92,11 @@ function EditorSheet({
       <WorkedTimeFields
         form={form}
         workedTimes={workedTimes}
+        dateHint={
+          !entry && loggedHundredths > 0
+            ? `${formatHours(loggedHundredths)} logged so far`
+            : undefined
+        }
         autoFocus={!entry && !target.template && !isClosed}
         isDateDisabled={isReadOnly}
         isTimeDisabled={areDetailsReadOnly}

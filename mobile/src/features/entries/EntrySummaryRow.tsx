@@ -30,14 +30,18 @@ export function EntrySummaryRow({ entry, showContext, onPress }: EntrySummaryRow
         entry.deleted && "To be deleted",
         showContext && entry.ownerName,
         showContext && formatWeekdayDate(entry.date, today),
-        formatTimeRange(entry, uses24HourClock()),
-        formatRecordedZone(entry, timeZone),
-        accountName,
       )}
       value={formatHours(entry.hundredths)}
       leading={<View style={[styles.marker, { backgroundColor }]} />}
       onPress={onPress}
     >
+      <Text variant="caption" color="muted" numberOfLines={1}>
+        {joinDetails(
+          formatTimeRange(entry, uses24HourClock()),
+          formatRecordedZone(entry, timeZone),
+          accountName,
+        )}
+      </Text>
       {entry.note ? (
         <Text variant="caption" numberOfLines={2}>
           {entry.note}

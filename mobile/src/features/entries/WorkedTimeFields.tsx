@@ -29,6 +29,7 @@ export function useWorkedTimes({ control }: EditorForm, original?: WorkedTime): 
 interface WorkedTimeFieldsProps {
   form: EditorForm;
   workedTimes: readonly WorkedTime[];
+  dateHint?: string;
   autoFocus?: boolean;
   isDateDisabled?: boolean;
   isTimeDisabled?: boolean;
@@ -39,6 +40,7 @@ interface WorkedTimeFieldsProps {
 export function WorkedTimeFields({
   form: { control },
   workedTimes,
+  dateHint,
   autoFocus,
   isDateDisabled,
   isTimeDisabled,
@@ -62,6 +64,7 @@ export function WorkedTimeFields({
           control={control}
           name="date"
           label="Date"
+          hint={dateHint}
           mode="date"
           disabled={isDateDisabled}
         />

@@ -4,6 +4,7 @@ import {
   findPeriod,
   isEditableStatus,
   RefusalError,
+  sumHundredths,
   type Project,
   type Timesheet,
   type WorkedTime,
@@ -29,6 +30,8 @@ interface EntryEditorState {
   workedTimes: WorkedTime[];
   /** The owner's other entries on the dates of `workedTimes`. */
   otherEntries: LocalEntry[];
+  /** The total of those on the chosen date. */
+  loggedHundredths: number;
   /** The timesheet of the chosen date, if it is known not to be open. */
   closedTimesheet: Timesheet | null;
   saveEntry: (values: EditorValues, member: EditorTarget["member"]) => Promise<void>;
@@ -90,5 +93,6 @@ export function useEntryEditor(target: EditorTarget): EntryEditorState {
 
   const closedTimesheet =
     records && !isEditableStatus(records.timesheet.status) ? records.timesheet : null;
-  return { form, workedTimes, otherEntries, closedTimesheet, saveEntry };
+  const loggedHundredths = sumHundredths(otherEntries.filter((other) => other.date === date));
+  return { form, workedTimes, otherEntries, loggedHundredths, closedTimesheet, saveEntry };
 }

@@ -37,7 +37,7 @@ export function useReopenAction(timesheet: Timesheet | undefined): ReopenAction 
       onPress: () => mutation.mutate(timesheet),
     },
     hint: isOnline
-      ? "Move this to another date, or get the timesheet opened."
+      ? "Get it opened, or move these hours to another date."
       : "Opening it needs a connection.",
   };
 }

@@ -12,11 +12,13 @@ import {
   type ChartBar,
 } from "./chartBars";
 
+export const EXPECTED_BAR_OPACITY = 0.4;
+
 const PLOT_HEIGHT = 132;
 /** The space above the plot for a bar's value, and under it for its date. */
 const LABEL_HEIGHT = 20;
 const LABEL_WIDTH = 48;
-const SCALE_WIDTH = 22;
+const SCALE_WIDTH = 26;
 const SCROLLING_SLOT_WIDTH = 10;
 const MAX_VALUE_LABEL_COUNT = 7;
 /** The share of its slot that a bar fills. */
@@ -130,7 +132,11 @@ function BarGroup({ bars, maxBarPercent, getHeight }: BarGroupProps): ReactNode 
         {bars.map(({ startDate, workedHundredths, expectedHundredths }, barIndex) => (
           <Fragment key={startDate}>
             {expectedHundredths > workedHundredths && (
-              <Rect {...getRectProps(barIndex, expectedHundredths)} fill={colors.border} />
+              <Rect
+                {...getRectProps(barIndex, expectedHundredths)}
+                fill={colors.controlBorder}
+                opacity={EXPECTED_BAR_OPACITY}
+              />
             )}
             {workedHundredths > 0 && (
               <Rect {...getRectProps(barIndex, workedHundredths)} fill={tones.brand.solid} />
@@ -175,7 +181,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   scale: { width: SCALE_WIDTH },
   gridLine: { flex: 1, height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
-  scroller: { marginLeft: SCALE_WIDTH },
+  scroller: { marginLeft: SCALE_WIDTH, marginRight: -spacing.sm },
   content: { flexGrow: 1, paddingHorizontal: 14 },
   plot: {
     flex: 1,

@@ -16,8 +16,14 @@ import {
   useTheme,
 } from "../../ui";
 import { formatHours } from "../entries/formatWorkedTime";
-import { BarChart } from "./BarChart";
-import { buildBars, formatBarDates, getFittingUnit, type BarUnit } from "./chartBars";
+import { BarChart, EXPECTED_BAR_OPACITY } from "./BarChart";
+import {
+  buildBars,
+  formatBarDates,
+  getFittingUnit,
+  MAX_FITTING_BAR_COUNT,
+  type BarUnit,
+} from "./chartBars";
 
 const UNIT_OPTIONS = [
   { value: "day", label: "Days" },
@@ -38,7 +44,7 @@ export function ChartCard({ days, weekStart }: ChartCardProps): ReactNode {
   const [isListOpen, setIsListOpen] = useState(false);
   const fittingUnit = getFittingUnit(days.length);
   const isLongRange = fittingUnit !== "day";
-  const unit = (isLongRange && chosenUnit) || fittingUnit;
+  const unit = isLongRange ? (chosenUnit ?? fittingUnit) : "day";
   const bars = useMemo(() => buildBars(days, unit, weekStart), [days, unit, weekStart]);
 
   const title = `Hours per ${unit}`;
@@ -72,7 +78,16 @@ export function ChartCard({ days, weekStart }: ChartCardProps): ReactNode {
         <BarChart key={unit} bars={bars} unit={unit} description={description} />
         <Row aria-hidden wrap gap="md">
           <LegendItem label="Worked" color={tones.brand.solid} />
-          <LegendItem label="Expected" color={colors.border} />
+          <LegendItem
+            label="Expected"
+            color={colors.controlBorder}
+            opacity={EXPECTED_BAR_OPACITY}
+          />
+          {bars.length > MAX_FITTING_BAR_COUNT && (
+            <Text variant="caption" color="muted">
+              Swipe for more
+            </Text>
+          )}
         </Row>
       </Card>
       {isListOpen && (
@@ -96,10 +111,16 @@ export function ChartCard({ days, weekStart }: ChartCardProps): ReactNode {
   );
 }
 
-function LegendItem({ label, color }: { label: string; color: string }): ReactNode {
+interface LegendItemProps {
+  label: string;
+  color: string;
+  opacity?: number;
+}
+
+function LegendItem({ label, color, opacity }: LegendItemProps): ReactNode {
   return (
     <Row>
-      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <View style={[styles.swatch, { backgroundColor: color, opacity }]} />
       <Text variant="caption" color="muted">
         {label}
       </Text>

@@ -3,7 +3,7 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import type { ReactNode } from "react";
 import { useCompany } from "../../store";
 import { EmptyState, Screen } from "../../ui";
-import { DownloadPlaceholder } from "../entries/DownloadPlaceholder";
+import { EntriesPlaceholder } from "../entries/EntriesPlaceholder";
 import { HoursSummaryCard } from "../entries/HoursSummaryCard";
 import { RangeFigures } from "../entries/RangeFigures";
 import { EMPTY_RANGE, useOwnDays, type OwnDays } from "../entries/useOwnDays";
@@ -24,7 +24,12 @@ export function ReportsScreen(): ReactNode {
       headerAction={range && report && <ShareReportButton range={range} entries={report.entries} />}
     >
       <RangePicker {...reportRange} />
-      {range && (report ? <Report {...report} weekStart={weekStart} /> : <DownloadPlaceholder />)}
+      {range &&
+        (report ? (
+          <Report {...report} weekStart={weekStart} />
+        ) : (
+          <EntriesPlaceholder range={range} />
+        ))}
     </Screen>
   );
 }
@@ -50,7 +55,7 @@ function Report({
         <EmptyState
           icon={ChartColumn}
           title="No hours in this range"
-          message="Start a timer or add hours, or choose other dates."
+          message="Choose other dates, or add hours on Today."
         />
       )}
     </>

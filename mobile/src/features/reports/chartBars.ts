@@ -64,15 +64,21 @@ export function formatBarDates(bar: ChartBar, unit: BarUnit, today: IsoDate): st
   return unit === "day" ? formatWeekdayDate(bar.startDate, today) : formatDateRange(bar, today);
 }
 
+function getAxisFormat(
+  barCount: number,
+  unit: BarUnit,
+): { pattern: string; maxLabelCount: number } {
+  if (unit === "month") return { pattern: "MMM", maxLabelCount: 7 };
+  if (unit === "day" && barCount <= 7) return { pattern: "ddd", maxLabelCount: 7 };
+  return { pattern: "D MMM", maxLabelCount: 5 };
+}
+
 /** Labels every bar of a week. Of more bars, it labels as many as fit without touching. */
 export function listAxisLabels(
   bars: readonly ChartBar[],
   unit: BarUnit,
 ): { barIndex: number; text: string }[] {
-  const showsWeekdays = unit === "day" && bars.length <= 7;
-  const shortPattern = showsWeekdays ? "ddd" : "MMM";
-  const [pattern, maxLabelCount] =
-    showsWeekdays || unit === "month" ? [shortPattern, 7] : ["D MMM", 5];
+  const { pattern, maxLabelCount } = getAxisFormat(bars.length, unit);
   const interval = Math.ceil(Math.min(bars.length, MAX_FITTING_BAR_COUNT) / maxLabelCount);
   return bars.flatMap(({ startDate }, barIndex) =>
     barIndex % interval === 0 ? { barIndex, text: formatDateAs(startDate, pattern) } : [],

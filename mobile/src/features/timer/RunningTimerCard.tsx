@@ -1,7 +1,7 @@
 import type { RunningTimer } from "@hourtide/domain";
 import { MIN_TOUCH_TARGET, opacities, spacing } from "@hourtide/tokens";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import Square from "lucide-react-native/icons/square";
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import type { ReactNode } from "react";
 import { Pressable } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
@@ -32,14 +32,14 @@ export function RunningTimerCard({ timer, onStop }: RunningTimerCardProps): Reac
             {projectName}
           </Text>
           <Text variant="caption" color="onPrimary" numberOfLines={2}>
-            {joinDetails(startText, parentName)}
+            {joinDetails(`Since ${startText}`, parentName)}
           </Text>
         </Stack>
         <Icon icon={ChevronRight} color="onPrimary" />
       </Pressable>
       <Row wrap spaceBetween>
         <Counter startedAt={timer.startedAt} color="onPrimary" />
-        <Button variant="outline" icon={Square} label="Stop" onPress={onStop} />
+        <Button variant="outline" icon={CircleStop} label="Stop" onPress={onStop} />
       </Row>
     </Card>
   );

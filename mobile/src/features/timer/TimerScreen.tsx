@@ -1,5 +1,5 @@
 import Play from "lucide-react-native/icons/play";
-import Square from "lucide-react-native/icons/square";
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useAppNavigation } from "../../navigation/routes";
@@ -35,7 +35,7 @@ export function TimerScreen(): ReactNode {
       }
       footer={
         timer ? (
-          <Button icon={Square} label="Stop" onPress={controls.stopTimer} />
+          <Button icon={CircleStop} label="Stop" onPress={controls.stopTimer} />
         ) : (
           <Button
             icon={Play}

@@ -1,7 +1,18 @@
-import type { RunningTimer } from "@hourtide/domain";
+import {
+  formatClockTime,
+  formatWeekdayDate,
+  getClockTimeInZone,
+  getDateInZone,
+  type RunningTimer,
+} from "@hourtide/domain";
 import { useDevice } from "../../device/deviceContext";
-import { useCompanyProject, useMembership, useMemberships, useToday } from "../../store";
-import { formatInstant } from "../../ui";
+import {
+  useCompanyProject,
+  useMembership,
+  useMemberships,
+  useTimeZone,
+  useToday,
+} from "../../store";
 import { useProjectNames } from "../entries/projectHooks";
 
 interface TimerLabels {
@@ -17,11 +28,14 @@ export function useTimerLabels({ companyId, projectId, startedAt }: RunningTimer
   const project = useCompanyProject(companyId, projectId);
   const { accountName } = useProjectNames(projectId);
   const { uses24HourClock } = useDevice();
-  // Renders again at midnight, when `startText` changes from "Today" to "Yesterday".
-  useToday();
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const startDate = getDateInZone(startedAt, timeZone);
+  const startTime = formatClockTime(getClockTimeInZone(startedAt, timeZone), uses24HourClock());
   return {
     projectName: project?.name ?? "Unknown project",
     parentName: companyId === activeCompanyId ? accountName : membership?.companyName,
-    startText: formatInstant(startedAt, uses24HourClock()),
+    startText:
+      startDate === today ? startTime : `${formatWeekdayDate(startDate, today)}, ${startTime}`,
   };
 }

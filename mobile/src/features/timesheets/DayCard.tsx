@@ -36,7 +36,7 @@ export const DayCard = memo(function DayCard({
 
   return (
     <Card flush role="group" aria-label={title} style={isDayOff && styles.dayOff}>
-      <Row gap="xs" style={[styles.header, onAdd && styles.headerWithButton]}>
+      <Row gap="xs" style={styles.header}>
         <Row fill wrap>
           <Text
             role="heading"
@@ -52,15 +52,6 @@ export const DayCard = memo(function DayCard({
             </Text>
           )}
         </Row>
-        {!isDayOff && (
-          <Text
-            variant={hasHours ? "subheading" : "body"}
-            color={hasHours ? "default" : "muted"}
-            tabular
-          >
-            {formatHours(day.workedHundredths)}
-          </Text>
-        )}
         {onAdd && (
           <IconButton
             icon={Plus}
@@ -69,6 +60,14 @@ export const DayCard = memo(function DayCard({
             onPress={() => onAdd(day.date)}
           />
         )}
+        <Text
+          variant={hasHours ? "subheading" : "body"}
+          color={hasHours ? "default" : "muted"}
+          tabular
+          style={styles.total}
+        >
+          {isDayOff ? "Day off" : formatHours(day.workedHundredths)}
+        </Text>
       </Row>
       {(day.holidayName !== null || day.leave.length > 0) && <AbsencePills day={day} />}
       {entries.map((entry, index) => (
@@ -107,6 +106,6 @@ function AbsencePills({ day }: { day: DaySummary }): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   dayOff: { backgroundColor: colors.page, boxShadow: [] },
   header: { minHeight: 48, paddingHorizontal: spacing.md, paddingVertical: spacing.xxs },
-  headerWithButton: { paddingRight: spacing.xs },
+  total: { minWidth: 60, textAlign: "right" },
   pills: { paddingHorizontal: spacing.md, paddingBottom: spacing.ms },
 }));

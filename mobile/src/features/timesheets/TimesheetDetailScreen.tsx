@@ -19,7 +19,7 @@ export function TimesheetDetailScreen({ route }: ScreenProps<"TimesheetDetail">)
   return (
     <TimesheetView
       {...target}
-      hasHeader
+      isDetail
       onChangePeriod={({ id }) =>
         navigation.setParams({ timesheetId: getTimesheetId(target.userId, id) })
       }

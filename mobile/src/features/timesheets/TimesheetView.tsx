@@ -11,11 +11,10 @@ import {
   type DaySummary,
   type Period,
 } from "@hourtide/domain";
-import History from "lucide-react-native/icons/history";
 import { useMemo, useState, type ReactNode } from "react";
-import { useAppNavigation } from "../../navigation/routes";
 import { useCompany, useMembership, usePeriods, useRecords, useToday } from "../../store";
-import { Button, PeriodStepper, Row, Screen, StatusPill } from "../../ui";
+import { PeriodStepper, Screen } from "../../ui";
+import { EntriesPlaceholder } from "../entries/EntriesPlaceholder";
 import { HoursSummaryCard } from "../entries/HoursSummaryCard";
 import { RangeFigures } from "../entries/RangeFigures";
 import { LoadingState } from "../team/LoadingState";
@@ -26,13 +25,14 @@ import { describeRelativeRange } from "./describeRange";
 import { StatusBanners } from "./StatusBanners";
 import { TimesheetActions } from "./TimesheetActions";
 import { TimesheetDays } from "./TimesheetDays";
+import { TimesheetStatus } from "./TimesheetStatus";
 import { useTimesheetRecords, type TimesheetRecords } from "./useTimesheetRecords";
 
 interface TimesheetViewProps {
   userId: string;
   period: Period;
-  /** Adds a header with a back button, for a screen that covers the tabs. */
-  hasHeader?: boolean;
+  /** For a screen that covers the tabs: adds a header with a back button, and pins the actions. */
+  isDetail?: boolean;
   onChangePeriod: (period: Period) => void;
 }
 
@@ -50,10 +50,9 @@ function useDaySummaries(records: TimesheetRecords | null): DaySummary[] {
 export function TimesheetView({
   userId,
   period,
-  hasHeader,
+  isDetail,
   onChangePeriod,
 }: TimesheetViewProps): ReactNode {
-  const navigation = useAppNavigation();
   const viewer = useMembership();
   const today = useToday();
   const periods = usePeriods();
@@ -61,7 +60,7 @@ export function TimesheetView({
   const days = useDaySummaries(records);
   const [commentedAction, setCommentedAction] = useState<CommentedAction | null>(null);
 
-  const title = hasHeader ? "Timesheet" : undefined;
+  const title = isDetail ? "Timesheet" : undefined;
   const previousPeriod = findPeriod(periods, addDays(period.startDate, -1));
   const nextPeriod = findPeriod(periods, addDays(period.endDate, 1));
   const stepper = (
@@ -80,7 +79,11 @@ export function TimesheetView({
     return (
       <Screen title={title} onRefresh={refetch}>
         {stepper}
-        <LoadingState error={error} errorTitle="Couldn't load this timesheet" rowCount={5} />
+        {userId === viewer.userId ? (
+          <EntriesPlaceholder range={period} />
+        ) : (
+          <LoadingState error={error} errorTitle="Couldn't load this timesheet" rowCount={5} />
+        )}
       </Screen>
     );
   }
@@ -90,39 +93,30 @@ export function TimesheetView({
   const actions = listTimesheetActions(timesheet.status, authority);
   const figures = calculatePayrollFigures(days);
   const canCopy = authority.isOwner && isEditableStatus(timesheet.status);
+  const actionButtons = actions.length > 0 && (
+    <TimesheetActions
+      timesheet={timesheet}
+      figures={figures}
+      actions={actions}
+      onRequestComment={setCommentedAction}
+    />
+  );
   return (
     <Screen
       title={title}
       subtitle={owner.displayName}
       onRefresh={refetch}
-      footer={
-        actions.length > 0 && (
-          <TimesheetActions
-            timesheet={timesheet}
-            figures={figures}
-            actions={actions}
-            onRequestComment={setCommentedAction}
-          />
-        )
-      }
+      footer={isDetail && actionButtons}
     >
       {stepper}
       <RefreshErrorBanner data={records} error={error} />
       <StatusBanners timesheet={timesheet} owner={owner} />
-      <HoursSummaryCard figures={figures} accessory={<StatusPill status={timesheet.status} />}>
+      <HoursSummaryCard figures={figures} accessory={<TimesheetStatus timesheet={timesheet} />}>
         <RangeFigures figures={figures} failedCount={failedEntries.length} />
-        <Row wrap>
-          {canCopy && previousPeriod && (
-            <CopyPeriodButton records={records} days={days} previousPeriod={previousPeriod} />
-          )}
-          <Button
-            compact
-            variant="outline"
-            icon={History}
-            label="History"
-            onPress={() => navigation.navigate("TimesheetHistory", { timesheetId: timesheet.id })}
-          />
-        </Row>
+        {canCopy && previousPeriod && (
+          <CopyPeriodButton records={records} days={days} previousPeriod={previousPeriod} />
+        )}
+        {!isDetail && actionButtons}
       </HoursSummaryCard>
       <TimesheetDays records={records} days={days} authority={authority} />
       {commentedAction && (

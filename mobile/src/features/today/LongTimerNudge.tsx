@@ -14,7 +14,7 @@ export function LongTimerNudge({ startedAt }: { startedAt: number }): ReactNode 
       icon={AlarmClock}
       tone="warning"
       title="Still working?"
-      message="The timer has run for more than 12 hours."
+      message="The timer is past 12 hours."
       onPress={() => navigation.navigate("Timer")}
     />
   );

@@ -34,7 +34,7 @@ export const SubmissionNudge = memo(function SubmissionNudge(): ReactNode {
       icon={ClipboardList}
       tone={isRejected ? "danger" : "warning"}
       title={isRejected ? "Timesheet needs changes" : "Timesheet not submitted"}
-      message={earlier.length > 0 ? `${dates}, and ${earlier.length} more to submit` : dates}
+      message={earlier.length > 0 ? `${dates} and ${earlier.length} more` : dates}
       onPress={() =>
         navigation.navigate("Tabs", { screen: "Timesheet", params: { date: latest.startDate } })
       }

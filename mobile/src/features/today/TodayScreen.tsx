@@ -16,7 +16,7 @@ import {
   useToday,
 } from "../../store";
 import { Button, Row, Screen } from "../../ui";
-import { DownloadPlaceholder } from "../entries/DownloadPlaceholder";
+import { EntriesPlaceholder } from "../entries/EntriesPlaceholder";
 import type { EditorTarget } from "../entries/editorForm";
 import { EntryEditor } from "../entries/EntryEditor";
 import { HoursSummaryCard } from "../entries/HoursSummaryCard";
@@ -41,7 +41,8 @@ export function TodayScreen(): ReactNode {
   const today = useToday();
   const timer = useTimer();
   const controls = useTimerControls();
-  const week = useOwnDays(getWeekRange(today, useCompany()?.weekStart ?? 0));
+  const weekRange = getWeekRange(today, useCompany()?.weekStart ?? 0);
+  const week = useOwnDays(weekRange);
   const failedEntries = useFailedEntries();
   const memberEntries = useMemberEntries();
   const hasProjects = useOpenProjects().size > 0;
@@ -51,7 +52,8 @@ export function TodayScreen(): ReactNode {
   const [editorTarget, setEditorTarget] = useState<EditorTarget | null>(null);
 
   const day = week?.days.find(({ date }) => date === today);
-  const entries = week?.entries.filter(({ date }) => date === today) ?? [];
+  // Newest first, so that a save shows without scrolling.
+  const entries = week?.entries.filter(({ date }) => date === today).reverse() ?? [];
 
   function openEntry(entry: LocalEntry): void {
     const member = { userId: entry.userId, displayName: entry.ownerName ?? "Team member" };
@@ -66,7 +68,7 @@ export function TodayScreen(): ReactNode {
     <Screen onRefresh={sendNow}>
       {timer && <LongTimerNudge startedAt={timer.startedAt} />}
       {timer && <RunningTimerCard timer={timer} onStop={controls.stopTimer} />}
-      {!week && <DownloadPlaceholder />}
+      {!week && <EntriesPlaceholder range={weekRange} />}
       {week && day && (
         <>
           <HoursSummaryCard
