@@ -18,7 +18,7 @@ export const useControlStyles = createStyles(({ colors }) => ({
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   pressed: { backgroundColor: colors.surfaceMuted },
   disabled: { borderColor: colors.border, backgroundColor: colors.surfaceMuted },
-  value: { flex: 1, paddingVertical: spacing.sm },
+  value: { flex: 1, marginVertical: spacing.sm },
   input: {
     flex: 1,
     minWidth: 0,
