@@ -80,7 +80,7 @@ async function loadPayrollPage(
 
   return loadPeoplePage(reader, { cursor, pageSize }, async (members) => {
     const [{ timesheets, entries }, leaveByUserId] = await Promise.all([
-      loadWorkedTime(reader, members, range, reportPeriods),
+      loadWorkedTime(reader, members, range, reportPeriods, includesTimesheet),
       loadLeave(reader, members, reportPeriods.periodsRange),
     ]);
     const timesheetsByUserId = groupBy(timesheets, ({ userId }) => userId);

@@ -1,5 +1,5 @@
 import { addDays, getWeekRange, getYear } from "@hourtide/domain";
-import { expect, test } from "../../support/browser";
+import { expect, NETWORK_ERRORS, test } from "../../support/browser";
 import { exportCsv } from "./exportFiles";
 import { getButton, getField, openDialog, openPage } from "./pageActions";
 import { actWithReason, expectCells } from "./payrollActions";
@@ -42,6 +42,26 @@ test.describe("the leave queue", () => {
       });
     });
   }
+
+  test("keeps a typed reason when the connection is lost", async ({
+    page,
+    context,
+    company,
+    allowErrors,
+  }) => {
+    allowErrors(NETWORK_ERRORS);
+    await company.addLeave(company.employee, getJuneRange(company, 1));
+    await openPage(page, company.administrator, "/leave");
+    await getButton(await openDialog(page, "Emma Ellis"), "Reject").click();
+    const dialog = page.getByRole("dialog", { name: "Reject this request?" });
+    await getField(dialog, "Reason").fill("Stocktaking week");
+
+    await context.setOffline(true);
+    await getButton(dialog, "Reject").click();
+
+    await expect(page.getByText("This page may be out of date")).toBeVisible();
+    await expect(getField(dialog, "Reason")).toHaveValue("Stocktaking week");
+  });
 
   test("warns of a request that falls in a locked timesheet", async ({ page, company }) => {
     await company.setTimesheetStatus(company.employee, company.previousPeriod, "locked");
