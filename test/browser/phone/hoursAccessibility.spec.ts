@@ -1,0 +1,4 @@
+import { HOURS_TOURS } from "./hoursTours";
+import { defineAxeTests } from "./tours";
+
+defineAxeTests(HOURS_TOURS);
