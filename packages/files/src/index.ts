@@ -7,6 +7,7 @@ export * from "./projects/readProjects";
 export * from "./templates";
 export * from "./writing/balancesTable";
 export * from "./writing/payrollTable";
+export * from "./writing/writeTable";
 export * from "./writing/writeXlsx";
 export { compareByRow, isFileProblem, type ImportProblem } from "./reading/problems";
 export { getHeading, type TableLayout, type TableOptions } from "./reading/tableLayout";

@@ -1,10 +1,5 @@
-import {
-  buildTemplate,
-  CSV_MEDIA_TYPE,
-  writeCsv,
-  writeXlsx,
-  type ImportKind,
-} from "@hourtide/files";
+import type { ExportFormat } from "@hourtide/domain";
+import { buildTemplate, writeTable, type ImportKind } from "@hourtide/files";
 import { Download, Globe } from "lucide-react";
 import type { ReactElement } from "react";
 import { useToday } from "../../hooks/companyData";
@@ -28,14 +23,10 @@ interface ChooseStepProps {
 
 function TemplateMenu({ kind }: { kind: ImportKind }): ReactElement {
   const table = buildTemplate(kind, { today: useToday(), leaveTypes: useBalanceLeaveTypes() });
-  const baseName = `hourtide-${kind}-template`;
 
-  function downloadXlsx(): void {
-    writeXlsx(table).then((blob) => downloadFile(`${baseName}.xlsx`, blob), showErrorToast);
-  }
-
-  function downloadCsv(): void {
-    downloadFile(`${baseName}.csv`, new Blob([writeCsv(table)], { type: CSV_MEDIA_TYPE }));
+  function downloadTemplate(format: ExportFormat): void {
+    const fileName = `hourtide-${kind}-template.${format}`;
+    writeTable(table, format).then((content) => downloadFile(fileName, content), showErrorToast);
   }
 
   return (
@@ -46,8 +37,8 @@ function TemplateMenu({ kind }: { kind: ImportKind }): ReactElement {
         </Button>
       }
     >
-      <MenuItem label="Excel (XLSX)" onSelect={downloadXlsx} />
-      <MenuItem label="CSV" onSelect={downloadCsv} />
+      <MenuItem label="Excel (XLSX)" onSelect={() => downloadTemplate("xlsx")} />
+      <MenuItem label="CSV" onSelect={() => downloadTemplate("csv")} />
     </Menu>
   );
 }

@@ -45,8 +45,8 @@ export function Field({
   const messageId = useId();
   return (
     <div className={clsx("flex min-w-0 flex-col gap-1.5", className)}>
-      <div className={hidesLabel ? "sr-only" : "flex items-baseline justify-between gap-2"}>
-        <label htmlFor={id} className="text-label">
+      <div className={clsx("flex items-baseline justify-between gap-2", hidesLabel && "sr-only")}>
+        <label htmlFor={id} className="min-w-0 text-label">
           {label}
         </label>
         {isOptional && <span className="text-caption text-text-muted">Optional</span>}
