@@ -13,9 +13,7 @@ import {
   openTeamLeave,
 } from "./leaveActions";
 import { getVisibleText, openFromMore, openTab } from "./navigate";
-
-/** Called for each screen and sheet of a tour, once it has loaded. */
-export type InspectView = (viewName: string) => Promise<void>;
+import type { InspectView } from "./tours";
 
 const LONG_PERSON_NAME = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Trinidad";
 const LONG_TYPE_NAME = "Study and continuing professional development leave";
@@ -177,7 +175,6 @@ async function tourEmptyStates(page: Page, inspectView: InspectView) {
   await inspectView("request-form-offline");
 }
 
-/** Some tours go offline, so their tests must allow network errors. */
 export const LEAVE_TOURS = {
   "Time off": tourTimeOff,
   Holidays: tourHolidays,

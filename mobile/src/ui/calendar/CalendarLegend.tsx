@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.ms,
     rowGap: spacing.xs,
     paddingHorizontal: spacing.ms,
+    paddingTop: spacing.xs,
   },
   swatch: { width: 14, height: 14, borderRadius: 4, borderWidth: 1.5 },
 });
