@@ -1,12 +1,9 @@
 import {
-  createOpenTimesheet,
   createWorkCalendar,
-  getTimesheetId,
   listActivePeriods,
   type Company,
   type Period,
   type Project,
-  type Timesheet,
   type WorkCalendar,
 } from "@hourtide/domain";
 import {
@@ -56,19 +53,6 @@ export function useCompanyProject(companyId: string, projectId: string): Project
 export function usePeriods(): Period[] {
   const periods = useRecords("periods");
   return useMemo(() => listActivePeriods(periods), [periods]);
-}
-
-/** The user's own timesheet. It is open if the server has none. */
-export function useTimesheet(period: Pick<Period, "id" | "startDate" | "endDate">): Timesheet {
-  const { companyId, userId } = useMembership();
-  const { id, startDate, endDate } = period;
-  const timesheet = useSyncState((state) =>
-    selectRecord(state, companyId, "timesheets", getTimesheetId(userId, id)),
-  );
-  return useMemo(
-    () => timesheet ?? createOpenTimesheet(userId, { id, startDate, endDate }),
-    [timesheet, userId, id, startDate, endDate],
-  );
 }
 
 export function useWorkCalendar(): WorkCalendar {

@@ -26,26 +26,11 @@ function createChangeQuery(
   const since = Timestamp.fromMillis(changedSince);
   switch (collectionName) {
     case "timeEntries":
-      return query(
-        getCollection(client, companyId, "timeEntries"),
-        where("userId", "==", userId),
-        where("changedAt", ">=", since),
-      );
     case "timesheets":
-      return query(
-        getCollection(client, companyId, "timesheets"),
-        where("userId", "==", userId),
-        where("changedAt", ">=", since),
-      );
     case "leaveRequests":
-      return query(
-        getCollection(client, companyId, "leaveRequests"),
-        where("userId", "==", userId),
-        where("changedAt", ">=", since),
-      );
     case "personalHolidays":
       return query(
-        getCollection(client, companyId, "personalHolidays"),
+        getCollection(client, companyId, collectionName),
         where("userId", "==", userId),
         where("changedAt", ">=", since),
       );
