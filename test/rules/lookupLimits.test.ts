@@ -14,6 +14,7 @@ import {
 } from "firebase/firestore/lite";
 import { beforeAll, beforeEach, expect, test } from "vitest";
 import { getLoopbackUrl } from "../../dev/addresses";
+import { MAX_USER_IDS_PER_QUERY } from "../../packages/client/src/reads/teamReads";
 import { ports } from "../support/environment";
 import {
   buildMember,
@@ -29,10 +30,7 @@ import {
 } from "./fixtures";
 import { loadRules, projectId, toClientData } from "./rulesEnvironment";
 
-/** The most ids that the client puts in one `userId in` filter. */
-const TEAM_QUERY_SIZE = 8;
-
-const teamIds = Array.from({ length: TEAM_QUERY_SIZE }, (_, index) => `member-${index}`);
+const teamIds = Array.from({ length: MAX_USER_IDS_PER_QUERY }, (_, index) => `member-${index}`);
 const nextPeriod = periods[2];
 const ownerFirestore = connectAs("owner");
 const supervisorFirestore = connectAs("supervisor");
@@ -64,7 +62,7 @@ beforeAll(async () => {
 beforeEach(loadRules);
 
 test.each(["timeEntries", "timesheets", "leaveRequests"])(
-  "a supervisor's query of %s for 8 people looks up 9 documents",
+  "the client's largest team query of %s looks up 9 documents",
   async (collectionName) => {
     const records = collection(supervisorFirestore, COMPANY_PATH, collectionName);
     await getDocs(query(records, where("userId", "in", teamIds)));

@@ -20,3 +20,7 @@ test("keeps a string literal in one condition", () => {
     { rules: "return true;" },
   ]);
 });
+
+test("leaves the value of a getter alone", () => {
+  expect(weakenConditions("function getPath(id) { return /users/$(id); }")).toEqual([]);
+});
