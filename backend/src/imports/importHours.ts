@@ -47,19 +47,20 @@ async function planBatch(
 ): Promise<{ plan: PlannedEntry[]; missingPeriods: Unstamped<Period>[] }> {
   const range = getBatchRange(batch);
   const entries = identifyEntries(batch, hashText);
-  const [storedPeriods, missingPeriods, entriesInRange, entriesById] = await Promise.all([
+  const [storedPeriods, missingPeriods, entriesInRange] = await Promise.all([
     loadBatchPeriods(reader, range),
     planMissingPeriods(reader, range.startDate),
     loadBatchEntries(reader, listBatchUserIds(batch), range),
-    // An imported entry may since have been moved to a date outside the range.
-    reader.findMany(
-      "timeEntries",
-      entries.map(({ id }) => id),
-    ),
   ]);
-  const timesheets = await loadBatchTimesheets(reader, batch, storedPeriods);
+  const idsInRange = new Set(entriesInRange.map(({ id }) => id));
+  const otherIds = entries.map(({ id }) => id).filter((id) => !idsInRange.has(id));
+  const [timesheets, movedEntries] = await Promise.all([
+    loadBatchTimesheets(reader, batch, storedPeriods),
+    // An imported entry may since have been moved to a date outside the range.
+    reader.findMany("timeEntries", otherIds),
+  ]);
   const plan = planHoursImport(entries, {
-    entries: [...entriesInRange, ...entriesById.values()],
+    entries: [...entriesInRange, ...movedEntries.values()],
     periods: [...missingPeriods, ...storedPeriods],
     timesheets: [...timesheets.values()],
   });

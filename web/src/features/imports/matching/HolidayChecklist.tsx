@@ -14,7 +14,7 @@ const COLUMNS: DataColumn<HolidayCandidate>[] = [
     render: ({ name, date, isDayOff = true }) => (
       <RowTitle
         title={name}
-        detail={`${formatWeekdayDate(date)}${isDayOff ? "" : " · Not a full day off for everyone"}`}
+        detail={`${formatWeekdayDate(date)}${isDayOff ? "" : " · Optional"}`}
       />
     ),
   },
