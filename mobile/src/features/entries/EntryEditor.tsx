@@ -118,15 +118,18 @@ function EditorSheet({
       />
       {entry && !isReadOnly && (
         <Row wrap>
-          <Button
-            fill
-            compact
-            variant="outline"
-            icon={Repeat}
-            label="Repeat today"
-            disabled={isDirty}
-            onPress={onRepeat}
-          />
+          {/* A failed entry may still be sent, and a copy of it would then count twice. */}
+          {!entry.failure && (
+            <Button
+              fill
+              compact
+              variant="outline"
+              icon={Repeat}
+              label="Repeat today"
+              disabled={isDirty}
+              onPress={onRepeat}
+            />
+          )}
           <DeleteButton entry={entry} ownerName={target.member?.displayName} onDeleted={onClose} />
         </Row>
       )}

@@ -1,7 +1,7 @@
 import { sumHundredths, type PayrollFigures } from "@hourtide/domain";
 import type { ReactNode } from "react";
-import { Text } from "../../ui";
-import { formatHours, joinDetails } from "./formatWorkedTime";
+import { Row, Text } from "../../ui";
+import { formatHours } from "./formatWorkedTime";
 
 interface RangeFiguresProps {
   figures: PayrollFigures;
@@ -12,19 +12,23 @@ interface RangeFiguresProps {
 export function RangeFigures({ figures, failedCount }: RangeFiguresProps): ReactNode {
   const difference = figures.workedHundredths - figures.expectedHundredths;
   const leaveHundredths = sumHundredths(figures.leave);
-  const details = joinDetails(
+  const details = [
     difference < 0 && `${formatHours(-difference)} under`,
     difference > 0 && `${formatHours(difference)} over`,
     leaveHundredths > 0 && `${formatHours(leaveHundredths)} time off`,
     figures.holidayHundredths > 0 && `${formatHours(figures.holidayHundredths)} holidays`,
-  );
+  ].filter((detail) => detail !== false);
   return (
     <>
-      {details ? (
-        <Text variant="caption" color="muted">
-          {details}
-        </Text>
-      ) : null}
+      {details.length > 0 && (
+        <Row wrap gap="xs">
+          {details.map((detail, index) => (
+            <Text key={detail} variant="caption" color="muted">
+              {index < details.length - 1 ? `${detail} ·` : detail}
+            </Text>
+          ))}
+        </Row>
+      )}
       {failedCount > 0 && (
         <Text variant="label" color="danger">
           {failedCount === 1 ? "1 failed entry is" : `${failedCount} failed entries are`} not

@@ -20,8 +20,8 @@ import { useDiscardTimer } from "./useDiscardTimer";
 import { useTimerLabels } from "./useTimerLabels";
 
 const CAUSE_TITLES = {
-  "over-24-hours": "This timer ran for more than 24 hours",
-  "clock-went-back": "This phone's clock went back past the start",
+  "over-24-hours": "It ran for more than 24 hours",
+  "clock-went-back": "This phone's clock went back",
 } as const;
 export type CorrectionCause = keyof typeof CAUSE_TITLES;
 
