@@ -11,8 +11,6 @@ import type { ReportLine } from "./jobs/importJob";
 
 const MAX_SHOWN_LINE_COUNT = 2500;
 
-type ShownLine = ReportLine & { id: string };
-
 interface ReportTableProps {
   label: string;
   lines: readonly ReportLine[];
