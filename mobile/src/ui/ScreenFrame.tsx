@@ -1,7 +1,7 @@
-import { spacing } from "@hourtide/tokens";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { DetailHeader } from "./DetailHeader";
+import { Footer } from "./Footer";
 import { useBottomClearance } from "./layout";
 import { OfflineBanner } from "./OfflineBanner";
 import { createStyles } from "./theme";
@@ -33,18 +33,11 @@ export function ScreenFrame({
       )}
       <OfflineBanner />
       {children}
-      {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
+      {footer ? <Footer paddingBottom={paddingBottom}>{footer}</Footer> : null}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   frame: { flex: 1, backgroundColor: colors.page },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.ms,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
-  },
 }));

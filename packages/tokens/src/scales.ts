@@ -27,7 +27,7 @@ export type TypeVariant = keyof typeof typeScale;
 
 export const motion = {
   /** In milliseconds. */
-  durations: { fast: 140, normal: 220, pulse: 1600 },
+  durations: { normal: 220, pulse: 1600 },
   pressSpring: { damping: 20, stiffness: 320, mass: 0.6 },
   pressedScale: 0.97,
 } as const;

@@ -3,11 +3,12 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { motion, radii, spacing } from "@hourtide/tokens";
+import { motion, radii } from "@hourtide/tokens";
 import { useContext, useEffect, useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle } from "react-native-reanimated";
 import { ErrorBanner } from "../ErrorBanner";
+import { Footer } from "../Footer";
 import { createStyles } from "../theme";
 import { useAnnouncement } from "../useAnnouncement";
 import { Backdrop } from "./Backdrop";
@@ -86,10 +87,10 @@ export function SheetPanel({
                 <SheetScrollView isKeyboardOpen={isKeyboardOpen}>{children}</SheetScrollView>
               )}
               {footer ? (
-                <View style={styles.footer}>
+                <Footer>
                   <ErrorBanner error={error} />
                   {footer}
-                </View>
+                </Footer>
               ) : null}
             </View>
           </BottomSheetView>
@@ -120,12 +121,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.ms,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
   },
 }));
