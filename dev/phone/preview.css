@@ -61,7 +61,7 @@ textarea {
   width: 390px;
   height: min(844px, 100% - 48px);
   border: 10px solid light-dark(#0e1f24, #21363b);
-  border-radius: 40px;
+  border-radius: 36px;
   box-shadow: 0 24px 64px rgb(0 0 0 / 25%);
 }
 

@@ -22,5 +22,5 @@ export function TideBackground(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { position: "absolute", left: 0, right: 0, bottom: 0, height: "56%" },
+  container: { position: "absolute", left: 0, right: 0, bottom: 0, height: "17%" },
 });
