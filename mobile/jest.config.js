@@ -36,5 +36,6 @@ function defineProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(defineProject),
+  maxWorkers: 2,
   testTimeout: 300_000,
 };

@@ -15,10 +15,23 @@ class XMLHttpRequest extends NodeXmlHttpRequest {
 
 /** React Native's environment, connected to the Firebase emulators. */
 module.exports = class EmulatorEnvironment extends require(testEnvironment) {
+  timeouts = [];
+
   async setup() {
     await super.setup();
     // Firestore's React Native build streams over XMLHttpRequest, which Node lacks.
     this.global.XMLHttpRequest = XMLHttpRequest;
     this.global.testSupport = await importFromRoot("test/support/index.ts");
+    this.global.setTimeout = (...parameters) => {
+      const timeout = setTimeout(...parameters);
+      this.timeouts.push(timeout);
+      return timeout;
+    };
+  }
+
+  async teardown() {
+    // Libraries leave timeouts pending, which would delay the exit of the process.
+    this.timeouts.forEach(clearTimeout);
+    await super.teardown();
   }
 };
