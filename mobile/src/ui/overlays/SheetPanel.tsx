@@ -44,7 +44,6 @@ export function SheetPanel({
   onRequestClose,
   children,
 }: SheetContentProps & { onRequestClose: () => void }): ReactNode {
-  const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const isClosing = useContext(IsClosingContext);
   const { topInset, maxHeight, paddingBottom, isKeyboardOpen } = useSheetLayout();
