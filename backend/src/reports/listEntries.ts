@@ -37,14 +37,14 @@ export async function listEntries({
   cursor,
 }: ParsedRequest<"listEntries">): Promise<OperationReply<"listEntries">> {
   const reader = new CompanyReader(companyId);
-  const { periodsRange } = await loadReportPeriods(reader, range);
+  const { periods } = await loadReportPeriods(reader, range);
   if (cursor === null) checkListedEntryCount(await countEntries(reader, range));
   const pageSize = getPageSize(range, PERSON_DAYS_PER_PAGE);
 
   return loadPeoplePage(reader, { cursor, pageSize }, async (members) => {
     const [entriesByUserId, timesheetsByUserId] = await Promise.all([
-      loadEntries(reader, storedEntrySchema, members, range),
-      loadTimesheets(reader, reportTimesheetSchema, members, periodsRange),
+      loadEntries(reader, storedEntrySchema, { members, periods }, range),
+      loadTimesheets(reader, reportTimesheetSchema, { members, periods }),
     ]);
     return members.flatMap((member) => {
       const { counted } = applyDailyLimit(entriesByUserId.get(member.userId) ?? []);

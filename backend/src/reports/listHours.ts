@@ -19,13 +19,13 @@ export async function listHours({
   cursor,
 }: ParsedRequest<"listHours">): Promise<OperationReply<"listHours">> {
   const reader = new CompanyReader(companyId);
-  const { periodsRange } = await loadReportPeriods(reader, range);
+  const { periods } = await loadReportPeriods(reader, range);
   const pageSize = getPageSize(range, PERSON_DAYS_PER_PAGE);
 
   return loadPeoplePage(reader, { cursor, pageSize }, async (members) => {
     const [entries, timesheets] = await Promise.all([
-      loadEntries(reader, reportEntrySchema, members, range),
-      loadTimesheets(reader, reportTimesheetSchema, members, periodsRange),
+      loadEntries(reader, reportEntrySchema, { members, periods }, range),
+      loadTimesheets(reader, reportTimesheetSchema, { members, periods }),
     ]);
     return members
       .map((member) =>

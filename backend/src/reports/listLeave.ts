@@ -1,4 +1,6 @@
 import {
+  addDays,
+  MAX_LEAVE_DATE_COUNT,
   RefusalError,
   reportLeaveSchema,
   type ParsedRequest,
@@ -7,7 +9,7 @@ import {
 } from "@hourtide/domain";
 import type { Query } from "firebase-admin/firestore";
 import { CompanyReader } from "../platform/companyStore";
-import { getLatestLeaveEndDate, selectRecords } from "./reportReads";
+import { selectRecords } from "./reportReads";
 
 const REQUESTS_PER_PAGE = 10_000;
 
@@ -55,7 +57,8 @@ export function listLeave({
   const query = reader
     .getCollection("leaveRequests")
     .where("endDate", ">=", range.startDate)
-    .where("endDate", "<=", getLatestLeaveEndDate(range))
+    // No overlapping request can end later, so this only bounds the index scan.
+    .where("endDate", "<=", addDays(range.endDate, MAX_LEAVE_DATE_COUNT))
     .where("startDate", "<=", range.endDate);
   return loadLeavePage(reader, query, cursor);
 }

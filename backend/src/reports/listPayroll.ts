@@ -13,7 +13,8 @@ import {
   reportPersonSchema,
   timesheetSchema,
   type DateRange,
-  type Membership,
+  type Period,
+  type ReportEntry,
   type ParsedRequest,
   type PayrollRecords,
   type PayrollRow,
@@ -21,9 +22,16 @@ import {
   type Timesheet,
 } from "@hourtide/domain";
 import { CompanyReader } from "../platform/companyStore";
-import { loadReportPeriods, type ReportPeriods } from "./loadReportPeriods";
+import { MAX_IN_FILTER_VALUES } from "../platform/queryLimits";
+import { loadReportPeriods } from "./loadReportPeriods";
 import { getPageSize, loadPeoplePage } from "./peoplePages";
-import { loadLeave, loadTimesheets, selectRecords } from "./reportReads";
+import {
+  loadEntries,
+  loadLeave,
+  loadTimesheets,
+  selectRecords,
+  type PageScope,
+} from "./reportReads";
 
 const PERSON_DAYS_PER_PAGE = 12_000;
 
@@ -31,15 +39,39 @@ const storedTimesheetSchema = timesheetSchema.omit({ changedAt: true, lastEvent:
 
 type TimesheetFilter = (timesheet: Pick<Timesheet, "lockedFigures">) => boolean;
 
-/** Returns the members' timesheets of `periods`, and the entries that their totals need. */
+/** Returns at least the entries of `userIds` in `period`: theirs alone if one query can name them. */
+async function loadPeriodEntries(
+  reader: CompanyReader,
+  members: PageScope["members"],
+  period: Period,
+  userIds: string[],
+): Promise<ReportEntry[]> {
+  if (userIds.length === 0) return [];
+  if (userIds.length > MAX_IN_FILTER_VALUES || userIds.length === members.length) {
+    const entriesByUserId = await loadEntries(
+      reader,
+      reportEntrySchema,
+      { members, periods: [period] },
+      period,
+    );
+    return [...entriesByUserId.values()].flat();
+  }
+  const query = reader
+    .getCollection("timeEntries")
+    .where("userId", "in", userIds)
+    .where("periodId", "==", period.id);
+  return selectRecords(reportEntrySchema, query);
+}
+
+/** Returns the timesheets of `scope`, and the entries that their totals in `range` need. */
 async function loadWorkedTime(
   reader: CompanyReader,
-  members: readonly Membership[],
+  scope: PageScope,
   range: DateRange,
-  { periods, periodsRange }: ReportPeriods,
   includesTimesheet: TimesheetFilter,
 ): Promise<Pick<PayrollRecords, "timesheets" | "entries">> {
-  const storedByUserId = await loadTimesheets(reader, storedTimesheetSchema, members, periodsRange);
+  const { members, periods } = scope;
+  const storedByUserId = await loadTimesheets(reader, storedTimesheetSchema, scope);
   const storedById = indexById([...storedByUserId.values()].flat());
   const timesheets = periods
     .flatMap((period) =>
@@ -54,13 +86,9 @@ async function loadWorkedTime(
     ({ periodId }) => periodId,
   );
   const entryLists = await Promise.all(
-    [...untotalledByPeriodId].map(([periodId, untotalled]) => {
-      const userIds = untotalled.map(({ userId }) => userId);
-      const query = reader
-        .getCollection("timeEntries")
-        .where("userId", "in", userIds)
-        .where("periodId", "==", periodId);
-      return selectRecords(reportEntrySchema, query);
+    periods.map((period) => {
+      const userIds = untotalledByPeriodId.get(period.id)?.map(({ userId }) => userId) ?? [];
+      return loadPeriodEntries(reader, members, period, userIds);
     }),
   );
   return { timesheets, entries: entryLists.flat() };
@@ -71,17 +99,17 @@ async function loadPayrollPage(
   includesTimesheet: TimesheetFilter,
 ): Promise<ReportPage<PayrollRow>> {
   const reader = new CompanyReader(companyId);
-  const [company, holidays, reportPeriods] = await Promise.all([
+  const [company, holidays, { periods, periodsRange }] = await Promise.all([
     reader.getCompany(),
     reader.list("companyHolidays"),
     loadReportPeriods(reader, range),
   ]);
-  const pageSize = getPageSize(reportPeriods.periodsRange, PERSON_DAYS_PER_PAGE);
+  const pageSize = getPageSize(periodsRange, PERSON_DAYS_PER_PAGE);
 
   return loadPeoplePage(reader, { cursor, pageSize }, async (members) => {
     const [{ timesheets, entries }, leaveByUserId] = await Promise.all([
-      loadWorkedTime(reader, members, range, reportPeriods, includesTimesheet),
-      loadLeave(reader, members, reportPeriods.periodsRange),
+      loadWorkedTime(reader, { members, periods }, range, includesTimesheet),
+      loadLeave(reader, members, periodsRange),
     ]);
     const timesheetsByUserId = groupBy(timesheets, ({ userId }) => userId);
     const entriesByUserId = groupBy(entries, ({ userId }) => userId);

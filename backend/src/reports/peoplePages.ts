@@ -1,12 +1,10 @@
 import {
   countDates,
-  splitIntoChunks,
   type DateRange,
   type Membership,
   type ReportPage,
   type ReportPerson,
 } from "@hourtide/domain";
-import { MAX_IN_FILTER_VALUES } from "../platform/queryLimits";
 import type { CompanyReader } from "../platform/companyStore";
 
 const MAX_PEOPLE_PER_PAGE = 390;
@@ -34,10 +32,7 @@ export function limitPageBytes<Row extends PersonRow>(page: ReportPage<Row>): Re
   return page;
 }
 
-/**
- * Loads the rows of the `pageSize` members whose user ids follow `cursor`. `loadRows` receives as
- * many members as an "in" filter takes, and must keep their order.
- */
+/** Loads the `pageSize` members whose user ids follow `cursor`. `loadRows` must keep their order. */
 export async function loadPeoplePage<Row extends PersonRow>(
   reader: CompanyReader,
   { cursor, pageSize }: { cursor: string | null; pageSize: number },
@@ -49,9 +44,8 @@ export async function loadPeoplePage<Row extends PersonRow>(
       .orderBy("userId")
       .limit(pageSize),
   );
-  const rowChunks = await Promise.all(splitIntoChunks(members, MAX_IN_FILTER_VALUES).map(loadRows));
   return limitPageBytes({
-    rows: rowChunks.flat(),
+    rows: await loadRows(members),
     nextCursor: members[pageSize - 1]?.userId ?? null,
   });
 }

@@ -1,10 +1,8 @@
 import {
-  addDays,
   groupBy,
-  MAX_LEAVE_DATE_COUNT,
   reportLeaveSchema,
   type DateRange,
-  type Membership,
+  type Period,
   type ReportLeave,
 } from "@hourtide/domain";
 import type { Query } from "firebase-admin/firestore";
@@ -13,69 +11,90 @@ import { parseSnapshot, type CompanyReader } from "../platform/companyStore";
 
 type ObjectSchema<T> = z.ZodType<T> & { shape: z.ZodRawShape };
 
+interface OwnedRecord {
+  userId: string;
+}
+
+/** What one page of a report reads. */
+export interface PageScope {
+  /** Consecutive members in the order of their user ids, so that one range filter selects them. */
+  members: readonly OwnedRecord[];
+  periods: readonly Period[];
+}
+
 /** Runs `query`, reading only the fields that `schema` names. */
 export async function selectRecords<T>(schema: ObjectSchema<T>, query: Query): Promise<T[]> {
   const { docs } = await query.select(...Object.keys(schema.shape)).get();
   return docs.map((snapshot) => parseSnapshot(schema, snapshot));
 }
 
-async function selectByUserId<T extends { userId: string }>(
+async function selectByUserId<T extends OwnedRecord>(
   schema: ObjectSchema<T>,
-  query: Query,
+  queries: Query[],
 ): Promise<Map<string, T[]>> {
-  return groupBy(await selectRecords(schema, query), ({ userId }) => userId);
+  const recordLists = await Promise.all(queries.map((query) => selectRecords(schema, query)));
+  return groupBy(recordLists.flat(), ({ userId }) => userId);
 }
 
-function listUserIds(members: readonly Membership[]): string[] {
-  return members.map(({ userId }) => userId);
+function getUserIdBounds(members: PageScope["members"]): [string, string] {
+  return [members[0]?.userId ?? "", members.at(-1)?.userId ?? ""];
 }
 
 /** Returns the entries in `range` by user id, deleted and excess ones included. */
-export function loadEntries<T extends { userId: string }>(
+export function loadEntries<T extends OwnedRecord>(
   reader: CompanyReader,
   schema: ObjectSchema<T>,
-  members: readonly Membership[],
+  { members, periods }: PageScope,
   range: DateRange,
 ): Promise<Map<string, T[]>> {
-  const query = reader
-    .getCollection("timeEntries")
-    .where("userId", "in", listUserIds(members))
-    .where("date", ">=", range.startDate)
-    .where("date", "<=", range.endDate);
-  return selectByUserId(schema, query);
+  const [firstUserId, lastUserId] = getUserIdBounds(members);
+  // The equality on `periodId` keeps each index scan out of the members' other history.
+  const queries = periods.map(({ id }) =>
+    reader
+      .getCollection("timeEntries")
+      .where("periodId", "==", id)
+      .where("userId", ">=", firstUserId)
+      .where("userId", "<=", lastUserId)
+      .where("date", ">=", range.startDate)
+      .where("date", "<=", range.endDate)
+      .orderBy("userId")
+      .orderBy("date"),
+  );
+  return selectByUserId(schema, queries);
 }
 
-/** Returns the stored timesheets that end in `range`, by user id. */
-export function loadTimesheets<T extends { userId: string }>(
+/** Returns the stored timesheets by user id. */
+export function loadTimesheets<T extends OwnedRecord>(
   reader: CompanyReader,
   schema: ObjectSchema<T>,
-  members: readonly Membership[],
-  range: DateRange,
+  { members, periods }: PageScope,
 ): Promise<Map<string, T[]>> {
-  const query = reader
-    .getCollection("timesheets")
-    .where("userId", "in", listUserIds(members))
-    .where("endDate", ">=", range.startDate)
-    .where("endDate", "<=", range.endDate);
-  return selectByUserId(schema, query);
+  const [firstUserId, lastUserId] = getUserIdBounds(members);
+  const queries = periods.map(({ id }) =>
+    reader
+      .getCollection("timesheets")
+      .where("periodId", "==", id)
+      .where("userId", ">=", firstUserId)
+      .where("userId", "<=", lastUserId),
+  );
+  return selectByUserId(schema, queries);
 }
 
 /** Returns the requests that overlap `range`, by user id. */
 export function loadLeave(
   reader: CompanyReader,
-  members: readonly Membership[],
+  members: PageScope["members"],
   range: DateRange,
 ): Promise<Map<string, ReportLeave[]>> {
+  const [firstUserId, lastUserId] = getUserIdBounds(members);
   const query = reader
     .getCollection("leaveRequests")
-    .where("userId", "in", listUserIds(members))
+    .where("userId", ">=", firstUserId)
+    .where("userId", "<=", lastUserId)
     .where("endDate", ">=", range.startDate)
-    .where("endDate", "<=", getLatestLeaveEndDate(range))
-    .where("startDate", "<=", range.endDate);
-  return selectByUserId(reportLeaveSchema, query);
-}
-
-/** No request that overlaps `range` ends later. This bounds the index scan of a leave query. */
-export function getLatestLeaveEndDate(range: DateRange): string {
-  return addDays(range.endDate, MAX_LEAVE_DATE_COUNT);
+    .where("startDate", "<=", range.endDate)
+    .orderBy("userId")
+    .orderBy("endDate")
+    .orderBy("startDate");
+  return selectByUserId(reportLeaveSchema, [query]);
 }

@@ -5,7 +5,7 @@ import {
   type ExportFormat,
   type ExportKind,
 } from "@hourtide/domain";
-import { CSV_MEDIA_TYPE, writeCsv, writeXlsx } from "@hourtide/files";
+import { writeTable } from "@hourtide/files";
 import { useMutation } from "@tanstack/react-query";
 import { Download, FileSpreadsheet, FileText } from "lucide-react";
 import { Fragment, type ReactElement } from "react";
@@ -38,10 +38,7 @@ export function ExportMenu({ kinds, range }: ExportMenuProps): ReactElement {
     format: ExportFormat;
   }): Promise<void> {
     const table = await loadExportTable(kind, client, companyId, range);
-    const content =
-      format === "csv"
-        ? new Blob([writeCsv(table)], { type: CSV_MEDIA_TYPE })
-        : await writeXlsx(table);
+    const content = await writeTable(table, format);
     const rowCount = table.rows.length;
     await client.callOperation("recordExport", { companyId, kind, format, range, rowCount });
     downloadFile(`hourtide-${kind}-${range.startDate}-to-${range.endDate}.${format}`, content);
