@@ -37,11 +37,12 @@ export async function buildApp(
   appName: AppName,
   ports: EmulatorPorts,
   outputDirectory: string,
+  viteArguments: string[] = [],
 ): Promise<void> {
   // Runs in a child process, because Vite takes its mode from NODE_ENV, which test runners set.
   await promisify(execFile)(
     resolveFromRoot("node_modules/.bin/vite"),
-    ["build", `--outDir=${outputDirectory}`, "--emptyOutDir", "--logLevel=error"],
+    ["build", `--outDir=${outputDirectory}`, "--emptyOutDir", "--logLevel=error", ...viteArguments],
     {
       cwd: resolveFromRoot("dev", appName),
       env: { ...process.env, ...getViteEnvironment(ports), NODE_ENV: "production" },
