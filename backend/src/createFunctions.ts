@@ -1,4 +1,4 @@
-import { RefusalError, type CallableName } from "@hourtide/domain";
+import type { CallableName } from "@hourtide/domain";
 import { onCall, type CallableFunction, type CallableOptions } from "firebase-functions/https";
 import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
 import type { BackendDependencies } from "./platform/dependencies";
@@ -30,7 +30,7 @@ export function createFunctions(
       try {
         return await dispatchOperation(name, await loadHandlers(), call, dependencies);
       } catch (error) {
-        throw error instanceof RefusalError ? toHttpsError(error) : error;
+        throw toHttpsError(error);
       }
     });
   }

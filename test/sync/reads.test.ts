@@ -107,3 +107,12 @@ test("audit pages of one category skip no event when times are equal", async () 
   expect(new Set([...first.events, ...second.events].map(({ id }) => id)).size).toBe(55);
   expect(second.nextCursor).toBeNull();
 });
+
+test("an error on the server is not reported as no-connection", async () => {
+  const { company, client } = await openCompanyAs("administrator");
+  await company.updateRecord("memberships", company.employee.id, { role: "unparsable" });
+  const request = { companyId: company.id, date: company.today };
+  await expect(client.callOperation("listBalances", request)).rejects.toMatchObject({
+    code: "unexpected",
+  });
+});

@@ -1,7 +1,9 @@
-import type { RefusalCode, RefusalError } from "@hourtide/domain";
+import { getErrorMessage, getRefusalCode, type RefusalCode } from "@hourtide/domain";
 import { HttpsError, type FunctionsErrorCode } from "firebase-functions/https";
+import * as logger from "firebase-functions/logger";
 
 const STATUS_BY_CODE: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
+  unexpected: "internal",
   "invalid-request": "invalid-argument",
   "session-expired": "unauthenticated",
   "two-step-required": "unauthenticated",
@@ -11,6 +13,10 @@ const STATUS_BY_CODE: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
   "rate-limited": "resource-exhausted",
 };
 
-export function toHttpsError({ code, message }: RefusalError): HttpsError {
+/** Every error gets `details`. Without them, a client cannot tell it from a failed connection. */
+export function toHttpsError(error: unknown): HttpsError {
+  const code = getRefusalCode(error);
+  const message = getErrorMessage(error);
+  if (code === "unexpected") logger.error("The operation failed.", error);
   return new HttpsError(STATUS_BY_CODE[code] ?? "failed-precondition", message, { code, message });
 }
