@@ -8,6 +8,7 @@ import {
 import { recordAuditEvent } from "../audit/auditLog";
 import { runCompanyTransaction, type CompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
+import { mergeEdit } from "../platform/mergeEdit";
 import { describeHoliday, describeLeaveType, describeNamedRecord } from "./describeRecords";
 
 /** `matches` are the stored records that have the name which the record `id` is to get. */
@@ -28,11 +29,12 @@ function recordCatalogChange(
 }
 
 export function saveAccount(
-  { companyId, account }: ParsedRequest<"saveAccount">,
+  { companyId, account: edited, seen }: ParsedRequest<"saveAccount">,
   context: MemberContext,
 ): Promise<OperationReply<"saveAccount">> {
   return runCompanyTransaction(companyId, async (store) => {
-    const before = await store.find("accounts", account.id);
+    const before = await store.find("accounts", edited.id);
+    const account = mergeEdit(before, edited, seen);
     checkNameUnique(
       account.id,
       await store.list("accounts", (query) => query.where("name", "==", account.name)),
@@ -49,11 +51,12 @@ export function saveAccount(
 }
 
 export function saveProject(
-  { companyId, project }: ParsedRequest<"saveProject">,
+  { companyId, project: edited, seen }: ParsedRequest<"saveProject">,
   context: MemberContext,
 ): Promise<OperationReply<"saveProject">> {
   return runCompanyTransaction(companyId, async (store) => {
-    const before = await store.find("projects", project.id);
+    const before = await store.find("projects", edited.id);
+    const project = mergeEdit(before, edited, seen);
     const account = await store.get("accounts", project.accountId, "no-such-account");
     const previousAccount = before ? await store.get("accounts", before.accountId) : account;
     const sameName = await store.list("projects", (query) =>
@@ -75,11 +78,12 @@ export function saveProject(
 }
 
 export function saveLeaveType(
-  { companyId, leaveType }: ParsedRequest<"saveLeaveType">,
+  { companyId, leaveType: edited, seen }: ParsedRequest<"saveLeaveType">,
   context: MemberContext,
 ): Promise<OperationReply<"saveLeaveType">> {
   return runCompanyTransaction(companyId, async (store) => {
-    const before = await store.find("leaveTypes", leaveType.id);
+    const before = await store.find("leaveTypes", edited.id);
+    const leaveType = mergeEdit(before, edited, seen);
     checkNameUnique(
       leaveType.id,
       await store.list("leaveTypes", (query) => query.where("name", "==", leaveType.name)),
@@ -93,11 +97,12 @@ export function saveLeaveType(
 }
 
 export function saveHoliday(
-  { companyId, holiday }: ParsedRequest<"saveHoliday">,
+  { companyId, holiday: edited, seen }: ParsedRequest<"saveHoliday">,
   context: MemberContext,
 ): Promise<OperationReply<"saveHoliday">> {
   return runCompanyTransaction(companyId, async (store) => {
-    const before = await store.find("companyHolidays", holiday.id);
+    const before = await store.find("companyHolidays", edited.id);
+    const holiday = mergeEdit(before, edited, seen);
     const sameDate = await store.list("companyHolidays", (query) =>
       query.where("date", "==", holiday.date),
     );

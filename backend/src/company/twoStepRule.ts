@@ -16,7 +16,11 @@ export async function enableTwoStep(
   context: MemberContext,
 ): Promise<OperationReply<"enableTwoStep">> {
   const token = await redeemCode(context.actor.userId, challengeId, code, context.clock);
-  await updateCompanyFields({ requireTwoStep: true }, "Turned two-step sign-in on", context);
+  await updateCompanyFields(
+    () => ({ requireTwoStep: true }),
+    "Turned two-step sign-in on",
+    context,
+  );
   return { token };
 }
 
@@ -24,6 +28,10 @@ export async function disableTwoStep(
   _request: ParsedRequest<"disableTwoStep">,
   context: MemberContext,
 ): Promise<OperationReply<"disableTwoStep">> {
-  await updateCompanyFields({ requireTwoStep: false }, "Turned two-step sign-in off", context);
+  await updateCompanyFields(
+    () => ({ requireTwoStep: false }),
+    "Turned two-step sign-in off",
+    context,
+  );
   return {};
 }

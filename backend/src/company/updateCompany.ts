@@ -14,6 +14,7 @@ import {
 import { recordAuditEvent } from "../audit/auditLog";
 import { runCompanyTransaction, type CompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
+import { mergeEdit } from "../platform/mergeEdit";
 
 interface CompanyChange {
   /** Undefined for a new company. */
@@ -47,13 +48,13 @@ export function saveCompanyChange(
 
 /** Updates the company and, in the same transaction, the copies that its memberships hold. */
 export async function updateCompanyFields(
-  fields: Partial<Company>,
+  getFields: (company: Company) => Partial<Company>,
   summary: string,
   context: MemberContext,
 ): Promise<void> {
   await runCompanyTransaction(context.actor.companyId, async (store) => {
     const before = await store.getCompany();
-    const after = { ...before, ...fields };
+    const after = { ...before, ...getFields(before) };
     if (after.name !== before.name || after.requireTwoStep !== before.requireTwoStep) {
       for (const { id } of await store.list("memberships")) {
         store.update("memberships", id, {
@@ -67,9 +68,13 @@ export async function updateCompanyFields(
 }
 
 export async function updateCompany(
-  { details }: ParsedRequest<"updateCompany">,
+  { details, seen }: ParsedRequest<"updateCompany">,
   context: MemberContext,
 ): Promise<OperationReply<"updateCompany">> {
-  await updateCompanyFields(details, "Changed the company's settings", context);
+  await updateCompanyFields(
+    (company) => mergeEdit(company, details, seen),
+    "Changed the company's settings",
+    context,
+  );
   return {};
 }

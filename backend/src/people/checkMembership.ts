@@ -2,12 +2,16 @@ import { RefusalError, type Membership, type PersonDetails } from "@hourtide/dom
 import type { CompanyReader } from "../platform/companyStore";
 import { loadAdministrators, loadTeam } from "./owners";
 
-/** Checks the details that refer to other members. `before` is undefined for a new person. */
+/** Checks what the request's schema cannot. `before` is undefined for a new person. */
 export async function checkPersonDetails(
   reader: CompanyReader,
   before: Membership | undefined,
-  { supervisorId, employeeNumber }: PersonDetails,
+  { supervisorId, employeeNumber, employmentStart, employmentEnd }: PersonDetails,
 ): Promise<void> {
+  // A merged edit can pair dates from two forms, each of which was valid.
+  if (employmentStart && employmentEnd && employmentEnd < employmentStart) {
+    throw new RefusalError("end-before-start");
+  }
   if (supervisorId && supervisorId !== before?.supervisorId) {
     if (supervisorId === before?.userId) throw new RefusalError("own-supervisor");
     await getActiveSupervisor(reader, supervisorId);

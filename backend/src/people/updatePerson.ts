@@ -13,6 +13,7 @@ import {
 import { recordAuditEvent } from "../audit/auditLog";
 import { CompanyReader, runCompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
+import { mergeEdit } from "../platform/mergeEdit";
 import { checkPersonDetails, checkRoleChange } from "./checkMembership";
 import { describePersonDetails } from "./describePersonDetails";
 
@@ -56,18 +57,23 @@ async function updateMembership(
 }
 
 export async function updatePerson(
-  { userId, details }: ParsedRequest<"updatePerson">,
+  { userId, details, seen }: ParsedRequest<"updatePerson">,
   context: MemberContext,
 ): Promise<OperationReply<"updatePerson">> {
-  await updateMembership(userId, "Changed", () => details, context);
+  await updateMembership(userId, "Changed", (member) => mergeEdit(member, details, seen), context);
   return {};
 }
 
 export async function setPersonSchedules(
-  { userId, schedules }: ParsedRequest<"setPersonSchedules">,
+  { userId, schedules, seen }: ParsedRequest<"setPersonSchedules">,
   context: MemberContext,
 ): Promise<OperationReply<"setPersonSchedules">> {
-  await updateMembership(userId, "Changed the schedule of", () => ({ schedules }), context);
+  await updateMembership(
+    userId,
+    "Changed the schedule of",
+    (member) => mergeEdit(member, { schedules }, seen && { schedules: seen }),
+    context,
+  );
   return {};
 }
 

@@ -48,6 +48,8 @@ export const REFUSAL_MESSAGES = {
     "Your earlier attempt did arrive. Check your requests before you send another.",
   "cancel-date-outside-range": "Choose a date inside the request, after its first day.",
 
+  "edit-conflict":
+    "Another administrator has changed this since you opened it. Close it and check it again.",
   "already-member": "Someone with this email address is already in the company.",
   "employee-number-taken": "Someone else has this employee number.",
   "name-taken": "That name is already in use.",

@@ -47,6 +47,10 @@ const personRequestSchema = companyRequestSchema.extend({ userId: idSchema });
 /** The access and reply that most operations here share. */
 const administratorCommand = { access: "administrator", reply: emptyReplySchema } as const;
 
+/**
+ * An edit of a stored record sends `seen`, the values that its form was opened on, so that it does
+ * not undo another administrator's change.
+ */
 export const setupOperations = {
   /** `companyId` is a company that the caller administers. `newCompanyId` makes a retry harmless. */
   createCompany: {
@@ -56,7 +60,10 @@ export const setupOperations = {
   /** Changes only the fields that `details` holds. */
   updateCompany: {
     ...administratorCommand,
-    request: companyRequestSchema.extend({ details: companyDetailsSchema.partial().strict() }),
+    request: companyRequestSchema.extend({
+      details: companyDetailsSchema.partial().strict(),
+      seen: companyDetailsSchema.optional(),
+    }),
   },
   changePeriodSettings: {
     access: "administrator",
@@ -91,7 +98,10 @@ export const setupOperations = {
   },
   updatePerson: {
     ...administratorCommand,
-    request: personRequestSchema.extend({ details: checkedPersonDetailsSchema }),
+    request: personRequestSchema.extend({
+      details: checkedPersonDetailsSchema,
+      seen: personDetailsSchema.optional(),
+    }),
   },
   /** Deactivating ends the employment today unless it has an end date. Reactivating clears a past one. */
   setPersonActive: {
@@ -118,7 +128,10 @@ export const setupOperations = {
   },
   setPersonSchedules: {
     ...administratorCommand,
-    request: personRequestSchema.extend({ schedules: schedulesSchema }),
+    request: personRequestSchema.extend({
+      schedules: schedulesSchema,
+      seen: schedulesSchema.optional(),
+    }),
   },
   /** A null `daysPerYear` returns the person to the leave type's figure. */
   setPersonAllowance: {
@@ -136,18 +149,30 @@ export const setupOperations = {
   // The four below add, edit and archive. The caller generates the id of a new record.
   saveAccount: {
     ...administratorCommand,
-    request: companyRequestSchema.extend({ account: accountInputSchema.strict() }),
+    request: companyRequestSchema.extend({
+      account: accountInputSchema.strict(),
+      seen: accountInputSchema.optional(),
+    }),
   },
   saveProject: {
     ...administratorCommand,
-    request: companyRequestSchema.extend({ project: projectInputSchema.strict() }),
+    request: companyRequestSchema.extend({
+      project: projectInputSchema.strict(),
+      seen: projectInputSchema.optional(),
+    }),
   },
   saveLeaveType: {
     ...administratorCommand,
-    request: companyRequestSchema.extend({ leaveType: leaveTypeInputSchema.strict() }),
+    request: companyRequestSchema.extend({
+      leaveType: leaveTypeInputSchema.strict(),
+      seen: leaveTypeInputSchema.optional(),
+    }),
   },
   saveHoliday: {
     ...administratorCommand,
-    request: companyRequestSchema.extend({ holiday: companyHolidayInputSchema.strict() }),
+    request: companyRequestSchema.extend({
+      holiday: companyHolidayInputSchema.strict(),
+      seen: companyHolidayInputSchema.optional(),
+    }),
   },
 } as const satisfies OperationDefinitions;

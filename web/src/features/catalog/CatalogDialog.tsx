@@ -6,7 +6,7 @@ import { FormDialog, type FormDialogProps } from "../../ui/FormDialog";
 export interface RecordDialogProps<Input> {
   /** A stored record, or a draft whose name is still empty. */
   record: Input;
-  onSave: (input: Input) => Promise<unknown>;
+  onSave: (input: Input, seen?: Input) => Promise<unknown>;
   onClose: () => void;
 }
 
@@ -31,7 +31,7 @@ export function CatalogDialog<Values extends FieldValues, Input extends { name: 
   const isNew = record.name === "";
 
   async function saveRecord(input: Input): Promise<void> {
-    await onSave(input);
+    await onSave(input, isNew ? undefined : record);
     toast.success(`${input.name} ${isNew ? "added" : "saved"}`);
   }
 

@@ -36,7 +36,7 @@ interface CatalogTableProps<Item extends CatalogRecord> {
   /** Says what archiving does. */
   archiveDescription: string;
   onEdit: (item: Item) => void;
-  onSave: (input: Omit<Item, "changedAt">) => Promise<unknown>;
+  onSave: (input: Omit<Item, "changedAt">, seen: Omit<Item, "changedAt">) => Promise<unknown>;
 }
 
 function getName({ name }: CatalogRecord): string {
@@ -65,7 +65,7 @@ export function CatalogTable<Item extends CatalogRecord>({
   );
 
   async function setItemActive({ changedAt, ...input }: Item, active: boolean): Promise<void> {
-    await onSave({ ...input, active });
+    await onSave({ ...input, active }, input);
     toast.success(`${input.name} ${active ? "restored" : "archived"}`);
   }
 

@@ -32,8 +32,11 @@ export function HolidaysPage(): ReactElement {
   const [year, setYear] = useState(getYear(today));
   const [editedHoliday, setEditedHoliday] = useState<Unstamped<CompanyHoliday> | null>(null);
 
-  async function saveHoliday(holiday: Unstamped<CompanyHoliday>): Promise<void> {
-    await holidayOperation.mutateAsync({ companyId, holiday });
+  async function saveHoliday(
+    holiday: Unstamped<CompanyHoliday>,
+    seen?: Unstamped<CompanyHoliday>,
+  ): Promise<void> {
+    await holidayOperation.mutateAsync({ companyId, holiday, seen });
     setYear(getYear(holiday.date));
   }
 

@@ -40,8 +40,11 @@ export function LeaveTypesPage(): ReactElement {
   const leaveTypeOperation = useOperation("saveLeaveType");
   const [editedType, setEditedType] = useState<Unstamped<LeaveType> | null>(null);
 
-  function saveLeaveType(leaveType: Unstamped<LeaveType>): Promise<unknown> {
-    return leaveTypeOperation.mutateAsync({ companyId: company.id, leaveType });
+  function saveLeaveType(
+    leaveType: Unstamped<LeaveType>,
+    seen?: Unstamped<LeaveType>,
+  ): Promise<unknown> {
+    return leaveTypeOperation.mutateAsync({ companyId: company.id, leaveType, seen });
   }
 
   return (

@@ -30,12 +30,12 @@ export function ProjectsPage(): ReactElement {
   const activeAccountCount = accounts.filter(({ active }) => active).length;
   const projectsByAccountId = groupBy(activeProjects, ({ accountId }) => accountId);
 
-  function saveProject(project: Unstamped<Project>): Promise<unknown> {
-    return projectOperation.mutateAsync({ companyId, project });
+  function saveProject(project: Unstamped<Project>, seen?: Unstamped<Project>): Promise<unknown> {
+    return projectOperation.mutateAsync({ companyId, project, seen });
   }
 
-  function saveAccount(account: Unstamped<Account>): Promise<unknown> {
-    return accountOperation.mutateAsync({ companyId, account });
+  function saveAccount(account: Unstamped<Account>, seen?: Unstamped<Account>): Promise<unknown> {
+    return accountOperation.mutateAsync({ companyId, account, seen });
   }
 
   function getAccountName({ accountId }: Project): string {

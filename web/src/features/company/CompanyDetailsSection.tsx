@@ -17,12 +17,13 @@ import { formatTimeZone } from "./companyOptions";
 const detailsFormSchema = companyDetailsSchema.omit({ schedules: true });
 
 function CompanyDetailsDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const { id: companyId, name, timeZone, leaveYearStart } = useCompany();
+  const [seen] = useState(useCompany());
+  const { id: companyId, name, timeZone, leaveYearStart } = seen;
   const updateCompany = useOperation("updateCompany");
   const form = useZodForm(detailsFormSchema, { name, timeZone, leaveYearStart });
 
   async function saveDetails(details: z.infer<typeof detailsFormSchema>): Promise<void> {
-    await updateCompany.mutateAsync({ companyId, details });
+    await updateCompany.mutateAsync({ companyId, details, seen });
     toast.success("Details saved");
   }
 

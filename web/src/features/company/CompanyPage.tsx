@@ -22,7 +22,11 @@ export function CompanyPage(): ReactElement {
         schedules={company.schedules}
         fallback={{ label: "Standard week", weekdayHundredths: DEFAULT_WEEKDAY_HUNDREDTHS }}
         onSave={(schedules) =>
-          updateCompany.mutateAsync({ companyId: company.id, details: { schedules } })
+          updateCompany.mutateAsync({
+            companyId: company.id,
+            details: { schedules },
+            seen: company,
+          })
         }
       />
       <TwoStepSection />

@@ -1,5 +1,5 @@
-import type { Membership, PersonDetails } from "@hourtide/domain";
-import type { ReactElement } from "react";
+import { personDetailsSchema, type Membership, type PersonDetails } from "@hourtide/domain";
+import { useState, type ReactElement } from "react";
 import { toast } from "sonner";
 import { z } from "zod";
 import { useOperation } from "../../hooks/useOperation";
@@ -18,10 +18,16 @@ interface EditPersonDialogProps {
 
 export function EditPersonDialog({ person, onClose }: EditPersonDialogProps): ReactElement {
   const updatePerson = useOperation("updatePerson");
-  const form = useZodForm(personFormSchema, { details: toDetailsFormValues(person) });
+  const [seen] = useState(() => personDetailsSchema.parse(person));
+  const form = useZodForm(personFormSchema, { details: toDetailsFormValues(seen) });
 
   async function saveDetails({ details }: { details: PersonDetails }): Promise<void> {
-    await updatePerson.mutateAsync({ companyId: person.companyId, userId: person.userId, details });
+    await updatePerson.mutateAsync({
+      companyId: person.companyId,
+      userId: person.userId,
+      details,
+      seen,
+    });
     toast.success("Details saved");
   }
 

@@ -32,7 +32,9 @@ function PersonSchedules({ person }: { person: Membership }): ReactElement {
             : `${formatHundredths(dailyHundredths)} h a day`,
         weekdayHundredths: getWeekdayHundredths(company, { dailyHundredths, schedules: [] }, today),
       }}
-      onSave={(schedules) => setSchedules.mutateAsync({ companyId, userId, schedules })}
+      onSave={(schedules) =>
+        setSchedules.mutateAsync({ companyId, userId, schedules, seen: person.schedules })
+      }
     />
   );
 }
