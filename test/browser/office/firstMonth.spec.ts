@@ -14,7 +14,7 @@ import {
   waitForPasswordLink,
 } from "../../support/browser";
 import { addHours, getTimesheetStatus, submitBelowExpected } from "../phone/hoursActions";
-import { openTab } from "../phone/navigate";
+import { openTab } from "../phone/screenActions";
 import { exportCsv } from "./exportFiles";
 import {
   chooseOption,

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { getYear } from "@hourtide/domain";
 import type { Page } from "@playwright/test";
-import { createTestCompany, expect } from "../../support/browser";
+import { createTestCompany, expect, type InspectView } from "../../support/browser";
 import { chooseFile, openImport, openPreview } from "./importActions";
 import { chooseOption, getButton, getSection } from "./pageActions";
-import { inspectPage, type InspectView } from "./tours";
+import { inspectPage } from "./tourActions";
 
 const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff";
 

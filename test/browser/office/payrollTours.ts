@@ -1,8 +1,8 @@
 import { addDays, getMonthRange, getWeekRange } from "@hourtide/domain";
 import type { Page } from "@playwright/test";
-import { createTestCompany, expect } from "../../support/browser";
+import { createTestCompany, expect, type InspectView } from "../../support/browser";
 import { fillFields, getButton, getField, openDialog, openPage, submitDialog } from "./pageActions";
-import { inspectDialogs, inspectPage, type InspectView } from "./tours";
+import { inspectDialogs, inspectPage } from "./tourActions";
 
 const LONG_PERSON_NAME = "Bartholomäus Featherstonehaugh-Cholmondeley de los Ángeles Santísima";
 const LONG_PROJECT_NAME = "Hafenbeckensanierungsmaßnahmen and breakwater survey, northern approach";

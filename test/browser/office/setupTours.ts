@@ -5,10 +5,12 @@ import {
   createTestCompany,
   expect,
   signIn,
+  SMALLEST_VIEWPORT,
   waitForPasswordLink,
+  type InspectView,
 } from "../../support/browser";
 import { fillFields, getButton, getField, openDialog, openPage, submitDialog } from "./pageActions";
-import { inspectDialogs, inspectPage, type InspectView } from "./tours";
+import { inspectDialogs, inspectPage } from "./tourActions";
 
 const LONG_PERSON_NAME =
   "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Santísima Trinidad";
@@ -193,6 +195,16 @@ async function tourCompany(page: Page, inspectView: InspectView) {
   await inspectView("new-company");
 }
 
+async function tourNarrowWindow(page: Page, inspectView: InspectView) {
+  await page.setViewportSize(SMALLEST_VIEWPORT);
+  await openPage(page, (await createTourCompany()).administrator, "/people");
+  const drawer = await openDialog(page, "Open menu");
+  await inspectView("drawer");
+  await drawer.getByRole("link", { name: "Projects" }).click();
+  await expect(page.getByRole("list", { name: "Projects" })).toBeVisible();
+  await inspectView("project-cards");
+}
+
 /** Together these open every sign-in and set-up view, with long names. */
 export const SETUP_TOURS = {
   "sign-in": tourSignIn,
@@ -200,4 +212,5 @@ export const SETUP_TOURS = {
   person: tourPerson,
   catalog: tourCatalog,
   company: tourCompany,
+  "narrow window": tourNarrowWindow,
 };

@@ -1,15 +1,13 @@
 import { addMonths, findLeaveYear, getYear } from "@hourtide/domain";
 import { expect, NETWORK_ERRORS, signIn, test } from "../../support/browser";
 import {
-  confirmDialog,
   createMidYearCompany,
-  getButton,
   getRequestCard,
   getWeekdays,
   openRequestForm,
   openTeamRequest,
 } from "./leaveActions";
-import { getVisibleText, openTab } from "./navigate";
+import { confirmDialog, getButton, getVisibleText, openTab } from "./screenActions";
 
 function getBalanceCard(page) {
   return getButton(page, /^Annual leave: /);

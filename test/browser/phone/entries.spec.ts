@@ -11,8 +11,7 @@ import {
   openTimesheetLink,
   saveSheet,
 } from "./hoursActions";
-import { confirmDialog, getButton } from "./leaveActions";
-import { getVisibleText, openFromMore, openTab } from "./navigate";
+import { confirmDialog, getButton, getVisibleText, openFromMore, openTab } from "./screenActions";
 
 test("acceptance 11: hours that a supervisor adds for a member show who entered them", async ({
   page,

@@ -1,7 +1,7 @@
 import { formatWeekdayDate, getTimesheetId } from "@hourtide/domain";
 import type { Locator, Page } from "@playwright/test";
 import { expect, ports } from "../../support/browser";
-import { chooseOption, confirmDialog, getButton } from "./leaveActions";
+import { chooseOption, confirmDialog, getButton } from "./screenActions";
 
 const HOUR_MILLISECONDS = 3_600_000;
 

@@ -1,6 +1,6 @@
 import { addDays, addMonths, getWeekday, listDates } from "@hourtide/domain";
 import type { Page } from "@playwright/test";
-import { createTestCompany, expect, signIn } from "../../support/browser";
+import { createTestCompany, expect, signIn, type InspectView } from "../../support/browser";
 import {
   addHours,
   fillNewEntry,
@@ -12,9 +12,7 @@ import {
   runTimerFor,
   SEVEN_DAY_WEEK,
 } from "./hoursActions";
-import { confirmDialog, getButton } from "./leaveActions";
-import { getVisibleText, openFromMore, openTab } from "./navigate";
-import type { InspectView } from "./tours";
+import { confirmDialog, getButton, getVisibleText, openFromMore, openTab } from "./screenActions";
 
 const LONG_PROJECT_NAME = "Harbour modernisation and tidal barrier survey, phase two";
 const LONG_ACCOUNT_NAME = "Donaudampfschifffahrtsgesellschaft International Holdings";

@@ -1,7 +1,7 @@
-import { addDays, addMonths, formatDateRange, getWeekday, type DateRange } from "@hourtide/domain";
-import type { Locator, Page } from "@playwright/test";
+import { addDays, addMonths, getWeekday, type DateRange } from "@hourtide/domain";
+import type { Page } from "@playwright/test";
 import { createTestCompany, expect } from "../../support/browser";
-import { openTab } from "./navigate";
+import { formatDates, getButton, openTab } from "./screenActions";
 
 /** Its leave year began two months ago, so the weeks around today all fall inside it. */
 export function createMidYearCompany(options = {}) {
@@ -27,29 +27,12 @@ export function getMonthDays(company, firstDay: number, lastDay = firstDay) {
   return { startDate: addDays(third, firstDay - 3), endDate: addDays(third, lastDay - 3) };
 }
 
-export function formatDates(company, range: DateRange) {
-  return formatDateRange(range, company.today);
-}
-
-export function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole("button", { name, exact: true });
-}
-
 export function getRequestCard(page: Page, company, range: DateRange) {
   return getButton(page, new RegExp(`(^|\\s)${formatDates(company, range)}`));
 }
 
 export function getLeaveStatus(page: Page) {
   return page.getByRole("group", { name: "Status" });
-}
-
-export async function confirmDialog(page: Page, buttonName: string) {
-  await getButton(page.getByRole("alertdialog"), buttonName).click();
-}
-
-export async function chooseOption(page: Page, fieldLabel: string, optionLabel: string) {
-  await getButton(page, new RegExp(`^${fieldLabel}:`)).click();
-  await page.getByRole("radio", { name: optionLabel }).click();
 }
 
 export async function fillDates(page: Page, { startDate, endDate }: DateRange) {

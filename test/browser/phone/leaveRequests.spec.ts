@@ -1,11 +1,7 @@
 import { getYear } from "@hourtide/domain";
 import { expect, NETWORK_ERRORS, signIn, test } from "../../support/browser";
 import {
-  chooseOption,
-  confirmDialog,
   fillDates,
-  formatDates,
-  getButton,
   getCalendarDay,
   getLeaveStatus,
   getMonthDays,
@@ -15,7 +11,14 @@ import {
   openRequestForm,
   showMonth,
 } from "./leaveActions";
-import { getVisibleText, openTab } from "./navigate";
+import {
+  chooseOption,
+  confirmDialog,
+  formatDates,
+  getButton,
+  getVisibleText,
+  openTab,
+} from "./screenActions";
 
 async function cancelFromDate(page, fromDate) {
   await getButton(page, "Cancel from date").click();

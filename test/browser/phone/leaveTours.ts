@@ -1,19 +1,22 @@
 import { addMonths } from "@hourtide/domain";
 import type { Page } from "@playwright/test";
-import { createTestCompany, expect, signIn } from "../../support/browser";
+import { createTestCompany, expect, signIn, type InspectView } from "../../support/browser";
 import {
-  chooseOption,
-  confirmDialog,
   createMidYearCompany,
   fillDates,
-  getButton,
   getCalendarDay,
   getRequestCard,
   getWeekdays,
   openTeamLeave,
 } from "./leaveActions";
-import { getVisibleText, openFromMore, openTab } from "./navigate";
-import type { InspectView } from "./tours";
+import {
+  chooseOption,
+  confirmDialog,
+  getButton,
+  getVisibleText,
+  openFromMore,
+  openTab,
+} from "./screenActions";
 
 const LONG_PERSON_NAME = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Trinidad";
 const LONG_TYPE_NAME = "Study and continuing professional development leave";

@@ -10,8 +10,7 @@ import {
   saveSheet,
   SEVEN_DAY_WEEK,
 } from "./hoursActions";
-import { formatDates, getButton } from "./leaveActions";
-import { openTab } from "./navigate";
+import { formatDates, getButton, openTab } from "./screenActions";
 
 function listWeekdays(period) {
   return listDates(period)

@@ -2,8 +2,7 @@ import { addDays, addMonths, getMonthRange, listDates } from "@hourtide/domain";
 import { readFile } from "node:fs/promises";
 import { createTestCompany, expect, NETWORK_ERRORS, signIn, test } from "../../support/browser";
 import { addHours, blockBackend, expectTotal, getTotal, goOffline } from "./hoursActions";
-import { getButton } from "./leaveActions";
-import { getVisibleText, openFromMore } from "./navigate";
+import { getButton, getVisibleText, openFromMore } from "./screenActions";
 
 function getBreakdownRows(page, title: string) {
   return page.getByRole("list", { name: title }).getByRole("listitem");

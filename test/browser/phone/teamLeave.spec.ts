@@ -7,11 +7,7 @@ import {
   test,
 } from "../../support/browser";
 import {
-  chooseOption,
-  confirmDialog,
   fillDates,
-  formatDates,
-  getButton,
   getCalendarDay,
   getLeaveStatus,
   getMonthDays,
@@ -22,7 +18,14 @@ import {
   showMonth,
   getRequestCard,
 } from "./leaveActions";
-import { getVisibleText, openFromMore } from "./navigate";
+import {
+  chooseOption,
+  confirmDialog,
+  formatDates,
+  getButton,
+  getVisibleText,
+  openFromMore,
+} from "./screenActions";
 
 function shortenAsOwner(company, request) {
   return callOperation(company.employee, "changeLeave", {

@@ -1,7 +1,7 @@
 import { expect, NETWORK_ERRORS, signIn, test } from "../../support/browser";
 import { countTaps } from "./countTaps";
-import { confirmDialog, getButton, getWeekdays } from "./leaveActions";
-import { getGreeting, getVisibleText, openTab } from "./navigate";
+import { getWeekdays } from "./leaveActions";
+import { confirmDialog, getButton, getGreeting, getVisibleText, openTab } from "./screenActions";
 
 function submitPreviousPeriod(company, people) {
   return Promise.all(

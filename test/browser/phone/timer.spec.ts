@@ -10,8 +10,7 @@ import {
   saveSheet,
   startTimerAt,
 } from "./hoursActions";
-import { confirmDialog, getButton } from "./leaveActions";
-import { getVisibleText, openTab } from "./navigate";
+import { confirmDialog, getButton, getVisibleText, openTab } from "./screenActions";
 
 test("acceptance 3: a stopped timer becomes an entry on Today and in the timesheet total", async ({
   page,

@@ -20,8 +20,14 @@ import {
   saveSheet,
   submitBelowExpected,
 } from "./hoursActions";
-import { confirmDialog, formatDates, getButton } from "./leaveActions";
-import { getVisibleText, openFromMore, openTab } from "./navigate";
+import {
+  confirmDialog,
+  formatDates,
+  getButton,
+  getVisibleText,
+  openFromMore,
+  openTab,
+} from "./screenActions";
 
 async function openOwnTimesheet(page, company) {
   await signIn(page, company.employee);

@@ -3,3 +3,4 @@ export * from "../index";
 export * from "./expectAccessible";
 export * from "./fixtures";
 export * from "./signIn";
+export * from "./tours";

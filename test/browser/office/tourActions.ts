@@ -1,12 +1,6 @@
 import type { Page } from "@playwright/test";
-import { expect } from "../../support/browser";
+import { expect, type InspectView } from "../../support/browser";
 import { openDialog, submitDialog } from "./pageActions";
-
-/** Called once for each page or dialog, while it is on screen. */
-export type InspectView = (viewName: string) => Promise<void>;
-
-/** Opens a series of views in a company of its own. */
-export type Tour = (page: Page, inspectView: InspectView) => Promise<void>;
 
 export async function inspectPage(
   page: Page,

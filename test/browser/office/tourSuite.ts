@@ -1,0 +1,23 @@
+import type { Page } from "@playwright/test";
+import type { TourSuite } from "../../support/browser";
+import { IMPORT_TOURS } from "./importTours";
+import { PAYROLL_TOURS } from "./payrollTours";
+import { SETUP_TOURS } from "./setupTours";
+
+/** A focusable region, such as the calendar, scrolls sideways by design. */
+function listClippedElements(page: Page) {
+  return page
+    .locator("body *:not(svg *, [role=region][tabindex] *)")
+    .evaluateAll((elements) =>
+      elements
+        .filter((element) => element.getBoundingClientRect().right > window.innerWidth + 1)
+        .map((element) => `Clipped: ${element.outerHTML.slice(0, 120)}`),
+    );
+}
+
+export const OFFICE_TOUR_SUITE: TourSuite = {
+  toursByName: { ...SETUP_TOURS, ...IMPORT_TOURS, ...PAYROLL_TOURS },
+  allowedErrors: [],
+  narrowViewport: { width: 390, height: 844 },
+  listLayoutDefects: listClippedElements,
+};

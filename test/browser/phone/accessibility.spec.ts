@@ -1,0 +1,4 @@
+import { defineAxeTests } from "../../support/browser";
+import { PHONE_TOUR_SUITE } from "./tourSuite";
+
+defineAxeTests(PHONE_TOUR_SUITE);

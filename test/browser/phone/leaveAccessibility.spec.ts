@@ -1,4 +1,0 @@
-import { LEAVE_TOURS } from "./leaveTours";
-import { defineAxeTests } from "./tours";
-
-defineAxeTests(LEAVE_TOURS);
