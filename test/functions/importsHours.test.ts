@@ -78,10 +78,25 @@ describe("importHours", () => {
     );
   });
 
+  test("a row without times whose hours have changed is not added beside it", async () => {
+    await importEntries({ note: "Logo" });
+
+    expect(await importEntries({ note: "Logo", hundredths: 700 })).toMatchObject([
+      { action: "refuse", field: "duration" },
+    ]);
+  });
+
+  test("a further row with the same note is added when the file lists both", async () => {
+    await importEntries({});
+
+    expect(listActions(await importEntries({}, { hundredths: 100 }))).toEqual(["keep", "add"]);
+  });
+
   test("stored hours count towards the 24 hours of a day", async () => {
     await company.addEntry(company.employee, {
       date: company.previousPeriod.startDate,
       hundredths: 1000,
+      projectId: company.otherProject.id,
     });
 
     const outcomes = await importEntries({}, { hundredths: 601 }, { hundredths: 600 });

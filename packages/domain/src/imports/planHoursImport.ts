@@ -82,11 +82,10 @@ export function planHoursImport(
   const importedFingerprints = new Set(
     entries.map((entry) => getFingerprint(entry, entry.projectId)),
   );
-  // A row that starts with one of these entries is an edited copy of it, not further work.
+  // A row with one of these keys is an edited copy of a stored entry, not further work.
   const unlistedWorkKeys = new Set(
     [...storedByFingerprint]
       .flatMap(([fingerprint, stored]) => (importedFingerprints.has(fingerprint) ? [] : stored))
-      .filter(({ startAt }) => startAt !== null)
       .map((entry) => getWorkKey(entry, entry.projectId)),
   );
   const entriesByDay = groupBy<CountableEntry, string>(liveEntries, getDayKey);
@@ -98,10 +97,15 @@ export function planHoursImport(
     const duplicates = storedByFingerprint.get(getFingerprint(entry, entry.projectId)) ?? [];
     if (stored || duplicates.length > entry.occurrence) return acceptRow("keep");
     if (unlistedWorkKeys.has(getWorkKey(entry, entry.projectId))) {
-      return refuseRow(
-        "startTime",
-        "An entry on this project already starts at this time, with different hours.",
-      );
+      return entry.startAt === null
+        ? refuseRow(
+            "duration",
+            "This day already has an entry with this project and note, and different hours.",
+          )
+        : refuseRow(
+            "startTime",
+            "An entry on this project already starts at this time, with different hours.",
+          );
     }
 
     const startsOnDate =
