@@ -167,6 +167,17 @@ describe("schedules and balances", () => {
     expect(await readDaysLeft(nina)).toBe(12.5);
   });
 
+  test("an opening balance whose adjustment passes 366 days is refused", async () => {
+    expect(listActions(await importBalance(-360))).toEqual(["refuse"]);
+  });
+
+  test("a second file on the day of joining corrects the hours a day", async () => {
+    await importPeople({ ...nina, dailyHundredths: 800 });
+    await importPeople({ ...nina, dailyHundredths: 600 });
+
+    expect(await readMember(nina)).toMatchObject({ dailyHundredths: 600, schedules: [] });
+  });
+
   test("a corrected opening balance replaces the first", async () => {
     await importBalance(12.5);
     await importBalance(10);

@@ -1,11 +1,14 @@
 import {
   listChanges,
+  recordEarlierAllowance,
   RefusalError,
   type AuditChange,
+  type LeaveType,
   type OperationReply,
   type ParsedRequest,
 } from "@hourtide/domain";
 import { recordAuditEvent } from "../audit/auditLog";
+import { loadCurrentLeaveYear } from "../company/loadCurrentLeaveYear";
 import { runCompanyTransaction, type CompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 import { mergeEdit } from "../platform/mergeEdit";
@@ -77,6 +80,15 @@ export function saveProject(
   });
 }
 
+function listEarlierAllowances(
+  before: LeaveType | undefined,
+  currentYear: number,
+): LeaveType["earlierAllowances"] {
+  const { allowance, earlierAllowances = [] } = before ?? {};
+  if (!allowance || allowance.firstYear >= currentYear) return earlierAllowances;
+  return recordEarlierAllowance(earlierAllowances, allowance, currentYear);
+}
+
 export function saveLeaveType(
   { companyId, leaveType: edited, seen }: ParsedRequest<"saveLeaveType">,
   context: MemberContext,
@@ -88,8 +100,10 @@ export function saveLeaveType(
       leaveType.id,
       await store.list("leaveTypes", (query) => query.where("name", "==", leaveType.name)),
     );
+    const currentYear = await loadCurrentLeaveYear(store, context.clock);
+    const earlierAllowances = listEarlierAllowances(before, currentYear);
 
-    store.save("leaveTypes", leaveType);
+    store.save("leaveTypes", { ...leaveType, earlierAllowances });
     const changes = listChanges(before && describeLeaveType(before), describeLeaveType(leaveType));
     recordCatalogChange(store, context, `leave type ${leaveType.name}`, changes, !before);
     return {};

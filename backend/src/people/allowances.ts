@@ -2,12 +2,14 @@ import {
   formatDate,
   listChanges,
   MAX_ADJUSTMENT_COUNT,
+  recordEarlierAllowance,
   RefusalError,
   type DisplayFields,
   type OperationReply,
   type ParsedRequest,
 } from "@hourtide/domain";
 import { recordAuditEvent } from "../audit/auditLog";
+import { loadCurrentLeaveYear } from "../company/loadCurrentLeaveYear";
 import { runCompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 
@@ -25,8 +27,14 @@ export function setPersonAllowance(
     const previous = member.allowances.find((allowance) => allowance.leaveTypeId === leaveTypeId);
     const allowances = member.allowances.filter((allowance) => allowance !== previous);
     if (daysPerYear !== null) allowances.push({ leaveTypeId, daysPerYear });
+    const currentYear = await loadCurrentLeaveYear(store, context.clock);
+    const earlierAllowances = recordEarlierAllowance(
+      member.earlierAllowances,
+      member.allowances,
+      currentYear,
+    );
 
-    store.update("memberships", userId, { allowances });
+    store.update("memberships", userId, { allowances, earlierAllowances });
     recordAuditEvent(store, context, {
       category: "leave",
       summary: `Set the ${leaveType.name} allowance of ${member.displayName}`,

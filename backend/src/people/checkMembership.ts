@@ -53,3 +53,16 @@ export async function checkRoleChange(
     if (team.some(({ active }) => active)) throw new RefusalError("supervisor-has-team");
   }
 }
+
+/** `dailyHundredths` has no start date, so a change would alter figures that were already paid. */
+export async function checkDailyHoursChange(
+  reader: CompanyReader,
+  before: Membership,
+  after: Membership,
+): Promise<void> {
+  if (after.dailyHundredths === before.dailyHundredths) return;
+  const lockedTimesheets = await reader.list("timesheets", (query) =>
+    query.where("userId", "==", before.userId).where("status", "==", "locked").limit(1),
+  );
+  if (lockedTimesheets.length > 0) throw new RefusalError("daily-hours-locked");
+}

@@ -1,10 +1,13 @@
 import {
+  addDays,
   formatBoolean,
   formatSchedules,
   getDateInZone,
   getLaterDate,
   listChanges,
+  listEmploymentRanges,
   type DisplayFields,
+  type Employment,
   type IsoDate,
   type Membership,
   type OperationReply,
@@ -14,7 +17,7 @@ import { recordAuditEvent } from "../audit/auditLog";
 import { CompanyReader, runCompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 import { mergeEdit } from "../platform/mergeEdit";
-import { checkPersonDetails, checkRoleChange } from "./checkMembership";
+import { checkDailyHoursChange, checkPersonDetails, checkRoleChange } from "./checkMembership";
 import { describePersonDetails } from "./describePersonDetails";
 
 async function describeMembership(
@@ -40,6 +43,7 @@ async function updateMembership(
     const after = { ...before, ...getFields(before) };
     await checkPersonDetails(store, before, after);
     await checkRoleChange(store, before, after);
+    await checkDailyHoursChange(store, before, after);
     const changes = listChanges(
       await describeMembership(store, before),
       await describeMembership(store, after),
@@ -77,11 +81,22 @@ export async function setPersonSchedules(
   return {};
 }
 
-function getEmploymentEnd(member: Membership, active: boolean, today: IsoDate): IsoDate | null {
+function getEmploymentChanges(
+  member: Membership,
+  active: boolean,
+  today: IsoDate,
+): Partial<Employment> {
   const { employmentStart, employmentEnd } = member;
-  if (active === member.active) return employmentEnd;
-  if (!active) return employmentEnd ?? getLaterDate(today, employmentStart ?? today);
-  return employmentEnd && employmentEnd > today ? employmentEnd : null;
+  if (active === member.active) return {};
+  if (!active)
+    return { employmentEnd: employmentEnd ?? getLaterDate(today, employmentStart ?? today) };
+  if (!employmentEnd || employmentEnd > today) return {};
+  if (employmentEnd >= addDays(today, -1)) return { employmentEnd: null };
+  return {
+    earlierEmployments: listEmploymentRanges(member),
+    employmentStart: today,
+    employmentEnd: null,
+  };
 }
 
 export async function setPersonActive(
@@ -93,7 +108,7 @@ export async function setPersonActive(
   await updateMembership(
     userId,
     active ? "Reactivated" : "Deactivated",
-    (member) => ({ active, employmentEnd: getEmploymentEnd(member, active, today) }),
+    (member) => ({ active, ...getEmploymentChanges(member, active, today) }),
     context,
   );
   return {};

@@ -5,6 +5,7 @@ export * from "./access/twoStepChallenge";
 export * from "./audit/displayFields";
 export * from "./balances/balances";
 export * from "./balances/grants";
+export * from "./balances/earlierAllowances";
 export * from "./balances/leaveYears";
 export * from "./dates/calendarDates";
 export * from "./dates/formatDates";

@@ -57,6 +57,8 @@ export const REFUSAL_MESSAGES = {
   "own-supervisor": "Nobody can be their own supervisor.",
   "invalid-supervisor": "Choose an active person with the supervisor role.",
   "supervisor-has-team": "Move this person's team to another supervisor first.",
+  "daily-hours-locked":
+    "Locked timesheets rest on these hours. Add a schedule from the day that they change.",
   "last-administrator": "A company needs an administrator. Make someone else one first.",
   "too-many-adjustments": "A person can have at most 500 balance adjustments.",
   "report-too-large": "That report is too large. Choose fewer dates.",

@@ -87,6 +87,12 @@ test("a joiner gets a share by days employed, to the nearest half day", () => {
   ).toBe(8.5);
 });
 
+test("someone who returns gets a share for each employment", () => {
+  const earlierEmployments = [{ startDate: "2020-01-01", endDate: "2027-03-31" }];
+  const member = { earlierEmployments, employmentStart: "2027-10-01" };
+  expect(getDaysLeft({ member }, "2027-10-01")).toBe(12);
+});
+
 test("a monthly allowance follows a leave year that starts on 6 April", () => {
   const options = { allowance: { accrual: "monthly" }, leaveYearStart: "04-06" };
   expect(

@@ -1,10 +1,10 @@
 import Decimal from "decimal.js";
-import { getEarlierDate, getLaterDate, getYear } from "../dates/calendarDates";
+import { getEarlierDate, getLaterDate } from "../dates/calendarDates";
 import type { CountableLeave } from "../leave/leaveAllocation";
 import type { DateRange, IsoDate } from "../model/fields";
 import type { LeaveRange } from "../model/leave";
 import { isApprovedPortion } from "../reports/daySummaries";
-import { findLeaveYear, getLeaveYear } from "./leaveYears";
+import { getLeaveYear, getLeaveYearNumber } from "./leaveYears";
 import {
   buildLedger,
   calculateDaysLeftOn,
@@ -111,8 +111,8 @@ export function previewBalances(
   };
   const inputWithCandidate = { ...input, leaveRequests: [...input.leaveRequests, candidate] };
   const { leaveYearStart } = input.company;
-  const firstYear = getYear(findLeaveYear(leaveYearStart, range.startDate).startDate);
-  const lastYear = getYear(findLeaveYear(leaveYearStart, range.endDate).startDate);
+  const firstYear = getLeaveYearNumber(leaveYearStart, range.startDate);
+  const lastYear = getLeaveYearNumber(leaveYearStart, range.endDate);
 
   const previews: BalancePreview[] = [];
   for (let year = firstYear; year <= lastYear; year += 1) {

@@ -9,10 +9,14 @@ export function getLeaveYear(leaveYearStart: string, year: number): DateRange {
   };
 }
 
+/** Returns the calendar year in which the leave year that contains `date` starts. */
+export function getLeaveYearNumber(leaveYearStart: string, date: IsoDate): number {
+  return date.slice(5) >= leaveYearStart ? getYear(date) : getYear(date) - 1;
+}
+
 /** Returns the leave year that contains `date`. */
 export function findLeaveYear(leaveYearStart: string, date: IsoDate): DateRange {
-  const hasStarted = date.slice(5) >= leaveYearStart;
-  return getLeaveYear(leaveYearStart, hasStarted ? getYear(date) : getYear(date) - 1);
+  return getLeaveYear(leaveYearStart, getLeaveYearNumber(leaveYearStart, date));
 }
 
 /** Returns the occurrence of `monthDay` (MM-DD) inside `leaveYear`. */

@@ -1,5 +1,5 @@
 import Decimal from "decimal.js";
-import { containsDate, getYear } from "../dates/calendarDates";
+import { containsDate } from "../dates/calendarDates";
 import { formatDate } from "../dates/formatDates";
 import { sumDecimals } from "../hours/hours";
 import { allocateLeave, type CountableLeave, type LeavePortion } from "../leave/leaveAllocation";
@@ -8,14 +8,19 @@ import type { Company } from "../model/company";
 import type { DateRange, IsoDate } from "../model/fields";
 import type { Allowance, LeaveType } from "../model/leave";
 import type { BalanceAdjustment, Membership } from "../model/membership";
-import { getEmploymentRange, type WorkCalendar } from "../schedules/workCalendar";
+import {
+  listEmploymentRanges,
+  type Employment,
+  type WorkCalendar,
+} from "../schedules/workCalendar";
+import { findEarlierAllowance } from "./earlierAllowances";
 import { calculateGrantedDays } from "./grants";
-import { findDateInLeaveYear, findLeaveYear, getLeaveYear } from "./leaveYears";
+import { findDateInLeaveYear, getLeaveYear, getLeaveYearNumber } from "./leaveYears";
 
 export interface BalanceInput {
   company: Pick<Company, "leaveYearStart">;
-  member: Pick<Membership, "employmentStart" | "employmentEnd" | "allowances" | "adjustments">;
-  leaveType: Pick<LeaveType, "id" | "allowance">;
+  member: Employment & Pick<Membership, "allowances" | "earlierAllowances" | "adjustments">;
+  leaveType: Pick<LeaveType, "id" | "allowance" | "earlierAllowances">;
   /** All of the member's requests, of every type, because a request of another type can overlap. */
   leaveRequests: readonly CountableLeave[];
   calendar: Pick<WorkCalendar, "isWorkingDay">;
@@ -32,7 +37,7 @@ export interface BalanceLine {
 export interface Ledger {
   leaveYear: DateRange;
   allowance: Allowance;
-  employment: DateRange;
+  employments: DateRange[];
   /** Negative when the previous year was overdrawn. */
   carriedDays: Decimal;
   adjustments: BalanceAdjustment[];
@@ -67,7 +72,7 @@ export function findLapse(ledger: Ledger): Lapse | null {
 
 /** Returns the lines that add up to the entitlement on `date`. */
 export function listEntitlementLines(ledger: Ledger, date: IsoDate): BalanceLine[] {
-  const { allowance, employment, leaveYear, carriedDays } = ledger;
+  const { allowance, employments, leaveYear, carriedDays } = ledger;
   const lines: BalanceLine[] = [];
   if (!carriedDays.isZero()) {
     const label = carriedDays.isNegative() ? "Overdrawn last year" : "Carried over";
@@ -76,7 +81,9 @@ export function listEntitlementLines(ledger: Ledger, date: IsoDate): BalanceLine
   lines.push({
     kind: "granted",
     label: allowance.accrual === "monthly" ? "Earned so far" : "Yearly allowance",
-    days: calculateGrantedDays(allowance, employment, leaveYear, date),
+    days: sumDecimals(
+      employments.map((employment) => calculateGrantedDays(allowance, employment, leaveYear, date)),
+    ),
   });
   for (const adjustment of ledger.adjustments.filter((item) => item.date <= date)) {
     const label = `${adjustment.reason} (${formatDate(adjustment.date, date)})`;
@@ -95,19 +102,21 @@ export function calculateDaysLeftOn(ledger: Ledger, date: IsoDate): Decimal {
   return sumLines(listEntitlementLines(ledger, date)).minus(countDaysUsedBy(ledger, date));
 }
 
+function findPersonalDays({ member, leaveType }: BalanceInput, year: number): number | undefined {
+  const allowances = findEarlierAllowance(member.earlierAllowances, year) ?? member.allowances;
+  return allowances.find(({ leaveTypeId }) => leaveTypeId === leaveType.id)?.daysPerYear;
+}
+
 /** Returns the ledger of the leave year that contains `date`, or null if no allowance applies. */
 export function buildLedger(input: BalanceInput, date: IsoDate): Ledger | null {
   const { company, member, leaveType, leaveRequests, calendar } = input;
   if (!leaveType.allowance) return null;
-  const personalAllowance = member.allowances.find(
-    ({ leaveTypeId }) => leaveTypeId === leaveType.id,
-  );
-  const { daysPerYear } = personalAllowance ?? leaveType.allowance;
-  const allowance = { ...leaveType.allowance, daysPerYear };
-  const lastYear = getYear(findLeaveYear(company.leaveYearStart, date).startDate);
+  const lastYear = getLeaveYearNumber(company.leaveYearStart, date);
 
   let ledger: Ledger | null = null;
-  for (let year = allowance.firstYear; year <= lastYear; year += 1) {
+  for (let year = leaveType.allowance.firstYear; year <= lastYear; year += 1) {
+    const terms = findEarlierAllowance(leaveType.earlierAllowances, year) ?? leaveType.allowance;
+    const allowance = { ...terms, daysPerYear: findPersonalDays(input, year) ?? terms.daysPerYear };
     const leaveYear = getLeaveYear(company.leaveYearStart, year);
     const closingDays: Decimal = ledger
       ? calculateDaysLeftOn(ledger, ledger.leaveYear.endDate)
@@ -115,7 +124,7 @@ export function buildLedger(input: BalanceInput, date: IsoDate): Ledger | null {
     ledger = {
       leaveYear,
       allowance,
-      employment: getEmploymentRange(member),
+      employments: listEmploymentRanges(member),
       carriedDays: Decimal.min(closingDays, allowance.carryOverCapDays),
       adjustments: member.adjustments.filter(
         (adjustment) =>

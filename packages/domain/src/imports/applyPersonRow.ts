@@ -1,5 +1,7 @@
 import Decimal from "decimal.js";
 import { calculateBalance } from "../balances/balances";
+import { recordEarlierAllowance } from "../balances/earlierAllowances";
+import { getLeaveYearNumber } from "../balances/leaveYears";
 import { compareKeys, getLaterDate } from "../dates/calendarDates";
 import type { Company, Schedule } from "../model/company";
 import type { IsoDate } from "../model/fields";
@@ -13,7 +15,18 @@ const OPENING_BALANCE_ID_PREFIX = "opening-";
 
 /** The membership fields that an import reads or sets. A new person's `userId` is their address. */
 export type ImportedPerson = PersonDetails &
-  Pick<Membership, "userId" | "email" | "active" | "schedules" | "allowances" | "adjustments">;
+  Pick<
+    Membership,
+    | "userId"
+    | "email"
+    | "active"
+    | "addedDate"
+    | "earlierEmployments"
+    | "schedules"
+    | "allowances"
+    | "earlierAllowances"
+    | "adjustments"
+  >;
 
 export interface PeopleImportState {
   company: Pick<Company, "schedules" | "leaveYearStart">;
@@ -35,10 +48,23 @@ export function findOpeningBalance(
     .at(-1);
 }
 
+/** A member's new hours a day become a schedule, because `dailyHundredths` also covers the past. */
+function convertDailyHours(
+  person: ImportedPerson,
+  { dailyHundredths }: PersonImport,
+  { company, today }: PeopleImportState,
+): PersonImport["schedule"] {
+  const currentWeek = getWeekdayHundredths(company, person, today);
+  if (dailyHundredths === null || dailyHundredths === Math.max(...currentWeek)) return null;
+  const workingWeek = getWeekdayHundredths(company, { ...person, dailyHundredths }, today);
+  const weekdayHundredths = workingWeek.map((hundredths) => (hundredths > 0 ? dailyHundredths : 0));
+  return { fromDate: null, weekdayHundredths };
+}
+
 /** Without a date, a new person has always had the schedule, and a member has it from today. */
 function applySchedule(
   person: ImportedPerson,
-  { schedule }: PersonImport,
+  schedule: PersonImport["schedule"],
   isNew: boolean,
   { company, today }: PeopleImportState,
 ): Schedule[] {
@@ -96,24 +122,33 @@ export function applyPersonRow(
   supervisorId: string | null,
   state: PeopleImportState,
 ): ImportedPerson {
+  // On the day that someone is added, a second file corrects the first, past dates included.
+  const isNew = !stored || stored.addedDate === state.today;
+  const currentYear = getLeaveYearNumber(state.company.leaveYearStart, state.today);
   const allowances = [...(stored?.allowances ?? []), ...row.allowances];
   const person: ImportedPerson = {
     userId: stored?.userId ?? row.email,
     email: row.email,
     active: stored?.active ?? true,
+    addedDate: stored?.addedDate ?? state.today,
     isAdministrator: stored?.isAdministrator ?? false,
     displayName: row.displayName ?? stored?.displayName ?? "",
     employeeNumber: row.employeeNumber ?? stored?.employeeNumber ?? "",
     role: row.role ?? stored?.role ?? "employee",
     supervisorId: supervisorId ?? stored?.supervisorId ?? null,
-    dailyHundredths: row.dailyHundredths ?? stored?.dailyHundredths ?? null,
+    dailyHundredths: (isNew ? row.dailyHundredths : null) ?? stored?.dailyHundredths ?? null,
     employmentStart: row.employmentStart ?? stored?.employmentStart ?? null,
     employmentEnd: row.employmentEnd ?? stored?.employmentEnd ?? null,
+    earlierEmployments: stored?.earlierEmployments ?? [],
     allowances: [...new Map(allowances.map((item) => [item.leaveTypeId, item])).values()],
+    earlierAllowances: isNew
+      ? []
+      : recordEarlierAllowance(stored.earlierAllowances, stored.allowances, currentYear),
     schedules: stored?.schedules ?? [],
     adjustments: stored?.adjustments ?? [],
   };
-  person.schedules = applySchedule(person, row, !stored, state);
+  const schedule = row.schedule ?? convertDailyHours(person, row, state);
+  person.schedules = applySchedule(person, schedule, isNew, state);
   person.adjustments = applyOpeningBalances(person, row, state);
   return person;
 }

@@ -5,10 +5,10 @@ import {
   NO_VALUE,
   type DisplayFields,
 } from "../audit/displayFields";
-import { findLeaveYear } from "../balances/leaveYears";
-import { getYear } from "../dates/calendarDates";
+import { getLeaveYearNumber } from "../balances/leaveYears";
 import type { AuditChange } from "../model/audit";
 import { schedulesSchema } from "../model/company";
+import { dayCountSchema } from "../model/fields";
 import type { LeaveType } from "../model/leave";
 import { MAX_ADJUSTMENT_COUNT } from "../model/membership";
 import { REFUSAL_MESSAGES } from "../refusals";
@@ -42,7 +42,7 @@ export function listBalanceLeaveTypes({
   leaveTypes,
   today,
 }: Pick<PeopleImportState, "company" | "leaveTypes" | "today">): LeaveType[] {
-  const currentYear = getYear(findLeaveYear(company.leaveYearStart, today).startDate);
+  const currentYear = getLeaveYearNumber(company.leaveYearStart, today);
   return leaveTypes.filter(
     ({ active, allowance }) => active && allowance && allowance.firstYear <= currentYear,
   );
@@ -68,6 +68,9 @@ function findRowRefusal(
   }
   if (person.adjustments.length > MAX_ADJUSTMENT_COUNT) {
     return refuseRow(null, REFUSAL_MESSAGES["too-many-adjustments"]);
+  }
+  if (person.adjustments.some(({ days }) => !dayCountSchema.safeParse(days).success)) {
+    return refuseRow(null, "A balance in this row is more than 366 days from the present one.");
   }
   const scheduleIssue = schedulesSchema.safeParse(person.schedules).error?.issues[0];
   return scheduleIssue ? refuseRow("scheduleFrom", scheduleIssue.message) : null;

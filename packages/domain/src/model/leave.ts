@@ -34,7 +34,11 @@ export const leaveTypeInputSchema = z.object({
   active: z.boolean(),
   allowance: allowanceSchema.nullable(),
 });
-export const leaveTypeSchema = syncedRecordSchema.extend(leaveTypeInputSchema.shape);
+export const leaveTypeSchema = syncedRecordSchema.extend({
+  ...leaveTypeInputSchema.shape,
+  /** `allowance` as it stood in earlier leave years, oldest first. */
+  earlierAllowances: z.array(z.object({ lastYear: z.int(), value: allowanceSchema })).optional(),
+});
 export type LeaveType = z.infer<typeof leaveTypeSchema>;
 
 export const leaveRangeSchema = z.object({

@@ -67,8 +67,14 @@ export const membershipSchema = syncedRecordSchema.extend({
   invitedAt: instantSchema.nullable(),
   /** Sign-ins whose `auth_time` (seconds) is earlier are refused. Setting a password raises it. */
   minAuthTime: z.int().nonnegative(),
+  /** The employments of someone who left and returned, oldest first. */
+  earlierEmployments: z.array(z.object({ startDate: dateSchema, endDate: dateSchema })).optional(),
   schedules: schedulesSchema,
   allowances: z.array(personalAllowanceSchema),
+  /** `allowances` as they stood in earlier leave years, oldest first. */
+  earlierAllowances: z
+    .array(z.object({ lastYear: z.int(), value: z.array(personalAllowanceSchema) }))
+    .optional(),
   adjustments: z.array(balanceAdjustmentSchema),
 });
 export type Membership = z.infer<typeof membershipSchema>;

@@ -103,7 +103,10 @@ export const setupOperations = {
       seen: personDetailsSchema.optional(),
     }),
   },
-  /** Deactivating ends the employment today unless it has an end date. Reactivating clears a past one. */
+  /**
+   * Deactivating ends the employment today unless it has an end date. Reactivating after a gap
+   * starts a new employment today.
+   */
   setPersonActive: {
     ...administratorCommand,
     request: personRequestSchema.extend({ active: z.boolean() }),

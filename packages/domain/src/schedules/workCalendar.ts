@@ -1,4 +1,10 @@
-import { containsDate, getWeekday } from "../dates/calendarDates";
+import {
+  addDays,
+  containsDate,
+  getEarlierDate,
+  getWeekday,
+  intersectRanges,
+} from "../dates/calendarDates";
 import type { Company, Schedule } from "../model/company";
 import { MAX_DATE, MIN_DATE, type DateRange, type IsoDate } from "../model/fields";
 import type { CompanyHoliday } from "../model/holiday";
@@ -7,7 +13,10 @@ import type { Membership } from "../model/membership";
 /** 8 h from Monday to Friday. Applies until a company sets a schedule. */
 export const DEFAULT_WEEKDAY_HUNDREDTHS: readonly number[] = [0, 800, 800, 800, 800, 800, 0];
 
-type Employment = Pick<Membership, "employmentStart" | "employmentEnd">;
+export type Employment = Pick<
+  Membership,
+  "employmentStart" | "employmentEnd" | "earlierEmployments"
+>;
 type ScheduledCompany = Pick<Company, "schedules">;
 type ScheduledMember = Pick<Membership, "schedules" | "dailyHundredths">;
 
@@ -19,8 +28,23 @@ export interface WorkCalendar {
   isWorkingDay: (date: IsoDate) => boolean;
 }
 
+/** Returns the latest employment. */
 export function getEmploymentRange({ employmentStart, employmentEnd }: Employment): DateRange {
   return { startDate: employmentStart ?? MIN_DATE, endDate: employmentEnd ?? MAX_DATE };
+}
+
+/** Returns disjoint ranges, oldest first. Moving `employmentStart` back overrides earlier ones. */
+export function listEmploymentRanges(member: Employment): DateRange[] {
+  const latest = getEmploymentRange(member);
+  const dayBefore = addDays(latest.startDate, -1);
+  const earlier = (member.earlierEmployments ?? [])
+    .filter(({ startDate }) => startDate <= dayBefore)
+    .map(({ startDate, endDate }) => ({ startDate, endDate: getEarlierDate(endDate, dayBefore) }));
+  return [...earlier, latest];
+}
+
+export function overlapsEmployment(member: Employment, range: DateRange): boolean {
+  return listEmploymentRanges(member).some((employment) => intersectRanges(employment, range));
 }
 
 function findSchedule(schedules: readonly Schedule[], date: IsoDate): Schedule | undefined {
@@ -55,13 +79,13 @@ export function createWorkCalendar(
   member: ScheduledMember & Employment,
   holidays: readonly Pick<CompanyHoliday, "date" | "name" | "active">[],
 ): WorkCalendar {
-  const employment = getEmploymentRange(member);
+  const employments = listEmploymentRanges(member);
   const holidayNames = new Map(
     holidays.filter(({ active }) => active).map(({ date, name }) => [date, name]),
   );
 
   function getScheduledHundredths(date: IsoDate): number {
-    if (!containsDate(employment, date)) return 0;
+    if (!employments.some((employment) => containsDate(employment, date))) return 0;
     return getWeekdayHundredths(company, member, date)[getWeekday(date)] ?? 0;
   }
 

@@ -1,4 +1,4 @@
-import { findLeaveYear, getYear, type LeaveType, type Unstamped } from "@hourtide/domain";
+import { getLeaveYearNumber, type LeaveType, type Unstamped } from "@hourtide/domain";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useCompany, useToday } from "../../hooks/companyData";
@@ -19,7 +19,7 @@ const ACCRUAL_OPTIONS = [
 
 export function LeaveTypeDialog(props: RecordDialogProps<Unstamped<LeaveType>>): ReactElement {
   const { leaveYearStart } = useCompany();
-  const currentYear = getYear(findLeaveYear(leaveYearStart, useToday()).startDate);
+  const currentYear = getLeaveYearNumber(leaveYearStart, useToday());
   const form = useZodForm(leaveTypeFormSchema, toLeaveTypeFormValues(props.record, currentYear));
   const { control } = form;
   const { isEnabled, hasExpiry } = useWatch({ control, name: "allowance" });
@@ -91,8 +91,8 @@ export function LeaveTypeDialog(props: RecordDialogProps<Unstamped<LeaveType>>):
           )}
           {hasEarlierYears && (
             <Banner tone="neutral">
-              A change to the allowance also recalculates earlier years, and so the days carried
-              over.
+              A change applies to this leave year and later ones. Earlier years keep their
+              allowance.
             </Banner>
           )}
         </>

@@ -1,4 +1,9 @@
-import { formatMonthDay, type LeaveType, type Unstamped } from "@hourtide/domain";
+import {
+  formatMonthDay,
+  leaveTypeInputSchema,
+  type LeaveType,
+  type Unstamped,
+} from "@hourtide/domain";
 import { Plus, Tags } from "lucide-react";
 import { useState, type ReactElement } from "react";
 import { useCompany, usePreload, useRecords } from "../../hooks/companyData";
@@ -44,7 +49,11 @@ export function LeaveTypesPage(): ReactElement {
     leaveType: Unstamped<LeaveType>,
     seen?: Unstamped<LeaveType>,
   ): Promise<unknown> {
-    return leaveTypeOperation.mutateAsync({ companyId: company.id, leaveType, seen });
+    return leaveTypeOperation.mutateAsync({
+      companyId: company.id,
+      leaveType: leaveTypeInputSchema.parse(leaveType),
+      seen,
+    });
   }
 
   return (

@@ -75,7 +75,7 @@ export function PersonActions({ person }: { person: Membership }): ReactElement 
       {confirmation === "reactivate" && (
         <ConfirmDialog
           title={`Reactivate ${displayName}?`}
-          description="They get their access back. Their last day is cleared, unless it is still to come."
+          description="They get their access back. If they have been away since their last day, today becomes their new first day. You can change it under Details."
           submitLabel="Reactivate"
           onSubmit={() => saveActiveFlag(true)}
           onClose={() => setConfirmation(null)}

@@ -1,4 +1,10 @@
-import { formatDate, formatHundredths, type IsoDate, type Membership } from "@hourtide/domain";
+import {
+  formatDate,
+  formatHundredths,
+  listEmploymentRanges,
+  type IsoDate,
+  type Membership,
+} from "@hourtide/domain";
 import { Pencil } from "lucide-react";
 import { useState, type ReactElement } from "react";
 import { Link } from "react-router";
@@ -19,6 +25,10 @@ export function PersonDetailsSection({ person }: { person: Membership }): ReactE
   const supervisorName = describeSupervisor(person, useRecordsById("memberships"));
   const [isEditing, setIsEditing] = useState(false);
   const { supervisorId, dailyHundredths, invitedAt } = person;
+  const earlierLastDays = listEmploymentRanges(person)
+    .slice(0, -1)
+    .map(({ endDate }) => formatDate(endDate))
+    .join(", ");
   const details = [
     { label: "Role", value: describeRole(person) },
     {
@@ -38,6 +48,7 @@ export function PersonDetailsSection({ person }: { person: Membership }): ReactE
     },
     { label: "First day", value: formatOptionalDate(person.employmentStart) },
     { label: "Last day", value: formatOptionalDate(person.employmentEnd) },
+    ...(earlierLastDays ? [{ label: "Left before on", value: earlierLastDays }] : []),
     {
       label: "Last invited",
       value: invitedAt === null ? "Never" : formatInstant(invitedAt, timeZone),

@@ -22,6 +22,7 @@ export const DETAILS_FIELDS_BY_REFUSAL = {
   "own-supervisor": "details.supervisorId",
   "invalid-supervisor": "details.supervisorId",
   "supervisor-has-team": "details.role",
+  "daily-hours-locked": "details.dailyHundredths",
   "last-administrator": "details.isAdministrator",
 } as const;
 

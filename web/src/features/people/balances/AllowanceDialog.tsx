@@ -40,7 +40,7 @@ export function AllowanceDialog({
     <FormDialog
       size="small"
       title={`Allowance for ${leaveType.name}`}
-      description="A personal figure applies to every leave year, past ones too. For a one-off change, adjust the balance instead."
+      description="A personal figure applies to this leave year and later ones. For a one-off change, adjust the balance instead."
       form={form}
       submitLabel="Save"
       onSubmit={saveAllowance}
