@@ -9,11 +9,13 @@ import {
 import {
   overlayHolidays,
   selectCollection,
+  selectIsDamaged,
   selectIsDownloaded,
   selectRecord,
   type CopyName,
   type CopyRecords,
   type LocalHoliday,
+  type TeamSummary,
 } from "@hourtide/sync";
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
@@ -33,15 +35,26 @@ export function useRecordsById<Name extends CopyName>(
   return useSyncState((state) => selectCollection(state, companyId, name).recordsById);
 }
 
-/** Whether the active company's first download has completed. */
+/** False before the active company's first download, and while damaged records are fetched again. */
 export function useIsDownloaded(): boolean {
   const { companyId } = useMembership();
   return useSyncState((state) => selectIsDownloaded(state, companyId));
 }
 
+/** Whether some of the active company's stored records could not be read. */
+export function useIsDamaged(): boolean {
+  const { companyId } = useMembership();
+  return useSyncState((state) => selectIsDamaged(state, companyId));
+}
+
 /** Null before the first download. */
 export function useCompany(): Company | null {
   return useRecords("company")[0] ?? null;
+}
+
+export function useTeamSummary(): TeamSummary | undefined {
+  const { companyId } = useMembership();
+  return useSyncState(({ teamSummaries }) => teamSummaries[companyId]);
 }
 
 /** Finds a project in any of the user's companies. */

@@ -22,6 +22,14 @@ export function useNotifications(): AppNotification[] {
   );
 }
 
+/** Returns 0 if the company has no notification. */
+export function useLatestNotificationTime(companyId: string): number {
+  return useSyncState((state) => {
+    const { records } = selectCollection(state, companyId, "notifications");
+    return Math.max(0, ...records.map(({ createdAt }) => createdAt));
+  });
+}
+
 export function useUnreadCount(): number {
   return useNotifications().filter(({ read }) => !read).length;
 }

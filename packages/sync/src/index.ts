@@ -2,7 +2,7 @@ export type { ReplyRecords } from "./actions/applyReply";
 export type { EntryDraft } from "./actions/entryItems";
 export { systemClock, type Clock } from "./clock";
 export { copySchemas, MAX_NOTIFICATION_COUNT } from "./copy/copyLayouts";
-export { selectIsDownloaded } from "./copy/localCopy";
+export { selectIsDamaged, selectIsDownloaded } from "./copy/localCopy";
 export { createMutex } from "./mutex";
 export type { Failure, QueueItem } from "./queue/queueItems";
 export { RecordStore, type KeyValueStorage } from "./storage/recordStore";
@@ -16,6 +16,7 @@ export {
   selectRecord,
   type SyncState,
 } from "./syncState";
+export type { TeamSummary } from "./teamSummaries";
 export type * from "./transport";
 export * from "./views/localEntries";
 export * from "./views/localHolidays";

@@ -1,8 +1,14 @@
 import { addDays, getDateInZone, idSchema, membershipSchema } from "@hourtide/domain";
 import { z } from "zod";
-import { ACTIVE_COMPANY_KEY, CLOCK_OFFSET_KEY, MEMBERSHIPS_KEY } from "./storage/userStorage";
+import {
+  ACTIVE_COMPANY_KEY,
+  CLOCK_OFFSET_KEY,
+  MEMBERSHIPS_KEY,
+  TEAM_SUMMARIES_KEY,
+} from "./storage/userStorage";
 import type { SyncContext } from "./syncContext";
 import { selectActiveMemberships } from "./syncState";
+import { teamSummariesSchema } from "./teamSummaries";
 import { listQueuedEntries } from "./views/localEntries";
 
 /** Offsets from today, in days, whose months of entries are loaded at start. */
@@ -28,13 +34,15 @@ export async function loadStoredState(
   storedKeys: readonly string[],
 ): Promise<void> {
   const { store, records, queue } = context;
-  const [memberships = null, activeCompanyId = null, clockOffset = 0] = await Promise.all([
-    records.readRecord(MEMBERSHIPS_KEY, z.array(membershipSchema)),
-    records.readRecord(ACTIVE_COMPANY_KEY, idSchema),
-    records.readRecord(CLOCK_OFFSET_KEY, z.int()),
-    queue.load(storedKeys),
-  ]);
-  store.setState({ memberships, activeCompanyId, clockOffset });
+  const [memberships = null, activeCompanyId = null, clockOffset = 0, teamSummaries = {}] =
+    await Promise.all([
+      records.readRecord(MEMBERSHIPS_KEY, z.array(membershipSchema)),
+      records.readRecord(ACTIVE_COMPANY_KEY, idSchema),
+      records.readRecord(CLOCK_OFFSET_KEY, z.int()),
+      records.readRecord(TEAM_SUMMARIES_KEY, teamSummariesSchema),
+      queue.load(storedKeys),
+    ]);
+  store.setState({ memberships, activeCompanyId, clockOffset, teamSummaries });
   await loadCompanies(context);
 }
 

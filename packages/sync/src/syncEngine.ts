@@ -10,9 +10,20 @@ import { loadCompanies, loadStoredState } from "./loadStoredState";
 import { requeueFailedItems, Sender } from "./queue/sender";
 import { WriteQueue } from "./queue/writeQueue";
 import type { KeyValueStorage } from "./storage/recordStore";
-import { ACTIVE_COMPANY_KEY, createUserRecordStore, MEMBERSHIPS_KEY } from "./storage/userStorage";
+import {
+  ACTIVE_COMPANY_KEY,
+  createUserRecordStore,
+  MEMBERSHIPS_KEY,
+  TEAM_SUMMARIES_KEY,
+} from "./storage/userStorage";
 import type { SyncContext } from "./syncContext";
-import { createSyncStore, selectActiveMembership, type SyncStore } from "./syncState";
+import {
+  createSyncStore,
+  selectActiveMembership,
+  selectMembership,
+  type SyncStore,
+} from "./syncState";
+import type { TeamSummary } from "./teamSummaries";
 
 export interface SyncOptions extends Pick<
   SyncContext,
@@ -25,6 +36,7 @@ export interface SyncOptions extends Pick<
 export interface SyncActions
   extends EntryActions, TimerActions, HolidayActions, NotificationActions {
   switchCompany: (companyId: string) => void;
+  saveTeamSummary: (companyId: string, summary: TeamSummary) => void;
   /** Tries every pending item once, even while the device reports no connection. */
   sendNow: () => Promise<void>;
   dismissDamagedRecords: () => Promise<void>;
@@ -90,6 +102,20 @@ export async function openSyncEngine({ storage, ...options }: SyncOptions): Prom
     records.writeRecords({ [ACTIVE_COMPANY_KEY]: activeCompanyId }).catch(ignoreStorageFailure);
   }
 
+  /** Drops the summaries of companies in which the user is no longer a supervisor. */
+  function saveTeamSummaries(summaries: Record<string, TeamSummary>): void {
+    const state = store.getState();
+    const teamSummaries = Object.fromEntries(
+      Object.entries(summaries).filter(([companyId]) => {
+        const membership = selectMembership(state, companyId);
+        return membership?.active && membership.role === "supervisor";
+      }),
+    );
+    if (JSON.stringify(teamSummaries) === JSON.stringify(state.teamSummaries)) return;
+    store.setState({ teamSummaries });
+    records.writeRecords({ [TEAM_SUMMARIES_KEY]: teamSummaries }).catch(ignoreStorageFailure);
+  }
+
   function setMemberships(memberships: readonly Membership[]): void {
     // Joining a second company must not take the user out of the first.
     const companyId = selectActiveMembership(store.getState())?.companyId;
@@ -97,6 +123,7 @@ export async function openSyncEngine({ storage, ...options }: SyncOptions): Prom
     if (JSON.stringify(memberships) !== JSON.stringify(store.getState().memberships)) {
       store.setState({ memberships });
     }
+    saveTeamSummaries(store.getState().teamSummaries);
     const endedMemberships = memberships.filter(({ active }) => !active);
     Promise.all([
       records.writeRecords({ [MEMBERSHIPS_KEY]: memberships }),
@@ -117,6 +144,8 @@ export async function openSyncEngine({ storage, ...options }: SyncOptions): Prom
       ...createHolidayActions(context),
       ...createNotificationActions(context),
       switchCompany,
+      saveTeamSummary: (companyId, summary) =>
+        saveTeamSummaries({ ...store.getState().teamSummaries, [companyId]: summary }),
       sendNow() {
         const hasPendingItems = store.getState().queue.some(({ failure }) => !failure);
         if (phase === "started" && hasPendingItems) options.transport.reconnect();

@@ -1,6 +1,7 @@
 import type { Membership, RunningTimer } from "@hourtide/domain";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { QueueItem } from "./queue/queueItems";
+import type { TeamSummary } from "./teamSummaries";
 import type { CopyName, CopyRecords } from "./transport";
 
 export interface CollectionSnapshot<T> {
@@ -9,6 +10,8 @@ export interface CollectionSnapshot<T> {
   recordsById: ReadonlyMap<string, T>;
   /** Whether the first download has completed. */
   isDownloaded: boolean;
+  /** Whether a shard could not be read and has not been fetched again yet. */
+  isDamaged: boolean;
   /** Shards that are stored but not loaded, or damaged and not yet fetched again. */
   missingShards: readonly string[];
 }
@@ -21,6 +24,8 @@ export interface SyncState {
   /** The user's last choice. Read it through `selectActiveMembership`. */
   activeCompanyId: string | null;
   copies: Record<string, CompanySnapshot>;
+  /** By company id. */
+  teamSummaries: Record<string, TeamSummary>;
   /** In send order. */
   queue: readonly QueueItem[];
   timer: RunningTimer | null;
@@ -37,6 +42,7 @@ const EMPTY_COLLECTION: CollectionSnapshot<never> = {
   records: [],
   recordsById: new Map<string, never>(),
   isDownloaded: false,
+  isDamaged: false,
   missingShards: [],
 };
 
@@ -45,6 +51,7 @@ export function createSyncStore(): SyncStore {
     memberships: null,
     activeCompanyId: null,
     copies: {},
+    teamSummaries: {},
     queue: [],
     timer: null,
     damagedKeys: [],

@@ -4,7 +4,7 @@ import Lock from "lucide-react-native/icons/lock";
 import Repeat from "lucide-react-native/icons/repeat";
 import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactNode } from "react";
-import { useMembership, useRecordsById, useToday } from "../../store";
+import { useMembership, useRecordsById, useTeamSummary, useToday } from "../../store";
 import { Banner, Button, Row, Sheet, showToast, TextField, useFormSubmit } from "../../ui";
 import { useTeam } from "../team/useTeam";
 import type { EditorTarget } from "./editorForm";
@@ -44,10 +44,11 @@ function EditorSheet({
   const { entry } = target;
   const viewer = useMembership();
   const team = useTeam();
+  const storedMembers = useTeamSummary()?.activeMembers ?? [];
   const projectsById = useRecordsById("projects");
   const members = target.member
     ? [target.member]
-    : (team.data?.filter(({ active }) => active) ?? []);
+    : (team.data?.filter(({ active }) => active) ?? storedMembers);
   const { form, workedTimes, otherEntries, loggedHundredths, closedTimesheet, saveEntry } =
     useEntryEditor(target);
   const { isDirty } = form.formState;

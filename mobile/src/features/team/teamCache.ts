@@ -11,6 +11,11 @@ export interface Loadable<T> {
   error: unknown;
 }
 
+export interface FetchPolicy {
+  /** When false, the query only reports what its other readers have fetched. */
+  enabled?: boolean;
+}
+
 /** Queries of timesheets and leave requests must hold arrays, which `useCacheReply` updates. */
 export function useTeamQueryKey(collectionName: CollectionName, ...filters: unknown[]): QueryKey {
   return [...TEAM_QUERY_KEY, useMembership().companyId, collectionName, ...filters];

@@ -19,10 +19,10 @@ import {
 } from "@hourtide/domain";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useClient, useMembership, useToday } from "../../store";
-import { useTeamQueryKey, type Loadable } from "./teamCache";
+import { useTeamQueryKey, type FetchPolicy, type Loadable } from "./teamCache";
 import { useTeam } from "./useTeam";
 
-interface MemberRecordsOptions<T> {
+interface MemberRecordsOptions<T> extends FetchPolicy {
   /** The query is idle while `members.data` is undefined. */
   members: Loadable<readonly Pick<Membership, "userId">[]>;
   collectionName: CollectionName;
@@ -32,26 +32,31 @@ interface MemberRecordsOptions<T> {
   select?: (records: T[]) => T[];
 }
 
-export function useMemberRecords<T>(options: MemberRecordsOptions<T>): Loadable<T[]> {
-  const { members, collectionName, filterKey, fetchRecords, select } = options;
+interface MemberRecords<T> extends Loadable<T[]> {
+  isFetching: boolean;
+}
+
+export function useMemberRecords<T>(options: MemberRecordsOptions<T>): MemberRecords<T> {
+  const { members, collectionName, filterKey, fetchRecords, ...queryOptions } = options;
   const client = useClient();
   const { companyId } = useMembership();
   const userIds = members.data?.map(({ userId }) => userId);
-  const { data, error } = useQuery({
+  const { data, error, isFetching } = useQuery({
     queryKey: useTeamQueryKey(collectionName, filterKey, userIds),
     queryFn: userIds ? () => fetchRecords(client, companyId, userIds) : skipToken,
-    select,
+    ...queryOptions,
   });
-  return { data, error: members.error ?? error };
+  return { data, error: members.error ?? error, isFetching };
 }
 
 function selectSubmitted(timesheets: Timesheet[]): Timesheet[] {
   return timesheets.filter(({ status }) => status === "submitted");
 }
 
-export function useSubmittedTimesheets(): Loadable<Timesheet[]> {
+export function useSubmittedTimesheets(policy?: FetchPolicy): MemberRecords<Timesheet> {
   return useMemberRecords({
-    members: useTeam(),
+    ...policy,
+    members: useTeam(policy),
     collectionName: "timesheets",
     filterKey: "submitted",
     fetchRecords: fetchSubmittedTimesheets,
@@ -63,9 +68,10 @@ function selectPending(requests: LeaveRequest[]): LeaveRequest[] {
   return requests.filter(isAwaitingDecision);
 }
 
-export function usePendingLeave(): Loadable<LeaveRequest[]> {
+export function usePendingLeave(policy?: FetchPolicy): MemberRecords<LeaveRequest> {
   return useMemberRecords({
-    members: useTeam(),
+    ...policy,
+    members: useTeam(policy),
     collectionName: "leaveRequests",
     filterKey: "pending",
     fetchRecords: fetchPendingLeave,

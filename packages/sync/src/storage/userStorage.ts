@@ -7,6 +7,7 @@ export const CLOCK_OFFSET_KEY = "clockOffset";
 export const COPY_PREFIX = "copy/";
 export const MEMBERSHIPS_KEY = `${COPY_PREFIX}memberships`;
 export const ACTIVE_COMPANY_KEY = `${COPY_PREFIX}activeCompanyId`;
+export const TEAM_SUMMARIES_KEY = `${COPY_PREFIX}teamSummaries`;
 
 export function createUserRecordStore(storage: KeyValueStorage, userId: string): RecordStore {
   return new RecordStore(storage, `users/${userId}/`);
