@@ -73,7 +73,8 @@ export function createSessionStore(client: Client, storage: KeyValueStorage): St
     const userEngine = await openUser(session.userId);
     if (session.memberships) userEngine.setMemberships(session.memberships);
     publishEngine(userEngine);
-    userEngine.start();
+    // The first screen draws before the SDK sets up a dozen listeners.
+    setTimeout(userEngine.start);
   }
 
   function handleSession(session: SessionState): void {

@@ -14,7 +14,7 @@ interface RowProps extends StackProps {
 }
 
 export function Stack({ gap = "sm", fill, style, ...viewProps }: StackProps): ReactNode {
-  return <View {...viewProps} style={[{ gap: spacing[gap] }, fill && styles.fill, style]} />;
+  return <View {...viewProps} style={[gapStyles[gap], fill && styles.fill, style]} />;
 }
 
 export function Row({ spaceBetween, wrap, style, ...stackProps }: RowProps): ReactNode {
@@ -25,6 +25,10 @@ export function Row({ spaceBetween, wrap, style, ...stackProps }: RowProps): Rea
     />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

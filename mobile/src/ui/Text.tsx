@@ -1,7 +1,7 @@
 import { FONT_FAMILY, typeScale, type TypeVariant } from "@hourtide/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { getContentColor, useTheme, type ContentColor } from "./theme";
+import { CONTENT_COLORS, createStyles, getContentColor, type ContentColor } from "./theme";
 
 export const MAX_FONT_SCALE = 2;
 
@@ -21,7 +21,7 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactNode {
-  const theme = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -31,16 +31,23 @@ export function Text({
         styles[variant],
         tabular && styles.tabular,
         centered && styles.centered,
-        { color: getContentColor(theme, color) },
+        colorStyles[color],
         style,
+        textProps.adjustsFontSizeToFit && styles.fitted,
       ]}
     />
   );
 }
 
+const useColorStyles = createStyles((theme) =>
+  Object.fromEntries(CONTENT_COLORS.map((name) => [name, { color: getContentColor(theme, name) }])),
+);
+
 const styles = StyleSheet.create({
   ...typeScale,
   base: { fontFamily: FONT_FAMILY },
   tabular: { fontVariant: ["tabular-nums"] },
+  // With a fixed line height, rounding can make iOS shrink fitted text to its minimum size.
+  fitted: { lineHeight: undefined },
   centered: { textAlign: "center" },
 });

@@ -1,4 +1,4 @@
-import { palettes, type ColorScheme, type Palette, type Tone } from "@hourtide/tokens";
+import { palettes, type ColorScheme, type Palette } from "@hourtide/tokens";
 import { createContext, useContext, type ReactNode } from "react";
 import { StatusBar, StyleSheet, useColorScheme } from "react-native";
 
@@ -6,9 +6,23 @@ export interface Theme extends Palette {
   scheme: ColorScheme;
 }
 
+export const CONTENT_COLORS = [
+  "default",
+  "muted",
+  "primary",
+  "onPrimary",
+  "onDanger",
+  "onInverseSurface",
+  "neutral",
+  "brand",
+  "info",
+  "success",
+  "warning",
+  "danger",
+] as const;
+
 /** The colour of text or an icon. */
-export type ContentColor =
-  Tone | "default" | "muted" | "primary" | "onPrimary" | "onDanger" | "onInverseSurface";
+export type ContentColor = (typeof CONTENT_COLORS)[number];
 
 const themes: Record<ColorScheme, Theme> = {
   light: { ...palettes.light, scheme: "light" },

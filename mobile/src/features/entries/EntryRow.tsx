@@ -1,8 +1,8 @@
 import { getTimesheetId } from "@hourtide/domain";
 import type { Failure, LocalEntry } from "@hourtide/sync";
-import type { ReactNode } from "react";
-import { useMembership, useRecordsById } from "../../store";
-import { SyncStatus } from "../../ui";
+import { memo, type ReactNode } from "react";
+import { useActions, useMembership, useRecordsById } from "../../store";
+import { showErrorToast, SyncStatus } from "../../ui";
 import { EntrySummaryRow } from "./EntrySummaryRow";
 import { useDeleteEntry } from "./useDeleteEntry";
 import { useReopenAction } from "./useReopenAction";
@@ -15,7 +15,7 @@ interface EntryRowProps {
 }
 
 /** An entry with its sync state. */
-export function EntryRow(props: EntryRowProps): ReactNode {
+export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactNode {
   const { entry, showContext, onOpen } = props;
   if (entry.failure) return <FailedEntryRow {...props} failure={entry.failure} />;
   const canOpen = onOpen && !entry.deleted;
@@ -28,7 +28,7 @@ export function EntryRow(props: EntryRowProps): ReactNode {
       />
     </SyncStatus>
   );
-}
+});
 
 function FailedEntryRow({
   entry,
@@ -36,7 +36,8 @@ function FailedEntryRow({
   showContext,
   onOpen,
 }: EntryRowProps & { failure: Failure }): ReactNode {
-  const { companyId } = useMembership();
+  const { companyId, userId } = useMembership();
+  const { resendMemberEntry } = useActions();
   const ownTimesheets = useRecordsById("timesheets");
   const deletion = useDeleteEntry(entry);
   // An entry of a company that the user has left can only be discarded.
@@ -48,8 +49,13 @@ function FailedEntryRow({
   const reopen = useReopenAction(closedTimesheet);
 
   const openEntry = onOpen && isInActiveCompany && !entry.deleted ? () => onOpen(entry) : undefined;
+  const resendAction = {
+    label: "Send again",
+    onPress: () => resendMemberEntry(companyId, entry.id).catch(showErrorToast),
+  };
+  const canResend = isInActiveCompany && entry.canDiscard && entry.userId !== userId;
   const actions = [
-    reopen.action,
+    canResend ? resendAction : reopen.action,
     openEntry ? { label: "Edit", onPress: openEntry } : null,
     entry.canDiscard ? { label: deletion.label, onPress: deletion.deleteEntry } : null,
   ];

@@ -1,6 +1,6 @@
 import type { Project } from "@hourtide/domain";
 import Search from "lucide-react-native/icons/search";
-import { useMemo, useState, type ReactNode } from "react";
+import { memo, useMemo, useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { useRecords } from "../../store";
@@ -17,7 +17,11 @@ interface ProjectFieldsProps {
   disabled: boolean;
 }
 
-export function ProjectFields({ form, savedProject, disabled }: ProjectFieldsProps): ReactNode {
+export const ProjectFields = memo(function ProjectFields({
+  form,
+  savedProject,
+  disabled,
+}: ProjectFieldsProps): ReactNode {
   const { control, setValue } = form;
   const accounts = useRecords("accounts");
   const openProjects = useOpenProjects();
@@ -87,7 +91,7 @@ export function ProjectFields({ form, savedProject, disabled }: ProjectFieldsPro
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   search: { alignSelf: "flex-start", marginBottom: -12, paddingHorizontal: 0 },

@@ -1,15 +1,19 @@
-import { addDays, indexById, listOpenProjects, type Project } from "@hourtide/domain";
+import { addDays, indexById, listOpenProjects, type Account, type Project } from "@hourtide/domain";
+import memoizeOne from "memoize-one";
 import { useMemo } from "react";
 import { useEntries, useRecords, useRecordsById, useToday } from "../../store";
 
 const RECENT_DAY_COUNT = 45;
 const MAX_RECENT_PROJECT_COUNT = 5;
 
+/** Shared by all components, because a company can have thousands of projects. */
+const indexOpenProjects = memoizeOne((projects: readonly Project[], accounts: readonly Account[]) =>
+  indexById(listOpenProjects(projects, accounts)),
+);
+
 /** The projects that are offered for new hours, by id. */
 export function useOpenProjects(): ReadonlyMap<string, Project> {
-  const projects = useRecords("projects");
-  const accounts = useRecords("accounts");
-  return useMemo(() => indexById(listOpenProjects(projects, accounts)), [projects, accounts]);
+  return indexOpenProjects(useRecords("projects"), useRecords("accounts"));
 }
 
 /** The open projects that the user has logged hours on lately, the last one first. */

@@ -7,7 +7,7 @@ import {
   type IsoDate,
 } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
-import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { Stack } from "../../ui";
 import type { EditorTarget } from "../entries/editorForm";
 import { EntryEditor } from "../entries/EntryEditor";
@@ -17,6 +17,23 @@ import { DayCard } from "./DayCard";
 import type { TimesheetRecords } from "./useTimesheetRecords";
 
 const NO_ENTRIES: readonly LocalEntry[] = [];
+
+/** Day headings and entries that fill the screen under the summary. */
+const FIRST_SCREEN_ROW_COUNT = 8;
+
+function listFirstScreenDays(
+  days: readonly DaySummary[],
+  entriesByDate: ReadonlyMap<IsoDate, readonly LocalEntry[]>,
+): DaySummary[] {
+  const firstDays: DaySummary[] = [];
+  let rowCount = 0;
+  for (const day of days) {
+    if (rowCount >= FIRST_SCREEN_ROW_COUNT) break;
+    firstDays.push(day);
+    rowCount += 1 + (entriesByDate.get(day.date)?.length ?? 0);
+  }
+  return firstDays;
+}
 
 interface TimesheetDaysProps {
   records: TimesheetRecords;
@@ -39,11 +56,14 @@ export function TimesheetDays({ records, days, authority }: TimesheetDaysProps):
     [],
   );
   const isEditable = hasAuthority(authority) && isEditableStatus(timesheet.status);
+  // The days below the first screen follow in a background render.
+  const isFirstRender = useDeferredValue(timesheet.id, "") !== timesheet.id;
+  const renderedDays = isFirstRender ? listFirstScreenDays(days, entriesByDate) : days;
 
   return (
     <Stack>
       {isEditable && !hasProjects && <NoProjectsBanner />}
-      {days.map((day) => (
+      {renderedDays.map((day) => (
         <DayCard
           key={day.date}
           day={day}

@@ -3,12 +3,14 @@ import type { LocalEntry } from "@hourtide/sync";
 import Lock from "lucide-react-native/icons/lock";
 import Play from "lucide-react-native/icons/play";
 import Plus from "lucide-react-native/icons/plus";
-import { useState, type ReactNode } from "react";
+import { memo, useCallback, useState, type ReactNode } from "react";
 import { useAppNavigation } from "../../navigation/routes";
 import {
   useActions,
   useCompany,
+  useEntries,
   useFailedEntries,
+  useIsDamaged,
   useMemberEntries,
   useMembership,
   useRecords,
@@ -27,6 +29,7 @@ import { RecentProjects } from "../timer/RecentProjects";
 import { RunningTimerCard } from "../timer/RunningTimerCard";
 import { useTimerControls } from "../timer/useTimerControls";
 import { CopyDayButton } from "./CopyDayButton";
+import { DamagedCopyCard } from "./DamagedCopyCard";
 import { EmptyDayCard } from "./EmptyDayCard";
 import { EntrySection } from "./EntrySection";
 import { LongTimerNudge } from "./LongTimerNudge";
@@ -35,6 +38,20 @@ import { SubmissionNudge } from "./SubmissionNudge";
 import { WeekBars } from "./WeekBars";
 
 export function TodayScreen(): ReactNode {
+  const [editorTarget, setEditorTarget] = useState<EditorTarget | null>(null);
+  return (
+    <>
+      <TodayContent onOpenEditor={setEditorTarget} />
+      {editorTarget && <EntryEditor target={editorTarget} onClose={() => setEditorTarget(null)} />}
+    </>
+  );
+}
+
+interface TodayContentProps {
+  onOpenEditor: (target: EditorTarget) => void;
+}
+
+const TodayContent = memo(function TodayContent({ onOpenEditor }: TodayContentProps): ReactNode {
   const navigation = useAppNavigation();
   const { userId } = useMembership();
   const { sendNow } = useActions();
@@ -43,32 +60,60 @@ export function TodayScreen(): ReactNode {
   const controls = useTimerControls();
   const weekRange = getWeekRange(today, useCompany()?.weekStart ?? 0);
   const week = useOwnDays(weekRange);
+  const isDamaged = useIsDamaged();
   const failedEntries = useFailedEntries();
   const memberEntries = useMemberEntries();
   const hasProjects = useOpenProjects().size > 0;
   const closedTimesheet = useRecords("timesheets").find(
     (timesheet) => containsDate(timesheet, today) && !isEditableStatus(timesheet.status),
   );
-  const [editorTarget, setEditorTarget] = useState<EditorTarget | null>(null);
 
   const day = week?.days.find(({ date }) => date === today);
   // Newest first, so that a save shows without scrolling.
-  const entries = week?.entries.filter(({ date }) => date === today).reverse() ?? [];
+  const entries = [...useEntries({ startDate: today, endDate: today }).entries].reverse();
 
-  function openEntry(entry: LocalEntry): void {
-    const member = { userId: entry.userId, displayName: entry.ownerName ?? "Team member" };
-    setEditorTarget({
-      date: entry.date,
-      entry,
-      member: entry.userId === userId ? undefined : member,
-    });
-  }
+  const openEntry = useCallback(
+    (entry: LocalEntry) => {
+      const member = { userId: entry.userId, displayName: entry.ownerName ?? "Team member" };
+      onOpenEditor({
+        date: entry.date,
+        entry,
+        member: entry.userId === userId ? undefined : member,
+      });
+    },
+    [onOpenEditor, userId],
+  );
+
+  const loggingButtons = (
+    <Row wrap>
+      {!timer && (
+        <Button
+          fill
+          compact
+          icon={Play}
+          label="Start timer"
+          disabled={!hasProjects}
+          onPress={controls.chooseProject}
+        />
+      )}
+      <Button
+        fill
+        compact
+        variant="secondary"
+        icon={Plus}
+        label="Add hours"
+        disabled={!hasProjects}
+        onPress={() => onOpenEditor({ date: today })}
+      />
+    </Row>
+  );
 
   return (
     <Screen onRefresh={sendNow}>
       {timer && <LongTimerNudge startedAt={timer.startedAt} />}
       {timer && <RunningTimerCard timer={timer} onStop={controls.stopTimer} />}
-      {!week && <EntriesPlaceholder range={weekRange} />}
+      {!week && !isDamaged && <EntriesPlaceholder range={weekRange} />}
+      {!week && isDamaged && <DamagedCopyCard>{loggingButtons}</DamagedCopyCard>}
       {week && day && (
         <>
           <HoursSummaryCard
@@ -76,27 +121,7 @@ export function TodayScreen(): ReactNode {
             figures={day}
             accessory={<WeekBars days={week.days} />}
           >
-            <Row wrap>
-              {!timer && (
-                <Button
-                  fill
-                  compact
-                  icon={Play}
-                  label="Start timer"
-                  disabled={!hasProjects}
-                  onPress={controls.chooseProject}
-                />
-              )}
-              <Button
-                fill
-                compact
-                variant="secondary"
-                icon={Plus}
-                label="Add hours"
-                disabled={!hasProjects}
-                onPress={() => setEditorTarget({ date: today })}
-              />
-            </Row>
+            {loggingButtons}
           </HoursSummaryCard>
           {!hasProjects && <NoProjectsBanner />}
           {closedTimesheet && (
@@ -111,6 +136,10 @@ export function TodayScreen(): ReactNode {
             />
           )}
           <SubmissionNudge />
+        </>
+      )}
+      {(week || isDamaged) && (
+        <>
           <EntrySection
             title="Needs attention"
             entries={failedEntries}
@@ -119,7 +148,7 @@ export function TodayScreen(): ReactNode {
           />
           <RecentProjects onStart={controls.startTimer} />
           <EntrySection title="Today's hours" entries={entries} onOpen={openEntry} />
-          {entries.length === 0 && !timer && hasProjects && !closedTimesheet && (
+          {week && day && entries.length === 0 && !timer && hasProjects && !closedTimesheet && (
             <EmptyDayCard>
               <CopyDayButton day={day} failedEntries={week.failedEntries} />
             </EmptyDayCard>
@@ -133,7 +162,6 @@ export function TodayScreen(): ReactNode {
         </>
       )}
       {controls.sheets}
-      {editorTarget && <EntryEditor target={editorTarget} onClose={() => setEditorTarget(null)} />}
     </Screen>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { startTransition, useRef, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 
 interface FormSubmit {
@@ -14,20 +14,24 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   onValid: (values: Output) => unknown,
 ): FormSubmit {
   const [error, setError] = useState<unknown>(null);
+  const [isSubmitting, setIsSubmitting] = useState(false);
   const isRunningRef = useRef(false);
 
   async function submit(): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setError(null);
+    // `formState.isSubmitting` would render the whole form before `onValid` can start.
+    startTransition(() => setIsSubmitting(true));
     try {
       await form.handleSubmit((values) => onValid(values))();
     } catch (thrownError) {
       setError(thrownError);
     } finally {
       isRunningRef.current = false;
+      setIsSubmitting(false);
     }
   }
 
-  return { submit, isSubmitting: form.formState.isSubmitting, error };
+  return { submit, isSubmitting, error };
 }

@@ -11,6 +11,9 @@ import { isPermissionDenied } from "../runRequest";
 /** Production's limit on the distinct documents that rules may read for one batch. */
 const MAX_LOOKUPS_PER_BATCH = 20;
 
+/** Lets the screen draw a save before the SDK takes the JavaScript thread to send it. */
+const BATCH_WINDOW_MILLISECONDS = 100;
+
 /** Merging leaves an entry's `createdAt` as the server set it. */
 const SET_OPTIONS = { merge: true };
 
@@ -62,10 +65,14 @@ export function createDocumentWriter(): (write: DocumentWrite) => Promise<WriteR
   let openGroup: WriteGroup | null = null;
 
   function createGroup(): WriteGroup {
+    const windowEnd = new Promise<void>((resolve) =>
+      setTimeout(resolve, BATCH_WINDOW_MILLISECONDS),
+    );
     const group: WriteGroup = {
       writes: [],
       lookupKeys: new Set(),
-      deniedWrites: runExclusive(() => {
+      deniedWrites: runExclusive(async () => {
+        await windowEnd;
         if (openGroup === group) openGroup = null;
         return commitWrites(group.writes);
       }),

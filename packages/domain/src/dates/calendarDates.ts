@@ -13,13 +13,18 @@ function fromDayNumber(dayNumber: number): IsoDate {
   return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
+/** Moment's own parser is many times slower than `Date.parse`. */
+function toMoment(date: IsoDate): moment.Moment {
+  return moment.utc(Date.parse(date));
+}
+
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return fromDayNumber(toDayNumber(date) + dayCount);
 }
 
 /** Clamps to the last day of a shorter month. */
 export function addMonths(date: IsoDate, monthCount: number): IsoDate {
-  return moment.utc(date).add(monthCount, "months").format(ISO_DATE_FORMAT);
+  return toMoment(date).add(monthCount, "months").format(ISO_DATE_FORMAT);
 }
 
 export function getYear(date: IsoDate): number {
@@ -72,8 +77,8 @@ export function getWeekRange(date: IsoDate, weekStart: number): DateRange {
 
 export function getMonthRange(date: IsoDate): DateRange {
   return {
-    startDate: moment.utc(date).startOf("month").format(ISO_DATE_FORMAT),
-    endDate: moment.utc(date).endOf("month").format(ISO_DATE_FORMAT),
+    startDate: toMoment(date).startOf("month").format(ISO_DATE_FORMAT),
+    endDate: toMoment(date).endOf("month").format(ISO_DATE_FORMAT),
   };
 }
 

@@ -32,7 +32,7 @@ export function formatWeekdayDate(date: IsoDate, today?: IsoDate): string {
 }
 
 export function formatClockTime(time: ClockTime, uses24HourClock: boolean): string {
-  return moment.utc(time, "HH:mm").format(uses24HourClock ? "HH:mm" : "h:mm A");
+  return formatDateAs(`1970-01-01T${time}Z`, uses24HourClock ? "HH:mm" : "h:mm A");
 }
 
 /** Sunday is 0. */

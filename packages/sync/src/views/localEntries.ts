@@ -9,6 +9,7 @@ import {
 import { getMonthKey } from "../copy/copyLayouts";
 import { createFailure, type EntryItem, type Failure, type QueueItem } from "../queue/queueItems";
 import { selectCollection, type SyncState } from "../syncState";
+import { getSupportedTimeZone } from "./getSupportedTimeZone";
 
 export type RecordSyncState = "synced" | "pending" | "failed";
 
@@ -37,10 +38,14 @@ export interface EntryView {
   failedEntries: LocalEntry[];
 }
 
+/** An unchanged entry keeps its identity, so that its memoized row does not render again. */
+const localEntriesByRecord = new WeakMap<TimeEntry, LocalEntry>();
+
 function toConfirmedEntry(companyId: string, entry: TimeEntry): LocalEntry {
-  return {
+  const localEntry: LocalEntry = localEntriesByRecord.get(entry) ?? {
     ...entry,
     companyId,
+    timeZone: getSupportedTimeZone(entry.timeZone),
     rowKey: entry.id,
     syncState: "synced",
     failure: null,
@@ -48,6 +53,8 @@ function toConfirmedEntry(companyId: string, entry: TimeEntry): LocalEntry {
     ownerName: null,
     projectName: null,
   };
+  localEntriesByRecord.set(entry, localEntry);
+  return localEntry;
 }
 
 function toQueuedEntry(item: EntryItem): LocalEntry {
