@@ -93,7 +93,7 @@ export function PeriodTable({
             options={PERIOD_FILTERS}
             value={filterName}
             onChange={setFilterName}
-            className="max-sm:basis-full"
+            className="max-sm:min-w-full"
           />
           <RemindButton period={period} rows={rows} />
           <ApproveAllButton rows={rows} />
