@@ -36,8 +36,9 @@ describe("listPayroll", () => {
     });
   });
 
-  test("lists a deactivated person only if they have hours", async ({ company }) => {
-    const [withHours] = await company.addPeople([{ active: false }, { active: false }]);
+  test("lists someone who has left only if they have hours", async ({ company }) => {
+    const leaver = { active: false, employmentEnd: addDays(company.previousPeriod.startDate, -1) };
+    const [withHours] = await company.addPeople([leaver, leaver]);
     await company.addEntry(withHours, { date: company.previousPeriod.startDate });
 
     const people = (await listRows(company, "listPayroll")).map(({ person }) => person);

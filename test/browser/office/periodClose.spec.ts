@@ -40,16 +40,18 @@ test("the last ended period shows each person's status and hours", async ({ page
   await expectCells(page, "Timesheets", "Total", ["", "8.75", "8.00", "152.00"]);
 });
 
-test("a deactivated person is listed only in periods where they have hours", async ({
+test("a leaver without hours is listed up to the period of their last day", async ({
   page,
   company,
 }) => {
-  await company.addEntry(company.employee, { date: company.previousPeriod.startDate });
-  await company.updateRecord("memberships", company.employee.id, { active: false });
+  await company.updateRecord("memberships", company.employee.id, {
+    active: false,
+    employmentEnd: company.previousPeriod.startDate,
+  });
   await openPage(page, company.administrator, "/periods");
   await expect(getRow(page, "Emma Ellis")).toContainText("Deactivated");
 
-  await getButton(page, "Previous period").click();
+  await getButton(page, "Next period").click();
   await expect(getBodyRows(page)).toHaveText([/Alice Archer/, /Carlos Cruz/, /Simon Stone/]);
 });
 

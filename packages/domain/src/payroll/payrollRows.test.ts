@@ -89,11 +89,18 @@ describe("leave", () => {
 });
 
 describe("belongsInPayroll", () => {
-  const deactivated = { active: false };
+  const leaver = { active: false, addedDate: "2026-01-01", employmentEnd: "2027-01-06" };
+  const deactivated = { ...leaver, addedDate: leaver.employmentEnd };
   test.each([
     ["an active person without hours", true, {}],
     ["someone who starts later", false, { person: { employmentStart: "2027-02-01" } }],
-    ["a deactivated person without hours", false, { person: deactivated }],
+    ["a leaver without hours in their last week", true, { person: leaver }],
+    [
+      "a leaver after their last week",
+      false,
+      { person: { ...leaver, employmentEnd: "2027-01-03" } },
+    ],
+    ["someone added and deactivated on one day", false, { person: deactivated }],
     [
       "a deactivated person with hours",
       true,

@@ -5,7 +5,7 @@ import type { PayrollFigures, Timesheet, TimesheetStatus } from "../model/timesh
 import { isApprovedPortion, summarizeDays, type PersonRecords } from "../reports/daySummaries";
 import { groupBy } from "../reports/grouping";
 import { calculatePayrollFigures } from "../reports/payrollFigures";
-import { getEmploymentRange } from "../schedules/workCalendar";
+import { overlapsEmployment } from "../schedules/workCalendar";
 import { isEditableStatus } from "../timesheets/timesheets";
 import type { PayrollRow, PayrollTimesheet, ReportEntry, ReportPerson } from "./reportRows";
 import { sumBy } from "./sumBy";
@@ -119,11 +119,15 @@ export function buildPayrollRow(
   };
 }
 
+/** Someone who was added and deactivated on one day, as after a mistyped address, never counts. */
 export function isEmployedDuring(person: ReportPerson, range: DateRange): boolean {
-  return person.active && intersectRanges(getEmploymentRange(person), range) !== null;
+  const { active, addedDate, employmentEnd } = person;
+  const wasMember =
+    employmentEnd !== null && addedDate < employmentEnd && addedDate <= range.endDate;
+  return (active || wasMember) && overlapsEmployment(person, range);
 }
 
-/** Someone deactivated or not employed in `range` is listed only with something to pay or close. */
+/** Someone who is not employed in `range` is listed only with something to pay or close. */
 export function belongsInPayroll(row: PayrollRow, range: DateRange): boolean {
   return (
     isEmployedDuring(row.person, range) ||

@@ -15,6 +15,7 @@ export const reportPersonSchema = membershipSchema.pick({
   addedDate: true,
   employmentStart: true,
   employmentEnd: true,
+  earlierEmployments: true,
 });
 export type ReportPerson = z.infer<typeof reportPersonSchema>;
 
