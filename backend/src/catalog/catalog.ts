@@ -1,9 +1,7 @@
 import {
   listChanges,
-  recordEarlierAllowance,
   RefusalError,
   type AuditChange,
-  type LeaveType,
   type OperationReply,
   type ParsedRequest,
 } from "@hourtide/domain";
@@ -13,6 +11,7 @@ import { runCompanyTransaction, type CompanyTransaction } from "../platform/comp
 import type { MemberContext } from "../platform/handlers";
 import { mergeEdit } from "../platform/mergeEdit";
 import { describeHoliday, describeLeaveType, describeNamedRecord } from "./describeRecords";
+import { checkLeavePayEditable, listEarlierAllowances } from "./leaveTypeChanges";
 
 /** `matches` are the stored records that have the name which the record `id` is to get. */
 function checkNameUnique(id: string, matches: readonly { id: string }[]): void {
@@ -80,15 +79,6 @@ export function saveProject(
   });
 }
 
-function listEarlierAllowances(
-  before: LeaveType | undefined,
-  currentYear: number,
-): LeaveType["earlierAllowances"] {
-  const { allowance, earlierAllowances = [] } = before ?? {};
-  if (!allowance || allowance.firstYear >= currentYear) return earlierAllowances;
-  return recordEarlierAllowance(earlierAllowances, allowance, currentYear);
-}
-
 export function saveLeaveType(
   { companyId, leaveType: edited, seen }: ParsedRequest<"saveLeaveType">,
   context: MemberContext,
@@ -100,6 +90,7 @@ export function saveLeaveType(
       leaveType.id,
       await store.list("leaveTypes", (query) => query.where("name", "==", leaveType.name)),
     );
+    if (before && before.paid !== leaveType.paid) await checkLeavePayEditable(store, before.id);
     const currentYear = await loadCurrentLeaveYear(store, context.clock);
     const earlierAllowances = listEarlierAllowances(before, currentYear);
 

@@ -59,6 +59,8 @@ export const REFUSAL_MESSAGES = {
   "supervisor-has-team": "Move this person's team to another supervisor first.",
   "daily-hours-locked":
     "Locked timesheets rest on these hours. Add a schedule from the day that they change.",
+  "leave-pay-locked":
+    "Leave of this type has been approved on these terms. Archive it and add a new type.",
   "last-administrator": "A company needs an administrator. Make someone else one first.",
   "too-many-adjustments": "A person can have at most 500 balance adjustments.",
   "report-too-large": "That report is too large. Choose fewer dates.",

@@ -44,6 +44,7 @@ test("renaming a project leaves it archived", async ({ page, company }) => {
 
 test("archiving a leave type keeps its new payroll code", async ({ page, company }) => {
   const { id, name } = company.annualLeave;
+  await company.updateRecord("leaveTypes", id, { earlierAllowances: [] });
   await openPage(page, company.administrator, "/leave-types");
   const dialog = await openDialog(page, `Archive ${name}`);
   await company.updateRecord("leaveTypes", id, { payrollCode: "NEW" });

@@ -31,7 +31,7 @@ export function LeaveTypeDialog(props: RecordDialogProps<Unstamped<LeaveType>>):
       noun="leave type"
       size="medium"
       form={form}
-      fieldsByRefusal={{ "name-taken": "name" }}
+      fieldsByRefusal={{ "name-taken": "name", "leave-pay-locked": "paid" }}
     >
       <FieldRow>
         <TextField control={control} name="name" label="Name" />
