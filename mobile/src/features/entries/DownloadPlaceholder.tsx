@@ -1,13 +1,14 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactNode } from "react";
-import { useIsDownloaded, useIsOnline } from "../../store";
+import { useIsDamaged, useIsDownloaded, useIsOnline } from "../../store";
 import { EmptyState, Skeleton } from "../../ui";
 
 /** Stands in for records that the local copy does not hold in full yet. */
-export function DownloadPlaceholder(): ReactNode {
+export function DownloadPlaceholder({ rowCount }: { rowCount?: number }): ReactNode {
   const isOnline = useIsOnline();
   const isDownloaded = useIsDownloaded();
-  if (isOnline || isDownloaded) return <Skeleton />;
+  const isDamaged = useIsDamaged();
+  if (isOnline || (isDownloaded && !isDamaged)) return <Skeleton rowCount={rowCount} />;
   return (
     <EmptyState
       icon={CloudOff}

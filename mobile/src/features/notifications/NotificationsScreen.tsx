@@ -11,7 +11,8 @@ import {
   useNotifications,
   useToday,
 } from "../../store";
-import { Button, EmptyState, ListScreen, showErrorToast, Skeleton } from "../../ui";
+import { Button, EmptyState, ListScreen, showErrorToast } from "../../ui";
+import { DownloadPlaceholder } from "../entries/DownloadPlaceholder";
 import { NotificationCard } from "./NotificationCard";
 
 export function NotificationsScreen(): ReactNode {
@@ -63,7 +64,7 @@ export function NotificationsScreen(): ReactNode {
             message="Decisions on your timesheets and time off show up here."
           />
         ) : (
-          <Skeleton />
+          <DownloadPlaceholder />
         )
       }
     />

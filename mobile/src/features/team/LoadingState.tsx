@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { ErrorState, Skeleton } from "../../ui";
+import { ErrorState } from "../../ui";
+import { DownloadPlaceholder } from "../entries/DownloadPlaceholder";
 import { useRefreshTeam } from "./teamCache";
 
 interface LoadingStateProps {
@@ -15,6 +16,6 @@ export function LoadingState({
   rowCount,
 }: LoadingStateProps): ReactNode {
   const refreshTeam = useRefreshTeam();
-  if (!error) return <Skeleton rowCount={rowCount} />;
+  if (!error) return <DownloadPlaceholder rowCount={rowCount} />;
   return <ErrorState title={errorTitle} error={error} onRetry={() => refreshTeam()} />;
 }

@@ -13,10 +13,15 @@ import {
   type EntryInput,
   type WorkedTime,
 } from "@hourtide/domain";
-import { getMembershipFailure, getTimesheetFailure, selectPeriod } from "../queue/failures";
+import {
+  getMembershipFailure,
+  getTimesheetFailure,
+  selectHasAllPeriods,
+  selectPeriod,
+} from "../queue/failures";
 import { createFailure, findItem, type EntryItem, type Failure } from "../queue/queueItems";
 import type { SyncContext } from "../syncContext";
-import { selectCollection, selectRecord, type SyncState } from "../syncState";
+import { selectRecord, type SyncState } from "../syncState";
 import { selectOwnEntries } from "../views/localEntries";
 import { getNextUpdatedAt, parseInput } from "./newVersions";
 
@@ -42,9 +47,7 @@ function predictFailure(
   if (entry.deleted && (!confirmedEntry || confirmedEntry.deleted)) return null;
 
   const period = selectPeriod(state, companyId, date);
-  if (!period && selectCollection(state, companyId, "periods").isDownloaded) {
-    return createFailure("no-such-period");
-  }
+  if (!period && selectHasAllPeriods(state, companyId)) return createFailure("no-such-period");
   const timesheetFailure = getTimesheetFailure(
     [period?.id, confirmedEntry?.periodId].map((periodId) =>
       periodId

@@ -203,6 +203,7 @@ export class CollectionCopy<Name extends CopyName> {
       records: [...this.recordsById.values()],
       recordsById: new Map(this.recordsById),
       isDownloaded: this.manifest.isDownloaded,
+      isDamaged: this.manifest.damagedShards.length > 0,
       missingShards: [...this.unloadedShards, ...this.manifest.damagedShards],
     });
   }

@@ -54,6 +54,16 @@ async function createOldEntry() {
   return simulation;
 }
 
+/** Restarts offline with an unreadable shard of `collectionName`. */
+async function createDamagedShard(collectionName) {
+  const simulation = await createPhoneSimulation();
+  const { phone } = simulation;
+  phone.setLinkMode("cut");
+  phone.disk.texts.set(`users/${EMPLOYEE_ID}/copy/${COMPANY_ID}/${collectionName}/0`, "{");
+  await phone.restart();
+  return simulation;
+}
+
 function addNotification(server, companyId, createdAt) {
   const membership = server.getRecord(companyId, "memberships", EMPLOYEE_ID);
   const timesheet = server.setTimesheetStatus(companyId, EMPLOYEE_ID, TODAY, "approved");
@@ -134,6 +144,24 @@ test("a damaged month counts as missing until it has been fetched again", async 
   await waitForSync();
   expect(selectMissingMonths(phone.state, COMPANY_ID, ALL_DATES)).toEqual([]);
   expect(listEntries()).toMatchObject([{ date: LAST_YEAR }]);
+});
+
+test("a copy with a damaged shard is not reported as downloaded until it has been fetched again", async () => {
+  const { phone, waitForSync } = await createDamagedShard("leaveRequests");
+  expect(selectIsDownloaded(phone.state, COMPANY_ID)).toBe(false);
+
+  phone.setLinkMode("up");
+  await waitForSync();
+  expect(selectIsDownloaded(phone.state, COMPANY_ID)).toBe(true);
+});
+
+test("hours saved while the periods are damaged are sent once those are fetched again", async () => {
+  const { phone, saveEntry, listServerEntries, waitForSync } = await createDamagedShard("periods");
+  await saveEntry();
+
+  phone.setLinkMode("up");
+  await waitForSync();
+  expect(listServerEntries()).toMatchObject([{ date: TODAY }]);
 });
 
 test("a reply's timesheet is applied by revision, not by changedAt", async () => {

@@ -8,11 +8,29 @@ import { COPY_NAMES, getMonthKey } from "./copyLayouts";
 
 type CompanyCopy<Names extends CopyName = CopyName> = { [Name in Names]?: CollectionCopy<Name> };
 
-/** Whether the first download of every collection has completed. */
+/** No figure depends on notifications, and entries are checked by month. */
+const FIGURE_INPUT_NAMES = COPY_NAMES.filter(
+  (name) => name !== "notifications" && name !== "timeEntries",
+);
+
+/** Whether any of `collectionNames` lacks records because a stored shard could not be read. */
+export function selectIsDamaged(
+  state: SyncState,
+  companyId: string,
+  collectionNames = COPY_NAMES,
+): boolean {
+  return collectionNames.some((name) => selectCollection(state, companyId, name).isDamaged);
+}
+
+/**
+ * Whether balances, expected hours and statuses can be computed: the first download of every
+ * collection has completed, and no damaged shard of their inputs is waiting to be fetched again.
+ */
 export function selectIsDownloaded(state: SyncState, companyId: string): boolean {
   return (
     selectCollection(state, companyId, "company").records.length > 0 &&
-    COPY_NAMES.every((name) => selectCollection(state, companyId, name).isDownloaded)
+    COPY_NAMES.every((name) => selectCollection(state, companyId, name).isDownloaded) &&
+    !selectIsDamaged(state, companyId, FIGURE_INPUT_NAMES)
   );
 }
 

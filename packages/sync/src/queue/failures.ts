@@ -17,6 +17,11 @@ export function selectPeriod(
   return findPeriod(selectCollection(state, companyId, "periods").records, date);
 }
 
+export function selectHasAllPeriods(state: SyncState, companyId: string): boolean {
+  const { isDownloaded, missingShards } = selectCollection(state, companyId, "periods");
+  return isDownloaded && missingShards.length === 0;
+}
+
 export function createMembershipFailure(state: SyncState, companyId: string): Failure {
   const causeVersion = selectMembership(state, companyId)?.changedAt ?? 0;
   return createFailure("membership-ended", { causeVersion });

@@ -1,6 +1,5 @@
 import type { SyncContext } from "../syncContext";
-import { selectCollection } from "../syncState";
-import { getMembershipFailure, isFailureResolved } from "./failures";
+import { getMembershipFailure, isFailureResolved, selectHasAllPeriods } from "./failures";
 import type { QueueItem } from "./queueItems";
 import { SendLoop } from "./sendLoop";
 
@@ -64,8 +63,7 @@ export class Sender {
     return state.queue.filter((item) => {
       if (item.failure) return false;
       if (item.kind !== "entry" || getMembershipFailure(state, item.companyId)) return true;
-      const periods = selectCollection(state, item.companyId, "periods");
-      return periods.isDownloaded && periods.missingShards.length === 0;
+      return selectHasAllPeriods(state, item.companyId);
     });
   }
 }
