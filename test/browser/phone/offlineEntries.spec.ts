@@ -1,17 +1,17 @@
-import { expect, NETWORK_ERRORS, signIn, test } from "../../support/browser";
+import { expect, NETWORK_ERRORS, REFUSAL_ERRORS, signIn, test } from "../../support/browser";
 import {
   addHours,
   blockBackend,
   expectStoredEntries,
   expectTotal,
+  fillNewEntry,
   fillSheet,
   getEntryRow,
   getRunningTimer,
   goOffline,
   saveSheet,
 } from "./hoursActions";
-import { confirmDialog, getButton } from "./leaveActions";
-import { getVisibleText, openTab } from "./navigate";
+import { confirmDialog, getButton, getVisibleText, openTab } from "./screenActions";
 
 test.beforeEach(({ allowErrors }) => allowErrors(NETWORK_ERRORS));
 
@@ -124,6 +124,27 @@ test("a supervisor's queued entry for a member shows on their Today, outside the
   await expect(getEntryRow(page)).toContainText("Emma Ellis");
   await expect(getVisibleText(page, "Waiting to send")).toBeVisible();
   await expectTotal(page, "0.00");
+});
+
+test("a supervisor can send a member's refused entry again", async ({
+  page,
+  company,
+  allowErrors,
+}) => {
+  allowErrors(REFUSAL_ERRORS);
+  await signIn(page, company.supervisor);
+  await fillNewEntry(page, { For: "Emma Ellis", Hours: "4" });
+  await page.context().setOffline(true);
+  await saveSheet(page);
+  await company.setTimesheetStatus(company.employee, company.currentPeriod, "submitted");
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, /^Failed$/)).toBeVisible();
+  await company.setTimesheetStatus(company.employee, company.currentPeriod, "open");
+
+  await getButton(page, "Send again").click();
+
+  await expectStoredEntries(company, [{ userId: company.employee.userId, hundredths: 400 }]);
+  await expect(getEntryRow(page)).toBeHidden();
 });
 
 test("Submit is disabled offline, with a message", async ({ page, company }) => {

@@ -9,6 +9,7 @@ import {
 } from "@hourtide/domain";
 import { getMembershipFailure } from "../queue/failures";
 import { findItem, type EntryItem } from "../queue/queueItems";
+import { requeueFailedItems } from "../queue/sender";
 import type { SyncContext } from "../syncContext";
 import { selectRecord } from "../syncState";
 import { listQueuedEntries, selectMissingMonths, selectOwnEntries } from "../views/localEntries";
@@ -21,6 +22,8 @@ export interface EntryActions {
   deleteEntry: (companyId: string, entry: EntryInput, ownerName?: string) => Promise<void>;
   /** Removes a refused change, which leaves the server's version. */
   discardEntryChange: (companyId: string, entryId: string) => Promise<void>;
+  /** Queues a team member's refused entry again. The local copy cannot show that its cause is gone. */
+  resendMemberEntry: (companyId: string, entryId: string) => Promise<void>;
   /** Reads the months of `range` from storage into the state. */
   loadEntries: (companyId: string, range: DateRange) => Promise<void>;
   /** Sends the queue, then rejects if `period` has an unsent or failed entry or a running timer. */
@@ -101,6 +104,12 @@ export function createEntryActions(
       queue.runExclusive(() => deleteEntry(companyId, entry, ownerName)),
     discardEntryChange: (companyId, entryId) =>
       queue.discardFailedItem(companyId, "entry", entryId),
+    resendMemberEntry: (companyId, entryId) =>
+      requeueFailedItems(
+        context,
+        (item) =>
+          item.failure !== null && item.companyId === companyId && item.record.id === entryId,
+      ),
     loadEntries,
     prepareSubmission,
   };
