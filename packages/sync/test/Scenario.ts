@@ -86,7 +86,9 @@ export class Scenario {
 
   async changeHoliday(device, { companyId, index, date, deleted }) {
     const { records } = selectCollection(device.state, companyId, "personalHolidays");
-    const holidays = overlayHolidays(companyId, records, device.state.queue);
+    const holidays = overlayHolidays(companyId, records, device.state.queue).filter(
+      (holiday) => holiday.companyId === companyId,
+    );
     const original = pickItem([...holidays, undefined], index);
     const content = original && deleted ? { deleted } : { date, name: this.createLabel() };
     const change = { companyId, original, contents: [content], collectionName: "personalHolidays" };

@@ -1,15 +1,20 @@
 import { addMonths, getMonthRange, getWeekday, listDates } from "@hourtide/domain";
-import { createTestCompany, expect, NETWORK_ERRORS, signIn, test } from "../../support/browser";
 import {
-  confirmDialog,
-  getButton,
+  createTestCompany,
+  expect,
+  NETWORK_ERRORS,
+  REFUSAL_ERRORS,
+  signIn,
+  test,
+} from "../../support/browser";
+import {
   getCalendarDay,
   getLeaveStatus,
   getMonthDays,
   getRequestCard,
   showMonth,
 } from "./leaveActions";
-import { getVisibleText, openFromMore } from "./navigate";
+import { confirmDialog, getButton, getVisibleText, openFromMore } from "./screenActions";
 
 /** Resolves once the first download has completed. */
 async function openHolidays(page, company) {
@@ -83,6 +88,31 @@ test("an edit and a deletion made offline both sync", async ({
   await expect
     .poll(() => company.readRecords("personalHolidays", { deleted: false }))
     .toMatchObject([{ name: "Anniversary" }]);
+});
+
+test("a holiday refused by a company that the user has left is listed until it is discarded", async ({
+  page,
+  context,
+  company,
+  allowErrors,
+}) => {
+  allowErrors(NETWORK_ERRORS, REFUSAL_ERRORS);
+  await openHolidays(page, company);
+  await context.setOffline(true);
+  await getButton(page, "Add holiday").click();
+  await saveHoliday(page, { date: company.today, name: "Birthday" });
+  const nextCompany = await createTestCompany({ name: "Southwind" });
+  await nextCompany.addMembership(company.employee);
+  await company.updateRecord("memberships", company.employee.id, { active: false });
+  await context.setOffline(false);
+  await expect(getVisibleText(page, "Southwind")).toBeVisible();
+
+  await openFromMore(page, "Holidays");
+  await expect(page.getByRole("heading", { name: "Not saved" })).toBeVisible();
+  await expect(getVisibleText(page, "Birthday")).toBeVisible();
+
+  await getButton(page, "Discard change").click();
+  await expect(getVisibleText(page, "Birthday")).toBeHidden();
 });
 
 test("a holiday needs a name", async ({ page, company }) => {

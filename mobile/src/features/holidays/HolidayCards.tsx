@@ -4,7 +4,7 @@ import { spacing } from "@hourtide/tokens";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useActions, useMembership, useToday } from "../../store";
+import { useActions, useToday } from "../../store";
 import { Card, DateTile, Icon, ListRow, showErrorToast, SyncStatus } from "../../ui";
 import { HOLIDAY_TONES } from "./HolidayMarker";
 
@@ -28,11 +28,10 @@ interface PersonalHolidayCardProps {
 }
 
 export function PersonalHolidayCard({ holiday, onEdit }: PersonalHolidayCardProps): ReactNode {
-  const { companyId } = useMembership();
   const { discardHolidayChange } = useActions();
   const discardAction = {
     label: "Discard change",
-    onPress: () => discardHolidayChange(companyId, holiday.id).catch(showErrorToast),
+    onPress: () => discardHolidayChange(holiday.companyId, holiday.id).catch(showErrorToast),
   };
   return (
     <Card flush>
@@ -45,9 +44,9 @@ export function PersonalHolidayCard({ holiday, onEdit }: PersonalHolidayCardProp
           leading={<DateTile date={holiday.date} tone={HOLIDAY_TONES.personal} />}
           title={holiday.name}
           subtitle={`${formatWeekdayDate(holiday.date, useToday())} · My holiday`}
-          trailing={<Icon icon={Pencil} size="sm" />}
+          trailing={!holiday.failure && <Icon icon={Pencil} size="sm" />}
           style={styles.row}
-          onPress={onEdit}
+          onPress={holiday.failure ? undefined : onEdit}
         />
       </SyncStatus>
     </Card>

@@ -23,7 +23,7 @@ import { getLeaveHighlight, LEAVE_HIGHLIGHTS } from "../leave/leaveHighlights";
 import { CompanyHolidayCard, PersonalHolidayCard } from "./HolidayCards";
 import { HolidayMarker } from "./HolidayMarker";
 import { HolidaySheet, type HolidayDraft } from "./HolidaySheet";
-import { listHolidaySections } from "./listHolidaySections";
+import { isFailed, listHolidaySections } from "./listHolidaySections";
 import { useCalendarItems, type CalendarItem } from "./useCalendarItems";
 
 const LEGEND: LegendItem[] = [
@@ -50,7 +50,10 @@ export function HolidaysScreen(): ReactNode {
   const selection = useMonthSelection();
   const { month, selectedDate } = selection;
   const items = useCalendarItems(month);
-  const itemsByDate = groupBy(items, ({ date }) => date);
+  const itemsByDate = groupBy(
+    items.filter((item) => !isFailed(item)),
+    ({ date }) => date,
+  );
   const [draft, setDraft] = useState<HolidayDraft | null>(null);
   const defaultDate = selectedDate ?? (containsDate(month, today) ? today : month.startDate);
 
@@ -101,7 +104,13 @@ export function HolidaysScreen(): ReactNode {
         renderItem={renderItem}
         empty={<DownloadPlaceholder />}
       >
-        <MonthCalendar selection={selection} getDayAppearance={getDayAppearance} legend={LEGEND} />
+        {isDownloaded && (
+          <MonthCalendar
+            selection={selection}
+            getDayAppearance={getDayAppearance}
+            legend={LEGEND}
+          />
+        )}
       </SectionListScreen>
       {draft && (
         <HolidaySheet

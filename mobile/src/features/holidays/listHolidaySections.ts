@@ -2,7 +2,7 @@ import { containsDate, formatDateAs, type DateRange, type IsoDate } from "@hourt
 import type { ListSection } from "../../ui";
 import type { CalendarItem } from "./useCalendarItems";
 
-function isFailed(item: CalendarItem): boolean {
+export function isFailed(item: CalendarItem): boolean {
   return item.kind === "personal" && item.record.syncState === "failed";
 }
 

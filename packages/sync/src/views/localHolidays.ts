@@ -3,11 +3,15 @@ import type { Failure, QueueItem } from "../queue/queueItems";
 import type { RecordSyncState } from "./localEntries";
 
 export interface LocalHoliday extends PersonalHolidayInput {
+  companyId: string;
   syncState: RecordSyncState;
   failure: Failure | null;
 }
 
-/** Lays the queue over `confirmedHolidays`, by date. A refused deletion stays visible. */
+/**
+ * Lays the queue over `confirmedHolidays`, by date. Refused changes of every company stay visible,
+ * deletions too: a holiday is refused when its membership has ended, so its company cannot be opened.
+ */
 export function overlayHolidays(
   companyId: string,
   confirmedHolidays: readonly PersonalHoliday[],
@@ -15,12 +19,17 @@ export function overlayHolidays(
 ): LocalHoliday[] {
   const holidaysById = new Map<string, LocalHoliday>();
   for (const holiday of confirmedHolidays) {
-    holidaysById.set(holiday.id, { ...holiday, syncState: "synced", failure: null });
+    holidaysById.set(holiday.id, { ...holiday, companyId, syncState: "synced", failure: null });
   }
   for (const item of queue) {
-    if (item.kind !== "holiday" || item.companyId !== companyId) continue;
+    if (item.kind !== "holiday" || (item.companyId !== companyId && !item.failure)) continue;
     const { record, failure } = item;
-    holidaysById.set(record.id, { ...record, syncState: failure ? "failed" : "pending", failure });
+    holidaysById.set(record.id, {
+      ...record,
+      companyId: item.companyId,
+      syncState: failure ? "failed" : "pending",
+      failure,
+    });
   }
   return [...holidaysById.values()]
     .filter(({ deleted, failure }) => !deleted || failure)
