@@ -1,11 +1,24 @@
-import { addDays, formatWeekdayDate } from "@hourtide/domain";
+import { addDays, formatDateRange, formatWeekdayDate } from "@hourtide/domain";
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { DeviceEventEmitter, Linking, NativeModules, Platform } from "react-native";
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Linking,
+  NativeModules,
+  Platform,
+} from "react-native";
 import BootSplash from "react-native-bootsplash";
 import Share from "react-native-share";
 import * as notificationCard from "../src/features/notifications/NotificationCard";
-import { createTestCompany, fillField, launchApp, pressControl, signIn } from "./support/launchApp";
+import {
+  createTestCompany,
+  fillField,
+  launchApp,
+  pressControl,
+  pressTab,
+  signIn,
+} from "./support/launchApp";
 
 let company;
 
@@ -62,7 +75,7 @@ test("hours dated with the native picker reach the server", async () => {
 
 test("a shared report is a named CSV file in UTF-8", async () => {
   await launchSignedIn();
-  await pressControl("tab", "More");
+  await pressTab("More");
   await pressControl("button", /^Reports/);
 
   await pressControl("button", "Share as CSV");
@@ -85,6 +98,19 @@ test("the link that launched the app opens after sign-in", async () => {
 
   expect(await screen.findByRole("button", { name: "Cancel all" })).toBeOnTheScreen();
 });
+
+if (Platform.OS === "ios") {
+  test("VoiceOver speaks the period after a step", async () => {
+    await launchSignedIn();
+    await pressTab("Timesheet");
+
+    await pressControl("button", "Previous period");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      formatDateRange(company.previousPeriod, company.today),
+    );
+  });
+}
 
 test("a screen that crashes offers a way back", async () => {
   const timesheet = await company.readTimesheet(company.employee, company.previousPeriod);
@@ -133,6 +159,16 @@ if (Platform.OS === "android") {
       await pressControl("button", "Discard");
 
       expect(await screen.findByText("Today's hours")).toBeOnTheScreen();
+    });
+
+    test("returns from the two-step code to sign-in", async () => {
+      company = await createTestCompany({ requireTwoStep: true });
+      await launchSignedIn();
+      await screen.findByLabelText("Code");
+
+      await pressBackButton();
+
+      expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
     });
 
     test("closes only the top sheet", async () => {

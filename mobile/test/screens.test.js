@@ -5,6 +5,7 @@ import {
   fillField,
   launchApp,
   pressControl,
+  pressTab,
   signIn,
   waitForTwoStepCode,
 } from "./support/launchApp";
@@ -44,10 +45,10 @@ async function visitEmployeeScreens() {
   await screen.findByText("Today's hours");
   await visitScreen("Timer", "Website");
 
-  await pressControl("tab", "Timesheet");
+  await pressTab("Timesheet");
   await screen.findByRole("button", { name: "Submit" });
 
-  await pressControl("tab", "Time off");
+  await pressTab("Time off");
   await visitScreen(/^Annual leave: /, "Entitled");
   await visitScreen(/Unpaid leave/, "Requested");
 
@@ -55,18 +56,18 @@ async function visitEmployeeScreens() {
     visitScreen(/Timesheet rejected/, "Rejected", () => visitScreen("History", "Submitted")),
   );
 
-  await pressControl("tab", "More");
+  await pressTab("More");
   await visitScreen(/^Reports/, "Website");
   await visitScreen(/^Holidays/, "Founders' Day");
 }
 
 async function visitSupervisorScreens() {
-  await pressControl("tab", /^Team/);
+  await pressTab(/^Team/);
   await visitScreen(/^Whole team/, "Tara Teale");
-  await pressControl("tab", /^Leave/);
+  await pressTab(/^Leave/);
   await visitScreen(/^Team calendar/, "Team calendar");
 
-  await pressControl("tab", "More");
+  await pressTab("More");
   await visitScreen(/^Time off/, "New request");
 }
 

@@ -7,6 +7,7 @@ import {
   CountBadge,
   createStyles,
   TAB_BAR_HEIGHT,
+  TAB_ROLE,
   Text,
   TIMER_BUTTON_OVERHANG,
   useBottomMargin,
@@ -37,7 +38,7 @@ export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarP
             <Fragment key={route.key}>
               {index === state.routes.length / 2 && <View style={styles.timerGap} />}
               <Pressable
-                role="tab"
+                role={TAB_ROLE}
                 aria-label={badgeCount > 0 ? `${title}, ${badgeCount} to review` : title}
                 aria-selected={focused}
                 onPress={() => selectTab(route)}

@@ -2,13 +2,12 @@ import type { HistoryEvent } from "@hourtide/domain";
 import { radii, spacing, type Tone } from "@hourtide/tokens";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useDevice } from "../device/deviceContext";
 import { Card } from "./Card";
-import { formatInstant } from "./formatInstant";
 import { Quote } from "./Quote";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
 import { createStyles, useTheme } from "./theme";
+import { useFormatInstant } from "./useFormatInstant";
 
 export interface HistoryItem extends Pick<HistoryEvent, "actorName" | "at" | "comment"> {
   title: string;
@@ -20,7 +19,7 @@ export interface HistoryItem extends Pick<HistoryEvent, "actorName" | "at" | "co
 export function HistoryList({ items }: { items: readonly HistoryItem[] }): ReactNode {
   const styles = useStyles();
   const { tones } = useTheme();
-  const uses24HourClock = useDevice().uses24HourClock();
+  const formatInstant = useFormatInstant();
   return (
     <Card role="list" aria-label="History" style={styles.list}>
       {items.map((item, index) => (
@@ -33,7 +32,7 @@ export function HistoryList({ items }: { items: readonly HistoryItem[] }): React
             <Text variant="bodyStrong">{item.title}</Text>
             {item.detail ? <Text variant="caption">{item.detail}</Text> : null}
             <Text variant="caption" color="muted">
-              {item.actorName} · {formatInstant(item.at, uses24HourClock)}
+              {item.actorName} · {formatInstant(item.at)}
             </Text>
             {item.comment ? <Quote text={item.comment} /> : null}
           </Stack>

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { IconButton } from "./IconButton";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
+import { useLiveRegion } from "./useAnnouncement";
 
 interface PeriodStepperProps {
   title: string;
@@ -23,6 +24,7 @@ export function PeriodStepper({
   hasPrevious = true,
   hasNext = true,
 }: PeriodStepperProps): ReactNode {
+  useLiveRegion(title);
   return (
     <Row>
       <IconButton

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useDevice } from "../device/deviceContext";
 import type { ChoiceProps } from "./choices";
+import { TAB_ROLE } from "./tabRole";
 import { Text } from "./Text";
 import { createStyles } from "./theme";
 
@@ -30,7 +31,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Pressable
             key={option.value}
-            role={segmentRole}
+            role={isTabList ? TAB_ROLE : "radio"}
             {...(isTabList ? { "aria-selected": isSelected } : { "aria-checked": isSelected })}
             disabled={disabled}
             onPress={() => {

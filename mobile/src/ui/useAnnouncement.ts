@@ -1,9 +1,19 @@
-import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { useEffect, useRef } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
 
 /** Has the screen reader speak `message` whenever it appears or changes. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+}
+
+/** Has VoiceOver speak each change of an `aria-live` region's `text`. iOS ignores that prop. */
+export function useLiveRegion(text: string): void {
+  const previousTextRef = useRef(text);
+  useEffect(() => {
+    const hasChanged = text !== previousTextRef.current;
+    previousTextRef.current = text;
+    if (hasChanged && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
 }

@@ -6,6 +6,7 @@ import { App } from "../../src/App";
 import { createAuthPersistence } from "../../src/createAuthPersistence";
 import { nativeDeviceModules } from "../../src/device/native/nativeDeviceModules";
 import { getAppServices } from "../../src/store/appServices";
+import { TAB_ROLE } from "../../src/ui";
 
 export const { createTestCompany, waitForTwoStepCode } = globalThis.testSupport;
 
@@ -24,6 +25,10 @@ export function launchApp() {
 
 export async function pressControl(role, name) {
   await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressTab(name) {
+  return pressControl(TAB_ROLE, name);
 }
 
 export async function fillField(label, text) {

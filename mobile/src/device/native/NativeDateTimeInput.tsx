@@ -3,6 +3,7 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { useState, type ReactNode } from "react";
 import { Keyboard, Platform, Pressable, StyleSheet } from "react-native";
 import { uses24HourClock } from "react-native-localize";
+import { useTimeZone } from "../../store";
 import { Button, Sheet, useTheme } from "../../ui";
 import type { DateTimeInputProps } from "../DeviceModules";
 import { formatPickerValue, getPickerOptions } from "./pickerValues";
@@ -10,6 +11,7 @@ import { formatPickerValue, getPickerOptions } from "./pickerValues";
 /** Android has a system dialog for this. iOS has only an inline view, which goes in a sheet. */
 export function NativeDateTimeInput(props: DateTimeInputProps): ReactNode {
   const { mode, label, valueText, onChange, disabled, style, children } = props;
+  const timeZone = useTimeZone();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openPicker(): void {
@@ -18,10 +20,11 @@ export function NativeDateTimeInput(props: DateTimeInputProps): ReactNode {
       return;
     }
     Keyboard.dismiss();
+    const pickerOptions = getPickerOptions(props, timeZone);
     DateTimePickerAndroid.open({
-      ...getPickerOptions(props),
+      ...pickerOptions,
       is24Hour: uses24HourClock(),
-      onValueChange: (_, date) => onChange(formatPickerValue(mode, date)),
+      onValueChange: (_, date) => onChange(formatPickerValue(pickerOptions, date)),
     });
   }
 
@@ -44,12 +47,12 @@ export function NativeDateTimeInput(props: DateTimeInputProps): ReactNode {
 function IosPickerSheet(props: DateTimeInputProps & { onClose: () => void }): ReactNode {
   const { mode, label, onChange, onClose } = props;
   const { colors, scheme } = useTheme();
-  const pickerOptions = getPickerOptions(props);
+  const pickerOptions = getPickerOptions(props, useTimeZone());
   const [draftDate, setDraftDate] = useState(pickerOptions.value);
 
   function applyDraft(): void {
     onClose();
-    onChange(formatPickerValue(mode, draftDate));
+    onChange(formatPickerValue(pickerOptions, draftDate));
   }
 
   return (

@@ -6,7 +6,14 @@ import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { useSessionActions } from "../../store";
-import { Button, ErrorBanner, showErrorToast, TextField, useFormSubmit } from "../../ui";
+import {
+  Button,
+  ErrorBanner,
+  showErrorToast,
+  TextField,
+  useBackButton,
+  useFormSubmit,
+} from "../../ui";
 import { AuthFormCard } from "./AuthFormCard";
 import { AuthLayout } from "./AuthLayout";
 import { ResendCodeButton } from "./ResendCodeButton";
@@ -22,6 +29,8 @@ export function TwoStepCodeScreen({ email, resendAt }: TwoStepCodeScreenProps): 
   const { verifyCode, signOut } = useSessionActions();
   const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: "" } });
   const { submit, isSubmitting, error } = useFormSubmit(form, ({ code }) => verifyCode(code));
+  const returnToSignIn = (): Promise<void> => signOut().catch(showErrorToast);
+  useBackButton(returnToSignIn);
 
   return (
     <AuthLayout
@@ -44,11 +53,7 @@ export function TwoStepCodeScreen({ email, resendAt }: TwoStepCodeScreenProps): 
         <Button label="Verify" loading={isSubmitting} onPress={submit} />
         <ResendCodeButton resendAt={resendAt} />
       </AuthFormCard>
-      <Button
-        label="Back to sign-in"
-        variant="text"
-        onPress={() => signOut().catch(showErrorToast)}
-      />
+      <Button label="Back to sign-in" variant="text" onPress={returnToSignIn} />
     </AuthLayout>
   );
 }

@@ -9,8 +9,7 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import TreePalm from "lucide-react-native/icons/tree-palm";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useDevice } from "../../device/deviceContext";
-import { Card, createStyles, formatInstant, IconTile, Quote, Row, Stack, Text } from "../../ui";
+import { Card, createStyles, IconTile, Quote, Row, Stack, Text, useFormatInstant } from "../../ui";
 
 const KIND_TONES: Partial<Record<NotificationKind, Tone>> = {
   timesheet_approved: "success",
@@ -38,7 +37,7 @@ export function NotificationCard({
   onPress,
 }: NotificationCardProps): ReactNode {
   const styles = useStyles();
-  const { uses24HourClock } = useDevice();
+  const formatInstant = useFormatInstant();
   const { kind, targetType, comment, read, createdAt } = notification;
   const { title, body } = describeNotification(notification, today);
 
@@ -62,7 +61,7 @@ export function NotificationCard({
         </Text>
         {comment ? <Quote text={comment} /> : null}
         <Text variant="micro" color="muted" style={styles.timestamp}>
-          {[formatInstant(createdAt, uses24HourClock()), companyName].filter(Boolean).join(" · ")}
+          {[formatInstant(createdAt), companyName].filter(Boolean).join(" · ")}
         </Text>
       </Stack>
     </Card>

@@ -18,6 +18,7 @@ import { Card } from "../Card";
 import { IconButton } from "../IconButton";
 import { Row } from "../Stack";
 import { Text } from "../Text";
+import { useLiveRegion } from "../useAnnouncement";
 import { CalendarDay, MAX_CALENDAR_FONT_SCALE, type DayAppearance } from "./CalendarDay";
 import { CalendarLegend, type LegendItem } from "./CalendarLegend";
 import type { MonthSelection } from "./useMonthSelection";
@@ -42,6 +43,7 @@ export function MonthCalendar({
   const { playHaptic } = useDevice();
   const weeks = listMonthWeeks(month, useCompany()?.weekStart ?? DEFAULT_WEEK_START);
   const title = formatDateAs(month.startDate, "MMMM YYYY");
+  useLiveRegion(title);
 
   function renderDay(date: IsoDate): ReactNode {
     if (!containsDate(month, date)) return <View key={date} style={styles.column} />;

@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactNode } from "react";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { ErrorBoundary } from "../ErrorBoundary";
+import { useBackButton } from "../useBackButton";
 import { createOverlayStore, IsClosingContext, OverlayStoreContext } from "./overlayStore";
 
 /**
@@ -13,14 +14,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const entries = useStore(store, (state) => state.entries);
   const topEntry = entries.filter((entry) => !entry.isClosing).pop();
 
-  useEffect(() => {
-    if (Platform.OS !== "android" || !topEntry) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      topEntry.onRequestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [topEntry]);
+  useBackButton(topEntry?.onRequestClose);
 
   return (
     <OverlayStoreContext value={store}>
