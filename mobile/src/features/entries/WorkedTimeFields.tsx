@@ -7,6 +7,7 @@ import {
 import Moon from "lucide-react-native/icons/moon";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
+import { Platform } from "react-native";
 import { useTimeZone, useToday } from "../../store";
 import { Banner, DateTimeField, Row, SegmentedControl, Text, TextField } from "../../ui";
 import type { EditorForm } from "./editorForm";
@@ -16,6 +17,10 @@ const MODE_OPTIONS = [
   { value: "hours", label: "Duration" },
   { value: "times", label: "Start and end" },
 ] as const;
+
+/** Decimal pads lack the colon of "1:30". On Android, this type adds a row of digits. */
+const HOURS_KEYBOARD_TYPE =
+  Platform.OS === "android" ? "visible-password" : "numbers-and-punctuation";
 
 /** Returns the parts that the form's fields describe as they change. */
 export function useWorkedTimes({ control }: EditorForm, original?: WorkedTime): WorkedTime[] {
@@ -74,7 +79,8 @@ export function WorkedTimeFields({
             name="hoursText"
             label="Hours"
             placeholder="1.5 or 1:30"
-            keyboardType="numbers-and-punctuation"
+            keyboardType={HOURS_KEYBOARD_TYPE}
+            autoComplete="off"
             enterKeyHint="done"
             autoCapitalize="none"
             autoCorrect={false}

@@ -1,5 +1,4 @@
 import { spacing } from "@hourtide/tokens";
-import { Platform } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBottomMargin } from "../layout";
@@ -21,13 +20,10 @@ export function useSheetLayout(): SheetLayout {
   const bottomMargin = useBottomMargin();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const isKeyboardOpen = keyboardHeight > 0;
-  // The sheet rises by React Native's keyboard height, which on Android omits the navigation bar.
-  const keyboardOverlap = Platform.OS === "android" ? insets.bottom : 0;
-
   return {
     topInset: insets.top,
     maxHeight: frame.height - insets.top - HEADER_ALLOWANCE - keyboardHeight,
-    paddingBottom: isKeyboardOpen ? keyboardOverlap + spacing.ms : bottomMargin,
+    paddingBottom: isKeyboardOpen ? spacing.ms : bottomMargin,
     isKeyboardOpen,
   };
 }
