@@ -3,6 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { Pressable, View, type ViewProps } from "react-native";
 import { Icon } from "./Icon";
+import { useIsLargeText } from "./largeText";
 import { Text } from "./Text";
 import { createStyles, type ContentColor } from "./theme";
 
@@ -10,7 +11,7 @@ export interface ListRowProps extends ViewProps {
   title: string;
   titleColor?: ContentColor;
   subtitle?: string;
-  /** A figure at the end of the row. */
+  /** A figure at the end of the row, or under the title when text is large. */
   value?: string;
   leading?: ReactNode;
   /** Must not be a control when the row has `onPress`. */
@@ -36,13 +37,20 @@ export function ListRow({
   ...viewProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <Text variant="bodyStrong" tabular>
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </Text>
+        {isLargeText && valueText}
         {subtitle ? (
           <Text variant="caption" color="muted">
             {subtitle}
@@ -50,11 +58,7 @@ export function ListRow({
         ) : null}
         {children}
       </View>
-      {value ? (
-        <Text variant="bodyStrong" tabular>
-          {value}
-        </Text>
-      ) : null}
+      {!isLargeText && valueText}
       {trailing}
       {chevron && <Icon icon={ChevronRight} size="sm" />}
     </>

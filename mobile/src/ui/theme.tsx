@@ -1,6 +1,7 @@
 import { palettes, type ColorScheme, type Palette } from "@hourtide/tokens";
 import { createContext, useContext, type ReactNode } from "react";
 import { StatusBar, StyleSheet, useColorScheme } from "react-native";
+import { LargeTextProvider } from "./largeText";
 
 export interface Theme extends Palette {
   scheme: ColorScheme;
@@ -36,7 +37,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.scheme === "dark" ? "light-content" : "dark-content"} />
-      {children}
+      <LargeTextProvider>{children}</LargeTextProvider>
     </ThemeContext>
   );
 }

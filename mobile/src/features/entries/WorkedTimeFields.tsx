@@ -9,7 +9,7 @@ import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { Platform } from "react-native";
 import { useTimeZone, useToday } from "../../store";
-import { Banner, DateTimeField, Row, SegmentedControl, Text, TextField } from "../../ui";
+import { Banner, DateTimeField, FieldRow, SegmentedControl, Text, TextField } from "../../ui";
 import type { EditorForm } from "./editorForm";
 import { formatHours, formatRecordedZone, joinDetails } from "./formatWorkedTime";
 
@@ -63,7 +63,7 @@ export function WorkedTimeFields({
         disabled={isTimeDisabled}
         onChange={modeField.onChange}
       />
-      <Row gap="ms">
+      <FieldRow>
         <DateTimeField
           fill
           control={control}
@@ -89,13 +89,13 @@ export function WorkedTimeFields({
             onSubmitEditing={onSubmit}
           />
         )}
-      </Row>
+      </FieldRow>
       {modeField.value === "times" && (
         <>
-          <Row gap="ms">
+          <FieldRow>
             <DateTimeField {...timeFieldProps} name="startTime" label="Start" mode="time" />
             <DateTimeField {...timeFieldProps} name="endTime" label="End" mode="time" />
-          </Row>
+          </FieldRow>
           <DurationNotice workedTimes={workedTimes} />
         </>
       )}

@@ -2,7 +2,7 @@ import { getDayPart, type DayPart, type IsoDate, type LeaveFormValues } from "@h
 import type { ReactNode } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
-import { CheckboxField, DateTimeField, Row, SegmentedControl, type Option } from "../../ui";
+import { CheckboxField, DateTimeField, FieldRow, SegmentedControl, type Option } from "../../ui";
 
 const DAY_PART_OPTIONS: Option<DayPart>[] = [
   { value: "full", label: "Full day" },
@@ -39,7 +39,7 @@ export function LeaveDateFields({ form }: { form: UseFormReturn<LeaveFormValues>
 
   return (
     <>
-      <Row>
+      <FieldRow>
         <DateTimeField
           control={control}
           name="startDate"
@@ -57,7 +57,7 @@ export function LeaveDateFields({ form }: { form: UseFormReturn<LeaveFormValues>
           minimumDate={startDate || undefined}
           onChange={handleRangeChange}
         />
-      </Row>
+      </FieldRow>
       {isSingleDay ? (
         <SegmentedControl
           label="Part of the day"

@@ -1,7 +1,7 @@
 import { formatDateAs, formatDateRange } from "@hourtide/domain";
 import type { ReactNode } from "react";
 import { useToday } from "../../store";
-import { DateTimeField, PeriodStepper, Row, SegmentedControl } from "../../ui";
+import { DateTimeField, FieldRow, PeriodStepper, SegmentedControl } from "../../ui";
 import { describeRelativeRange } from "../timesheets/describeRange";
 import type { ReportRange } from "./useReportRange";
 
@@ -28,10 +28,10 @@ export function RangePicker({
     <>
       <SegmentedControl label="Range" options={KIND_OPTIONS} value={kind} onChange={selectKind} />
       {kind === "custom" && (
-        <Row gap="ms">
+        <FieldRow>
           <DateTimeField {...dateFieldProps} name="startDate" label="From" mode="date" />
           <DateTimeField {...dateFieldProps} name="endDate" label="To" mode="date" />
-        </Row>
+        </FieldRow>
       )}
       {kind !== "custom" && range && (
         <PeriodStepper

@@ -11,7 +11,7 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { useActions, useTimeZone, useToday } from "../../store";
-import { Button, DateTimeField, Row, Sheet, TextField, useFormSubmit } from "../../ui";
+import { Button, DateTimeField, FieldRow, Sheet, TextField, useFormSubmit } from "../../ui";
 
 const timerFormSchema = z.object({
   date: dateSchema,
@@ -56,7 +56,7 @@ export function EditTimerSheet({ timer, onClose }: EditTimerSheetProps): ReactNo
       onClose={onClose}
       footer={<Button label="Save" loading={isSubmitting} onPress={submit} />}
     >
-      <Row gap="ms">
+      <FieldRow>
         <DateTimeField
           fill
           control={form.control}
@@ -66,7 +66,7 @@ export function EditTimerSheet({ timer, onClose }: EditTimerSheetProps): ReactNo
           maximumDate={today}
         />
         <DateTimeField fill control={form.control} name="time" label="Start" mode="time" />
-      </Row>
+      </FieldRow>
       <TextField control={form.control} name="note" label="Note" optional multiline />
     </Sheet>
   );

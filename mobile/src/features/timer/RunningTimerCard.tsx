@@ -37,9 +37,17 @@ export function RunningTimerCard({ timer, onStop }: RunningTimerCardProps): Reac
         </Stack>
         <Icon icon={ChevronRight} color="onPrimary" />
       </Pressable>
-      <Row wrap spaceBetween>
-        <Counter startedAt={timer.startedAt} color="onPrimary" />
-        <Button variant="outline" icon={CircleStop} label="Stop" onPress={onStop} />
+      <Row wrap>
+        <Stack style={styles.counter}>
+          <Counter startedAt={timer.startedAt} color="onPrimary" />
+        </Stack>
+        <Button
+          variant="outline"
+          icon={CircleStop}
+          label="Stop"
+          style={styles.stopButton}
+          onPress={onStop}
+        />
       </Row>
     </Card>
   );
@@ -53,5 +61,8 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     alignItems: "center",
     gap: spacing.sm,
   },
+  // The counter takes the spare width, unless the button has wrapped to a line of its own.
+  counter: { flexGrow: 100, maxWidth: "100%" },
+  stopButton: { flexGrow: 1 },
   pressed: { opacity: opacities.pressed },
 }));

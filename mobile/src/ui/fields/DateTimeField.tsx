@@ -64,7 +64,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
         <Text color={value ? "default" : "muted"} style={styles.value}>
           {valueText}
         </Text>
-        <Icon icon={mode === "date" ? Calendar : Clock} size="sm" />
+        {!disabled && <Icon icon={mode === "date" ? Calendar : Clock} size="sm" />}
       </DateTimeInput>
     </FieldFrame>
   );

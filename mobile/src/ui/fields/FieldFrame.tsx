@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
+import { useIsLargeText } from "../largeText";
 import { Text } from "../Text";
 import { useAnnouncement } from "../useAnnouncement";
 
@@ -8,7 +9,7 @@ interface FieldLabelProps {
   label: string;
   hint?: string;
   optional?: boolean;
-  /** Shares the width of a row with its siblings. */
+  /** Shares the width of a `FieldRow` with its siblings. */
   fill?: boolean;
 }
 
@@ -33,9 +34,10 @@ export function FieldFrame({
   errorMessage,
   children,
 }: FieldFrameProps): ReactNode {
+  const isLargeText = useIsLargeText();
   useAnnouncement(errorMessage);
   return (
-    <View style={[styles.field, fill && styles.fill]}>
+    <View style={[styles.field, fill && (isLargeText ? styles.fullWidth : styles.fill)]}>
       <Text variant="label">
         {label}
         {optional && (
@@ -62,4 +64,5 @@ export function FieldFrame({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   fill: { flex: 1, alignSelf: "flex-start" },
+  fullWidth: { width: "100%" },
 });

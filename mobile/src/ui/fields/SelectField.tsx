@@ -47,7 +47,11 @@ export function SelectField<Values extends FieldValues, Output>({
           disabled && styles.disabled,
         ]}
       >
-        <Text color={selectedOption ? "default" : "muted"} numberOfLines={2} style={styles.value}>
+        <Text
+          color={selectedOption ? "default" : "muted"}
+          numberOfLines={3}
+          style={[styles.value, styles.selectValue]}
+        >
           {valueText}
         </Text>
         {!disabled && <Icon icon={ChevronDown} size="sm" />}

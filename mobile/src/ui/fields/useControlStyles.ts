@@ -18,7 +18,9 @@ export const useControlStyles = createStyles(({ colors }) => ({
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   pressed: { backgroundColor: colors.surfaceMuted },
   disabled: { borderColor: colors.border, backgroundColor: colors.surfaceMuted },
-  value: { flex: 1, marginVertical: spacing.sm },
+  // Two lines fit the minimum height, so a date that wraps stays as tall as its neighbour.
+  value: { flex: 1, minWidth: 0, marginVertical: spacing.xxs },
+  selectValue: { marginVertical: spacing.sm },
   input: {
     flex: 1,
     minWidth: 0,
