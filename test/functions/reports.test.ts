@@ -179,6 +179,18 @@ describe("leave", () => {
     expect(await listRows(company, "listPendingLeave", {})).toMatchObject([{ id: pending.id }]);
   });
 
+  test("listBalances lists a leaver up to the leave year of their last day", async ({
+    company,
+  }) => {
+    const employmentEnd = `${getYear(company.today) - 1}-06-30`;
+    const leaver = await company.addPerson({ active: false, employmentEnd });
+    const findBalanceRow = async (date) =>
+      findRow(await listRows(company, "listBalances", { date }), leaver);
+
+    expect(await findBalanceRow(addDays(employmentEnd, 1))).toBeDefined();
+    expect(await findBalanceRow(company.today)).toBeUndefined();
+  });
+
   test("listBalances carries over what earlier years left", async ({ company }) => {
     const { annualLeave, employee } = company;
     const firstYear = getYear(company.today) - 1;

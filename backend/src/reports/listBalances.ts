@@ -3,6 +3,7 @@ import {
   findLeaveYear,
   listBalanceFigures,
   MIN_DATE,
+  overlapsEmployment,
   reportPersonSchema,
   type OperationReply,
   type ParsedRequest,
@@ -24,15 +25,14 @@ export async function listBalances({
     reader.list("companyHolidays"),
     reader.list("leaveTypes"),
   ]);
+  const leaveYear = findLeaveYear(company.leaveYearStart, date);
   // Carry-over makes a balance depend on every earlier leave year.
-  const range = {
-    startDate: MIN_DATE,
-    endDate: findLeaveYear(company.leaveYearStart, date).endDate,
-  };
+  const range = { startDate: MIN_DATE, endDate: leaveYear.endDate };
 
   return loadPeoplePage(reader, { cursor, pageSize: PEOPLE_PER_PAGE }, async (members) => {
     const leaveByUserId = await loadLeave(reader, members, range);
-    return members.map((member) => {
+    const employedMembers = members.filter((member) => overlapsEmployment(member, leaveYear));
+    return employedMembers.map((member) => {
       const calendar = createWorkCalendar(company, member, holidays);
       const leaveRequests = leaveByUserId.get(member.userId) ?? [];
       return {

@@ -1,10 +1,9 @@
 import {
-  findLeaveYear,
   formatDate,
   formatLeaveYear,
   getEarlierDate,
   getLeaveYear,
-  getYear,
+  getLeaveYearNumber,
 } from "@hourtide/domain";
 import { useState, type ReactElement } from "react";
 import {
@@ -25,7 +24,7 @@ export function BalancesPage(): ReactElement {
   usePreload("leaveTypes");
   const { leaveYearStart } = useCompany();
   const today = useToday();
-  const currentYear = getYear(findLeaveYear(leaveYearStart, today).startDate);
+  const currentYear = getLeaveYearNumber(leaveYearStart, today);
   const [year, setYear] = useState(currentYear);
   const hasEarlierYear = useRecords("leaveTypes").some(
     ({ active, allowance }) => active && allowance && allowance.firstYear < year,

@@ -48,7 +48,7 @@ export function PersonDetailsSection({ person }: { person: Membership }): ReactE
     },
     { label: "First day", value: formatOptionalDate(person.employmentStart) },
     { label: "Last day", value: formatOptionalDate(person.employmentEnd) },
-    ...(earlierLastDays ? [{ label: "Left before on", value: earlierLastDays }] : []),
+    ...(earlierLastDays ? [{ label: "Previously left on", value: earlierLastDays }] : []),
     {
       label: "Last invited",
       value: invitedAt === null ? "Never" : formatInstant(invitedAt, timeZone),
