@@ -1,7 +1,7 @@
-import { groupBy } from "@hourtide/domain";
+import { addDays, groupBy } from "@hourtide/domain";
 import { selectCollection } from "@hourtide/sync";
 import { expect, test } from "vitest";
-import { createTestCompany } from "../support";
+import { callOperation, createTestCompany } from "../support";
 import { openTestPhone } from "./openTestPhone";
 
 /** Saves an entry that the server stores while the phone never hears the reply. */
@@ -113,6 +113,22 @@ test("an entry queued for a project that was archived meanwhile syncs", async ()
   phone.setLinkMode("forward");
   await phone.waitForEmptyQueue();
   expect(await company.readRecords("timeEntries")).toHaveLength(1);
+});
+
+test("an entry queued for a period that was retired meanwhile syncs into the new one", async () => {
+  const company = await createTestCompany();
+  const phone = await openTestPhone(company);
+  phone.setLinkMode("stall");
+  await phone.saveEntry({ date: addDays(company.today, 14) });
+  await callOperation(company.administrator, "changePeriodSettings", {
+    companyId: company.id,
+    periodType: "biweek",
+    weekStart: 1,
+  });
+  phone.setLinkMode("forward");
+  await phone.waitForEmptyQueue();
+  const [{ periodId }] = await company.readRecords("timeEntries");
+  expect(await company.readRecord("periods", periodId)).toMatchObject({ retired: false });
 });
 
 test("after conflicting edits both devices hold the server's document, with the later edit", async () => {
