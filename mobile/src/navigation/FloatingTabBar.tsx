@@ -29,6 +29,7 @@ export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarP
 
   return (
     <View style={[styles.container, { bottom }]}>
+      <View style={[styles.scrim, { bottom: -bottom }]} />
       <View role="tablist" aria-label="Main" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
@@ -78,6 +79,15 @@ const useStyles = createStyles(({ colors, tones, shadows }) => ({
     right: spacing.sm,
     paddingTop: TIMER_BUTTON_OVERHANG,
     pointerEvents: "box-none",
+  },
+  // Fades the content out, which would otherwise show in fragments under the bar.
+  scrim: {
+    position: "absolute",
+    top: TIMER_BUTTON_OVERHANG + TAB_BAR_HEIGHT / 2,
+    left: -spacing.sm,
+    right: -spacing.sm,
+    backgroundColor: colors.page,
+    boxShadow: `0 0 24px 24px ${colors.page}`,
   },
   bar: {
     height: TAB_BAR_HEIGHT,

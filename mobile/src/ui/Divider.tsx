@@ -8,6 +8,11 @@ export function Divider({ inset }: { inset?: boolean }): ReactNode {
   return <View style={[styles.line, inset && styles.inset]} />;
 }
 
+/** The `ItemSeparatorComponent` of a list of `ListRow`s. */
+export function RowSeparator(): ReactNode {
+  return <Divider inset />;
+}
+
 const useStyles = createStyles(({ colors }) => ({
   line: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
   inset: { marginHorizontal: spacing.md },

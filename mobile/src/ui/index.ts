@@ -11,7 +11,7 @@ export { ChipGroup } from "./ChipGroup";
 export type { Option } from "./choices";
 export { CountBadge } from "./CountBadge";
 export { DateTile } from "./DateTile";
-export { Divider } from "./Divider";
+export { Divider, RowSeparator } from "./Divider";
 export { EmptyState } from "./EmptyState";
 export { ErrorBanner } from "./ErrorBanner";
 export { ErrorBoundary } from "./ErrorBoundary";

@@ -141,10 +141,10 @@ test("the whole team shows worked, leave and expected hours, submitted or not", 
   await openPreviousPeriod(page, company);
 
   await expect(
-    getButton(page, "Emma Ellis Open Worked 7.50 Leave 12.00 Expected 28.00"),
+    getButton(page, "Emma Ellis Open Worked 7.50 h Leave 12.00 h Expected 28.00 h"),
   ).toBeVisible();
   await expect(
-    getButton(page, "Carlos Cruz Submitted Worked 8.00 Leave 0.00 Expected 40.00"),
+    getButton(page, "Carlos Cruz Submitted Worked 8.00 h Leave 0.00 h Expected 40.00 h"),
   ).toBeVisible();
   await expect(getVisibleText(page, "1 of 2 submitted")).toBeVisible();
 });

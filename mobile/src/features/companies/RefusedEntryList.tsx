@@ -1,7 +1,8 @@
-import { formatHundredths, formatWeekdayDate } from "@hourtide/domain";
+import { formatWeekdayDate } from "@hourtide/domain";
 import type { ReactNode } from "react";
 import { useFailedEntries, useToday } from "../../store";
 import { Banner, ListGroup, ListRow } from "../../ui";
+import { formatHours, joinDetails } from "../entries/formatWorkedTime";
 
 /** The hours that were still queued when the user's last membership ended. */
 export function RefusedEntryList(): ReactNode {
@@ -20,8 +21,8 @@ export function RefusedEntryList(): ReactNode {
           <ListRow
             key={entry.rowKey}
             title={formatWeekdayDate(entry.date, today)}
-            subtitle={[entry.projectName, entry.note].filter(Boolean).join(" · ")}
-            value={`${formatHundredths(entry.hundredths)} h`}
+            subtitle={joinDetails(entry.projectName, entry.note)}
+            value={formatHours(entry.hundredths)}
           />
         ))}
       </ListGroup>

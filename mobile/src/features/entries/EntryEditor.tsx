@@ -150,7 +150,7 @@ interface NotOpenBannerProps {
 
 function NotOpenBanner({ timesheet, isReadOnly }: NotOpenBannerProps): ReactNode {
   const dates = formatDateRange(timesheet, useToday());
-  const advice = isReadOnly ? "Its hours can't be changed." : "Choose a date in an open one.";
+  const advice = isReadOnly ? "Its hours can't be changed." : "Choose another date.";
   return (
     <Banner
       tone="warning"

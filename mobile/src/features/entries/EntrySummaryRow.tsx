@@ -1,14 +1,12 @@
 import { formatWeekdayDate } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
-import { radii, spacing } from "@hourtide/tokens";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { useDevice } from "../../device/deviceContext";
 import { useTimeZone, useToday } from "../../store";
 import { ListRow, Text } from "../../ui";
 import { formatHours, formatRecordedZone, formatTimeRange, joinDetails } from "./formatWorkedTime";
 import { useProjectNames } from "./projectHooks";
-import { useProjectColor } from "./useProjectColor";
+import { ProjectMarker } from "./ProjectMarker";
 
 interface EntrySummaryRowProps {
   entry: LocalEntry;
@@ -22,7 +20,6 @@ export function EntrySummaryRow({ entry, showContext, onPress }: EntrySummaryRow
   const timeZone = useTimeZone();
   const { uses24HourClock } = useDevice();
   const { projectName, accountName } = useProjectNames(entry.projectId);
-  const backgroundColor = useProjectColor(entry.projectId);
   return (
     <ListRow
       title={projectName ?? entry.projectName ?? "Unknown project"}
@@ -32,7 +29,7 @@ export function EntrySummaryRow({ entry, showContext, onPress }: EntrySummaryRow
         showContext && formatWeekdayDate(entry.date, today),
       )}
       value={formatHours(entry.hundredths)}
-      leading={<View style={[styles.marker, { backgroundColor }]} />}
+      leading={<ProjectMarker projectId={entry.projectId} />}
       onPress={onPress}
     >
       <Text variant="caption" color="muted" numberOfLines={1}>
@@ -55,7 +52,3 @@ export function EntrySummaryRow({ entry, showContext, onPress }: EntrySummaryRow
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  marker: { width: 4, alignSelf: "stretch", marginVertical: spacing.xxs, borderRadius: radii.full },
-});

@@ -2,7 +2,7 @@ import type { PayrollFigures } from "@hourtide/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card, ProgressBar, Row, Text } from "../../ui";
-import { formatHours } from "./formatWorkedTime";
+import { formatHours, NO_EXPECTED_HOURS_TEXT } from "./formatWorkedTime";
 
 interface HoursSummaryCardProps {
   title?: string;
@@ -20,7 +20,10 @@ export function HoursSummaryCard({
   children,
 }: HoursSummaryCardProps): ReactNode {
   const workedText = formatHours(workedHundredths);
-  const expectedText = `of ${formatHours(expectedHundredths)} expected`;
+  const expectedText =
+    expectedHundredths > 0
+      ? `of ${formatHours(expectedHundredths)} expected`
+      : NO_EXPECTED_HOURS_TEXT;
   return (
     <Card>
       <Row wrap spaceBetween style={styles.header}>
@@ -37,11 +40,13 @@ export function HoursSummaryCard({
         </View>
         {accessory}
       </Row>
-      <ProgressBar
-        label="Share of expected hours"
-        value={workedHundredths}
-        max={expectedHundredths}
-      />
+      {expectedHundredths > 0 && (
+        <ProgressBar
+          label="Share of expected hours"
+          value={workedHundredths}
+          max={expectedHundredths}
+        />
+      )}
       {children}
     </Card>
   );

@@ -6,7 +6,7 @@ export function NoProjectsBanner(): ReactNode {
     <Banner
       tone="warning"
       title="No projects assigned"
-      message="Logging hours is disabled until there is one. Contact your administrator."
+      message="You can't log hours without a project. Contact your administrator."
     />
   );
 }

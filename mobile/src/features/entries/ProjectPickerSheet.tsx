@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from "react";
 import { useRecords } from "../../store";
 import { SelectSheet } from "../../ui";
 import { useOpenProjects, useRecentProjects } from "./projectHooks";
+import { ProjectMarker } from "./ProjectMarker";
 import { toSortedOptions } from "./toSortedOptions";
 
 interface ProjectPickerSheetProps {
@@ -41,6 +42,7 @@ export function ProjectPickerSheet({
       title="Account and project"
       options={options}
       value={projectId}
+      renderLeading={(id) => <ProjectMarker projectId={id} />}
       onClose={onClose}
       onSelect={(selectedId) => {
         const project = openProjects.get(selectedId);

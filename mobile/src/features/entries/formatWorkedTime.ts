@@ -9,6 +9,8 @@ export function formatHours(hundredths: number): string {
   return `${formatHundredths(hundredths)} h`;
 }
 
+export const NO_EXPECTED_HOURS_TEXT = "No hours expected";
+
 /** Returns "09:00–12:00" in the zone where it was recorded, or null for plain hours. */
 export function formatTimeRange(
   { startAt, endAt, timeZone }: WorkedTime,

@@ -37,7 +37,7 @@ export function useReopenAction(timesheet: Timesheet | undefined): ReopenAction 
       onPress: () => mutation.mutate(timesheet),
     },
     hint: isOnline
-      ? "Get it opened, or move these hours to another date."
+      ? `${canWithdraw ? "Withdraw it" : "Ask to reopen it"}, or move these hours to another date.`
       : "Opening it needs a connection.",
   };
 }

@@ -70,7 +70,7 @@ function LeaveDetail({
   function confirmCancellation(): Promise<boolean> {
     return confirm({
       title: "Cancel this time off?",
-      message: `All of ${formatDateRange(request, today)} is cancelled. This can't be undone.`,
+      message: `This cancels all of ${formatDateRange(request, today)}, and can't be undone.`,
       confirmLabel: "Cancel all",
       cancelLabel: "Keep it",
       destructive: true,

@@ -9,13 +9,14 @@ import {
   Card,
   ListRow,
   Row,
+  RowSeparator,
   Section,
   SegmentedControl,
   Sheet,
   Text,
   useTheme,
 } from "../../ui";
-import { formatHours } from "../entries/formatWorkedTime";
+import { formatHours, NO_EXPECTED_HOURS_TEXT } from "../entries/formatWorkedTime";
 import { BarChart, EXPECTED_BAR_OPACITY } from "./BarChart";
 import {
   buildBars,
@@ -96,11 +97,16 @@ export function ChartCard({ days, weekStart }: ChartCardProps): ReactNode {
             tabIndex={0}
             data={bars}
             keyExtractor={(bar) => bar.startDate}
+            ItemSeparatorComponent={RowSeparator}
             renderItem={({ item: bar }) => (
               <ListRow
                 accessible
                 title={formatBarDates(bar, unit, today)}
-                subtitle={`${formatHours(bar.expectedHundredths)} expected`}
+                subtitle={
+                  bar.expectedHundredths > 0
+                    ? `${formatHours(bar.expectedHundredths)} expected`
+                    : NO_EXPECTED_HOURS_TEXT
+                }
                 value={formatHours(bar.workedHundredths)}
               />
             )}

@@ -1,4 +1,4 @@
-import { calculatePayrollFigures } from "@hourtide/domain";
+import { calculatePayrollFigures, type DateRange } from "@hourtide/domain";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import type { ReactNode } from "react";
 import { useCompany } from "../../store";
@@ -26,7 +26,7 @@ export function ReportsScreen(): ReactNode {
       <RangePicker {...reportRange} />
       {range &&
         (report ? (
-          <Report {...report} weekStart={weekStart} />
+          <Report {...report} range={range} weekStart={weekStart} />
         ) : (
           <EntriesPlaceholder range={range} />
         ))}
@@ -38,13 +38,14 @@ function Report({
   days,
   entries,
   failedEntries,
+  range,
   weekStart,
-}: OwnDays & { weekStart: number }): ReactNode {
+}: OwnDays & { range: DateRange; weekStart: number }): ReactNode {
   const figures = calculatePayrollFigures(days);
   return (
     <>
       <HoursSummaryCard figures={figures}>
-        <RangeFigures figures={figures} failedCount={failedEntries.length} />
+        <RangeFigures range={range} figures={figures} failedCount={failedEntries.length} />
       </HoursSummaryCard>
       {entries.length > 0 ? (
         <>

@@ -1,10 +1,10 @@
-import { formatHundredths } from "@hourtide/domain";
 import { MIN_TOUCH_TARGET, spacing } from "@hourtide/tokens";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { Avatar, Card, FigureRow, IconButton, Pill, Row, Stack, StatusPill, Text } from "../../ui";
+import { formatHours } from "../entries/formatWorkedTime";
 import type { MemberPeriod } from "./useTeamPeriod";
 
 interface MemberPeriodCardProps {
@@ -40,9 +40,9 @@ export function MemberPeriodCard({
         </Row>
         <FigureRow
           figures={[
-            { label: "Worked", value: formatHundredths(workedHundredths) },
-            { label: "Leave", value: formatHundredths(leaveHundredths) },
-            { label: "Expected", value: formatHundredths(expectedHundredths) },
+            { label: "Worked", value: formatHours(workedHundredths) },
+            { label: "Leave", value: formatHours(leaveHundredths) },
+            { label: "Expected", value: formatHours(expectedHundredths) },
           ]}
         />
       </Card>

@@ -1,17 +1,13 @@
-import {
-  formatWeekdayDate,
-  isApprovedPortion,
-  type DaySummary,
-  type IsoDate,
-} from "@hourtide/domain";
+import { formatWeekdayDate, type DaySummary, type IsoDate } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
 import { spacing } from "@hourtide/tokens";
 import Plus from "lucide-react-native/icons/plus";
 import { Fragment, memo, type ReactNode } from "react";
-import { useRecordsById, useToday } from "../../store";
-import { Card, createStyles, Divider, IconButton, Pill, Row, Text } from "../../ui";
+import { useToday } from "../../store";
+import { Card, createStyles, Divider, IconButton, Row, Text } from "../../ui";
+import { AbsencePills } from "../entries/AbsencePills";
 import { EntryRow } from "../entries/EntryRow";
-import { formatHours, joinDetails } from "../entries/formatWorkedTime";
+import { formatHours } from "../entries/formatWorkedTime";
 
 interface DayCardProps {
   day: DaySummary;
@@ -69,7 +65,7 @@ export const DayCard = memo(function DayCard({
           {isDayOff ? "Day off" : formatHours(day.workedHundredths)}
         </Text>
       </Row>
-      {(day.holidayName !== null || day.leave.length > 0) && <AbsencePills day={day} />}
+      <AbsencePills day={day} style={styles.pills} />
       {entries.map((entry, index) => (
         <Fragment key={entry.rowKey}>
           <Divider inset={index > 0} />
@@ -79,29 +75,6 @@ export const DayCard = memo(function DayCard({
     </Card>
   );
 });
-
-function AbsencePills({ day }: { day: DaySummary }): ReactNode {
-  const styles = useStyles();
-  const leaveTypesById = useRecordsById("leaveTypes");
-  return (
-    <Row wrap gap="xs" style={styles.pills}>
-      {day.holidayName !== null && (
-        <Pill tone="info" label={joinDetails("Holiday", day.holidayName)} />
-      )}
-      {day.leave.map((portion) => (
-        <Pill
-          key={portion.part}
-          tone={isApprovedPortion(portion) ? "success" : "warning"}
-          label={joinDetails(
-            !isApprovedPortion(portion) && "Pending",
-            leaveTypesById.get(portion.request.leaveTypeId)?.name ?? "Time off",
-            portion.part !== "full" && portion.part,
-          )}
-        />
-      ))}
-    </Row>
-  );
-}
 
 const useStyles = createStyles(({ colors }) => ({
   dayOff: { backgroundColor: colors.page, boxShadow: [] },

@@ -112,7 +112,7 @@ export function TimesheetView({
       <RefreshErrorBanner data={records} error={error} />
       <StatusBanners timesheet={timesheet} owner={owner} />
       <HoursSummaryCard figures={figures} accessory={<TimesheetStatus timesheet={timesheet} />}>
-        <RangeFigures figures={figures} failedCount={failedEntries.length} />
+        <RangeFigures range={period} figures={figures} failedCount={failedEntries.length} />
         {canCopy && previousPeriod && (
           <CopyPeriodButton records={records} days={days} previousPeriod={previousPeriod} />
         )}

@@ -18,6 +18,7 @@ import {
   useToday,
 } from "../../store";
 import { Button, Row, Screen } from "../../ui";
+import { AbsencePills } from "../entries/AbsencePills";
 import { EntriesPlaceholder } from "../entries/EntriesPlaceholder";
 import type { EditorTarget } from "../entries/editorForm";
 import { EntryEditor } from "../entries/EntryEditor";
@@ -121,6 +122,7 @@ const TodayContent = memo(function TodayContent({ onOpenEditor }: TodayContentPr
             figures={day}
             accessory={<WeekBars days={week.days} />}
           >
+            <AbsencePills day={day} />
             {loggingButtons}
           </HoursSummaryCard>
           {!hasProjects && <NoProjectsBanner />}

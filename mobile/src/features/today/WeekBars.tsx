@@ -21,44 +21,51 @@ export function WeekBars({ days }: { days: readonly DaySummary[] }): ReactNode {
     1,
     ...days.flatMap((day) => [day.workedHundredths, day.expectedHundredths]),
   );
+  const totalText = `This week: ${formatHours(calculatePayrollFigures(days).workedHundredths)}`;
   return (
     <Pressable
       role="button"
-      aria-label={`This week: ${formatHours(calculatePayrollFigures(days).workedHundredths)}`}
+      aria-label={totalText}
       accessibilityHint="Opens the weekly report"
       onPress={() => navigation.navigate("Reports")}
       style={({ pressed }) => [styles.week, pressed && styles.pressed]}
     >
-      {days.map(({ date, workedHundredths }) => (
-        <View key={date} aria-hidden style={styles.day}>
-          <View style={styles.track}>
-            <View
-              style={[
-                styles.bar,
-                date !== today && styles.otherDayBar,
-                { height: `${(workedHundredths / maxHundredths) * 100}%` },
-              ]}
-            />
+      <Text variant="micro" color="muted" centered tabular maxFontSizeMultiplier={1.2}>
+        {totalText}
+      </Text>
+      <View aria-hidden style={styles.days}>
+        {days.map(({ date, workedHundredths }) => (
+          <View key={date} style={styles.day}>
+            <View style={styles.track}>
+              <View
+                style={[
+                  styles.bar,
+                  date !== today && styles.otherDayBar,
+                  { height: `${(workedHundredths / maxHundredths) * 100}%` },
+                ]}
+              />
+            </View>
+            <Text
+              variant="micro"
+              color={date === today ? "primary" : "muted"}
+              maxFontSizeMultiplier={1.2}
+            >
+              {getWeekdayName(getWeekday(date)).charAt(0)}
+            </Text>
           </View>
-          <Text
-            variant="micro"
-            color={date === today ? "primary" : "muted"}
-            maxFontSizeMultiplier={1.2}
-          >
-            {getWeekdayName(getWeekday(date)).charAt(0)}
-          </Text>
-        </View>
-      ))}
+        ))}
+      </View>
     </Pressable>
   );
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  week: { flexGrow: 1, minWidth: 105, maxWidth: 154, flexDirection: "row", paddingTop: spacing.xs },
+  week: { flexGrow: 1, minWidth: 105, maxWidth: 154, gap: 6, paddingTop: spacing.xxs },
+  days: { flexDirection: "row" },
   day: { flex: 1, alignItems: "center", gap: spacing.xs },
   track: {
     width: 10,
-    height: 50,
+    height: 40,
     justifyContent: "flex-end",
     overflow: "hidden",
     borderRadius: radii.full,

@@ -5,6 +5,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { filterOptions, type Option } from "../choices";
+import { RowSeparator } from "../Divider";
 import { EmptyState } from "../EmptyState";
 import { SearchInput } from "../fields/SearchInput";
 import { Icon } from "../Icon";
@@ -19,6 +20,7 @@ interface SelectSheetProps<Value extends string> {
   value?: Value | null;
   /** Defaults to true for a long list. */
   searchable?: boolean;
+  renderLeading?: (value: Value) => ReactNode;
   /** Called after `onClose`. */
   onSelect: (value: Value) => void;
   onClose: () => void;
@@ -29,6 +31,7 @@ export function SelectSheet<Value extends string>({
   options,
   value,
   searchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH,
+  renderLeading,
   onSelect,
   onClose,
 }: SelectSheetProps<Value>): ReactNode {
@@ -42,6 +45,7 @@ export function SelectSheet<Value extends string>({
         key={key}
         role="radio"
         aria-checked={isSelected}
+        leading={renderLeading?.(option.value)}
         title={option.label}
         titleColor={isSelected ? "primary" : "default"}
         subtitle={option.description}
@@ -73,6 +77,7 @@ export function SelectSheet<Value extends string>({
         data={matches}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => renderOption(item)}
+        ItemSeparatorComponent={RowSeparator}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={

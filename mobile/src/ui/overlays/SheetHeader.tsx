@@ -16,7 +16,7 @@ export function SheetHeader(): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.grabber} />
-      <Row>
+      <Row style={sheet.subtitle ? styles.twoLineRow : null}>
         <HeaderTitle title={sheet.title} subtitle={sheet.subtitle} />
         <IconButton icon={X} label="Close" color="muted" onPress={sheet.onRequestClose} />
       </Row>
@@ -26,6 +26,7 @@ export function SheetHeader(): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   header: { paddingTop: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.sm },
+  twoLineRow: { paddingVertical: spacing.sm },
   grabber: {
     width: 36,
     height: 4,
