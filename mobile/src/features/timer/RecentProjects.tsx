@@ -1,7 +1,7 @@
 import type { Project } from "@hourtide/domain";
 import { radii, spacing } from "@hourtide/tokens";
 import Play from "lucide-react-native/icons/play";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useDevice } from "../../device/deviceContext";
 import { useTimer } from "../../store";
@@ -37,7 +37,6 @@ export function RecentProjects({ onStart }: RecentProjectsProps): ReactNode {
 function ProjectTile({ project, onStart }: RecentProjectsProps & { project: Project }): ReactNode {
   const { playHaptic } = useDevice();
   const { accountName = "" } = useProjectNames(project.id);
-  const backgroundColor = useProjectColor(project.id);
   return (
     <Card
       aria-label={`Start ${project.name}, ${accountName}`}
@@ -47,6 +46,23 @@ function ProjectTile({ project, onStart }: RecentProjectsProps & { project: Proj
         onStart(project.id);
       }}
     >
+      <TileContent project={project} accountName={accountName} />
+    </Card>
+  );
+}
+
+interface TileContentProps {
+  project: Project;
+  accountName: string;
+}
+
+const TileContent = memo(function TileContent({
+  project,
+  accountName,
+}: TileContentProps): ReactNode {
+  const backgroundColor = useProjectColor(project.id);
+  return (
+    <>
       <View style={[styles.playCircle, { backgroundColor }]}>
         <Icon icon={Play} size="sm" color="onPrimary" />
       </View>
@@ -58,9 +74,9 @@ function ProjectTile({ project, onStart }: RecentProjectsProps & { project: Proj
           {accountName}
         </Text>
       </View>
-    </Card>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.md },

@@ -1,5 +1,8 @@
-import { startTransition, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
+
+/** A local save ends sooner, and is spared a render of the whole form. */
+const SPINNER_DELAY_MILLISECONDS = 100;
 
 interface FormSubmit {
   /** Validates the form and runs `onValid`. Calls made while one is running are ignored. */
@@ -21,14 +24,14 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setError(null);
-    // `formState.isSubmitting` would render the whole form before `onValid` can start.
-    startTransition(() => setIsSubmitting(true));
+    const timeoutId = setTimeout(() => setIsSubmitting(true), SPINNER_DELAY_MILLISECONDS);
     try {
       await form.handleSubmit((values) => onValid(values))();
     } catch (thrownError) {
       setError(thrownError);
     } finally {
       isRunningRef.current = false;
+      clearTimeout(timeoutId);
       setIsSubmitting(false);
     }
   }
