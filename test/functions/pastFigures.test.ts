@@ -83,7 +83,8 @@ describe("hours a day", () => {
 });
 
 describe("an allowance that drops from 25 to 15 days keeps the 25 carried from last year", () => {
-  function addLeaveTypeSinceLastYear(company) {
+  async function addLeaveTypeSinceLastYear(company) {
+    await company.updateRecord("memberships", company.employee.id, { addedDate: "2020-01-01" });
     return company.addLeaveType({
       name: "Vacation",
       allowance: {

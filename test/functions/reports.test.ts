@@ -194,6 +194,7 @@ describe("leave", () => {
   test("listBalances carries over what earlier years left", async ({ company }) => {
     const { annualLeave, employee } = company;
     const firstYear = getYear(company.today) - 1;
+    await company.updateRecord("memberships", employee.id, { addedDate: "2020-01-01" });
     await company.updateRecord("leaveTypes", annualLeave.id, {
       allowance: { ...annualLeave.allowance, firstYear, carryOverCapDays: 25 },
     });

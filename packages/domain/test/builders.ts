@@ -8,6 +8,7 @@ export const COLLEAGUE = { isOwner: false, isSupervisor: false, isAdministrator:
 
 export function buildMember(overrides = {}) {
   return {
+    addedDate: "2020-01-01",
     schedules: [],
     dailyHundredths: null,
     employmentStart: null,

@@ -72,6 +72,7 @@ test("a balance is explained line by line, offline too", async ({ page, context,
 
 test("a balance warns of carried days that will lapse", async ({ page }) => {
   const company = await createMidYearCompany();
+  await company.updateRecord("memberships", company.employee.id, { addedDate: "2020-01-01" });
   const leaveYear = findLeaveYear(company.record.leaveYearStart, company.today);
   await company.updateRecord("leaveTypes", company.annualLeave.id, {
     allowance: {

@@ -54,6 +54,14 @@ test("leave is divided into taken, booked and pending", () => {
   expect([entitled, taken, booked, pending, left].map(Number)).toEqual([24, 2, 3, 1, 18]);
 });
 
+test.each([
+  [null, 24],
+  ["2026-01-01", 29],
+])("someone added this year with the first day %s has %i days", (employmentStart, expected) => {
+  const member = { addedDate: "2027-01-08", employmentStart };
+  expect(getDaysLeft({ member, allowance: { carryOverCapDays: 5 } }, "2027-01-08")).toBe(expected);
+});
+
 test("there is no balance before the first leave year", () => {
   expect(calculateBalance(buildInput(), "2025-12-31")).toBeNull();
 });

@@ -9,6 +9,7 @@ import type { DateRange, IsoDate } from "../model/fields";
 import type { Allowance, LeaveType } from "../model/leave";
 import type { BalanceAdjustment, Membership } from "../model/membership";
 import {
+  isBeforeKnownEmployment,
   listEmploymentRanges,
   type Employment,
   type WorkCalendar,
@@ -19,7 +20,8 @@ import { findDateInLeaveYear, getLeaveYear, getLeaveYearNumber } from "./leaveYe
 
 export interface BalanceInput {
   company: Pick<Company, "leaveYearStart">;
-  member: Employment & Pick<Membership, "allowances" | "earlierAllowances" | "adjustments">;
+  member: Employment &
+    Pick<Membership, "addedDate" | "allowances" | "earlierAllowances" | "adjustments">;
   leaveType: Pick<LeaveType, "id" | "allowance" | "earlierAllowances">;
   /** All of the member's requests, of every type, because a request of another type can overlap. */
   leaveRequests: readonly CountableLeave[];
@@ -118,9 +120,10 @@ export function buildLedger(input: BalanceInput, date: IsoDate): Ledger | null {
     const terms = findEarlierAllowance(leaveType.earlierAllowances, year) ?? leaveType.allowance;
     const allowance = { ...terms, daysPerYear: findPersonalDays(input, year) ?? terms.daysPerYear };
     const leaveYear = getLeaveYear(company.leaveYearStart, year);
-    const closingDays: Decimal = ledger
-      ? calculateDaysLeftOn(ledger, ledger.leaveYear.endDate)
-      : new Decimal(0);
+    const closingDays: Decimal =
+      ledger && !isBeforeKnownEmployment(member, ledger.leaveYear)
+        ? calculateDaysLeftOn(ledger, ledger.leaveYear.endDate)
+        : new Decimal(0);
     ledger = {
       leaveYear,
       allowance,

@@ -93,6 +93,12 @@ describe("belongsInPayroll", () => {
   const deactivated = { ...leaver, addedDate: leaver.employmentEnd };
   test.each([
     ["an active person without hours", true, {}],
+    ["someone added later without a first day", false, { person: { addedDate: "2027-01-11" } }],
+    [
+      "someone added later with an earlier first day",
+      true,
+      { person: { addedDate: "2027-01-11", employmentStart: "2027-01-04" } },
+    ],
     ["someone who starts later", false, { person: { employmentStart: "2027-02-01" } }],
     ["a leaver without hours in their last week", true, { person: leaver }],
     [

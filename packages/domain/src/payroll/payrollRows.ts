@@ -5,7 +5,7 @@ import type { PayrollFigures, Timesheet, TimesheetStatus } from "../model/timesh
 import { isApprovedPortion, summarizeDays, type PersonRecords } from "../reports/daySummaries";
 import { groupBy } from "../reports/grouping";
 import { calculatePayrollFigures } from "../reports/payrollFigures";
-import { overlapsEmployment } from "../schedules/workCalendar";
+import { isBeforeKnownEmployment, overlapsEmployment } from "../schedules/workCalendar";
 import { isEditableStatus } from "../timesheets/timesheets";
 import type { PayrollRow, PayrollTimesheet, ReportEntry, ReportPerson } from "./reportRows";
 import { sumBy } from "./sumBy";
@@ -121,6 +121,7 @@ export function buildPayrollRow(
 
 /** Someone who was added and deactivated on one day, as after a mistyped address, never counts. */
 export function isEmployedDuring(person: ReportPerson, range: DateRange): boolean {
+  if (isBeforeKnownEmployment(person, range)) return false;
   const { active, addedDate, employmentEnd } = person;
   const wasMember =
     employmentEnd !== null && addedDate < employmentEnd && addedDate <= range.endDate;

@@ -47,6 +47,16 @@ export function overlapsEmployment(member: Employment, range: DateRange): boolea
   return listEmploymentRanges(member).some((employment) => intersectRanges(employment, range));
 }
 
+/** Without a first day, a person is not known to be employed before the day they were added. */
+export function isBeforeKnownEmployment(
+  member: Employment & Pick<Membership, "addedDate">,
+  range: DateRange,
+): boolean {
+  return (
+    range.endDate < member.addedDate && listEmploymentRanges(member)[0]?.startDate === MIN_DATE
+  );
+}
+
 function findSchedule(schedules: readonly Schedule[], date: IsoDate): Schedule | undefined {
   let latest: Schedule | undefined;
   for (const schedule of schedules) {
