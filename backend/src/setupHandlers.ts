@@ -7,12 +7,13 @@ import { addBalanceAdjustment, setPersonAllowance } from "./people/allowances";
 import { sendInvitations } from "./people/invitations";
 import { moveTeam } from "./people/moveTeam";
 import { setPersonActive, setPersonSchedules, updatePerson } from "./people/updatePerson";
-import { changePeriodSettings } from "./periods/changePeriodSettings";
+import { changePeriodSettings, previewPeriodChange } from "./periods/changePeriodSettings";
 import type { Handlers } from "./platform/handlers";
 
 export const setupHandlers: Handlers<"setup"> = {
   createCompany,
   updateCompany,
+  previewPeriodChange,
   changePeriodSettings,
   sendTwoStepTestCode,
   enableTwoStep,

@@ -138,6 +138,7 @@ export const OPERATION_SAMPLES = {
     callers: ADMINISTRATORS,
     buildRequest: () => ({ details: { name: "Renamed" } }),
   },
+  previewPeriodChange: { callers: ADMINISTRATORS, buildRequest: () => ({}) },
   changePeriodSettings: {
     callers: ADMINISTRATORS,
     buildRequest: () => ({ periodType: "month", weekStart: 1 }),

@@ -11,9 +11,10 @@ import {
   type IsoDate,
   type OperationReply,
   type ParsedRequest,
+  type Period,
 } from "@hourtide/domain";
 import { saveCompanyChange } from "../company/updateCompany";
-import { runCompanyTransaction, type CompanyReader } from "../platform/companyStore";
+import { CompanyReader, runCompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 
 /** Returns the latest of `today`, the last recorded hour and the end of the last stored timesheet. */
@@ -27,6 +28,29 @@ async function findLastUsedDate(reader: CompanyReader, today: IsoDate): Promise<
   return [lastEntry?.date ?? today, lastTimesheet?.endDate ?? today].reduce(getLaterDate, today);
 }
 
+/** Returns the first date that a change can apply from, and the periods from that date on. */
+async function findChangeBoundary(
+  reader: CompanyReader,
+  today: IsoDate,
+): Promise<{ effectiveDate: IsoDate; laterPeriods: Period[] }> {
+  const lastUsedDate = await findLastUsedDate(reader, today);
+  const [lastKeptPeriod, ...laterPeriods] = await reader.list("periods", (query) =>
+    query.where("retired", "==", false).where("endDate", ">=", lastUsedDate).orderBy("endDate"),
+  );
+  if (!lastKeptPeriod) throw new RefusalError("no-such-period");
+  return { effectiveDate: addDays(lastKeptPeriod.endDate, 1), laterPeriods };
+}
+
+export async function previewPeriodChange(
+  { companyId }: ParsedRequest<"previewPeriodChange">,
+  { clock }: MemberContext,
+): Promise<OperationReply<"previewPeriodChange">> {
+  const reader = new CompanyReader(companyId);
+  const { timeZone } = await reader.getCompany();
+  const { effectiveDate } = await findChangeBoundary(reader, getDateInZone(clock.now(), timeZone));
+  return { effectiveDate };
+}
+
 export function changePeriodSettings(
   { companyId, ...settings }: ParsedRequest<"changePeriodSettings">,
   context: MemberContext,
@@ -34,13 +58,7 @@ export function changePeriodSettings(
   return runCompanyTransaction(companyId, async (store) => {
     const company = await store.getCompany();
     const today = getDateInZone(context.clock.now(), company.timeZone);
-    const lastUsedDate = await findLastUsedDate(store, today);
-    const [lastKeptPeriod, ...laterPeriods] = await store.list("periods", (query) =>
-      query.where("retired", "==", false).where("endDate", ">=", lastUsedDate).orderBy("endDate"),
-    );
-    if (!lastKeptPeriod) throw new RefusalError("no-such-period");
-
-    const effectiveDate = addDays(lastKeptPeriod.endDate, 1);
+    const { effectiveDate, laterPeriods } = await findChangeBoundary(store, today);
     const rule = createPeriodRule(settings, effectiveDate);
     const newPeriods = indexById(
       planPeriods(rule, { startDate: effectiveDate, endDate: getPeriodHorizon(today) }),

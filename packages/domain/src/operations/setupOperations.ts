@@ -42,6 +42,8 @@ export const checkedPersonDetailsSchema = personDetailsSchema
     { path: ["employmentEnd"], error: REFUSAL_MESSAGES["end-before-start"] },
   );
 
+const periodChangeReplySchema = z.object({ effectiveDate: dateSchema });
+
 const personRequestSchema = companyRequestSchema.extend({ userId: idSchema });
 
 /** The access and reply that most operations here share. */
@@ -65,10 +67,16 @@ export const setupOperations = {
       seen: companyDetailsSchema.optional(),
     }),
   },
+  /** Returns the date from which `changePeriodSettings` would apply if it were called now. */
+  previewPeriodChange: {
+    access: "administrator",
+    request: companyRequestSchema,
+    reply: periodChangeReplySchema,
+  },
   changePeriodSettings: {
     access: "administrator",
     request: companyRequestSchema.extend(periodSettingsSchema.shape),
-    reply: z.object({ effectiveDate: dateSchema }),
+    reply: periodChangeReplySchema,
   },
   /** Mails the caller the code that `enableTwoStep` takes. */
   sendTwoStepTestCode: {

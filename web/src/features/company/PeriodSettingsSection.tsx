@@ -1,28 +1,49 @@
 import {
   containsDate,
+  createPeriodRule,
   formatDate,
   formatDateRange,
+  getPeriodHorizon,
   getWeekdayName,
   listActivePeriods,
   PERIOD_TYPE_LABELS,
   periodSettingsSchema,
+  planPeriods,
+  type IsoDate,
   type PeriodSettings,
 } from "@hourtide/domain";
 import { clsx } from "clsx";
 import { Pencil } from "lucide-react";
 import { useState, type ReactElement } from "react";
-import { useCompany, useRecords, useToday } from "../../hooks/companyData";
+import { useActivityQuery, useCompany, useRecords, useToday } from "../../hooks/companyData";
 import { useOperation } from "../../hooks/useOperation";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { DetailList } from "../../ui/DetailList";
 import { FormDialog } from "../../ui/FormDialog";
 import { useZodForm } from "../../ui/forms/useZodForm";
+import { LoadingState } from "../../ui/LoadingState";
 import { Section } from "../../ui/Section";
 import { TONE_CLASSES } from "../../ui/toneClasses";
 import { PeriodSettingsFields } from "./CompanyFields";
 
 const UPCOMING_PERIOD_COUNT = 5;
+const PREVIEW_PERIOD_COUNT = 3;
+
+function ChangePreview({
+  effectiveDate,
+  ...settings
+}: PeriodSettings & { effectiveDate: IsoDate }): ReactElement {
+  const range = { startDate: effectiveDate, endDate: getPeriodHorizon(effectiveDate) };
+  const periodLabels = planPeriods(createPeriodRule(settings, effectiveDate), range)
+    .slice(0, PREVIEW_PERIOD_COUNT)
+    .map((period) => formatDateRange(period, effectiveDate));
+  return (
+    <Banner tone="brand" title={`A change takes effect on ${formatDate(effectiveDate)}`}>
+      Next periods: {periodLabels.join(", ")}
+    </Banner>
+  );
+}
 
 interface PeriodSettingsDialogProps {
   onSubmit: (settings: PeriodSettings) => Promise<unknown>;
@@ -32,6 +53,9 @@ interface PeriodSettingsDialogProps {
 function PeriodSettingsDialog(dialogProps: PeriodSettingsDialogProps): ReactElement {
   const { periodType, weekStart } = useCompany();
   const form = useZodForm(periodSettingsSchema, { periodType, weekStart });
+  const preview = useActivityQuery(["periodChange"], (client, companyId) =>
+    client.callOperation("previewPeriodChange", { companyId }),
+  );
   return (
     <FormDialog
       {...dialogProps}
@@ -41,6 +65,11 @@ function PeriodSettingsDialog(dialogProps: PeriodSettingsDialogProps): ReactElem
       submitLabel="Save"
     >
       <PeriodSettingsFields />
+      {preview.data && <ChangePreview {...preview.data} {...form.watch()} />}
+      {preview.isPending && <LoadingState rowCount={0} />}
+      {preview.isLoadingError && (
+        <Banner tone="warning">The date from which a change applies could not be loaded.</Banner>
+      )}
     </FormDialog>
   );
 }
