@@ -1,4 +1,4 @@
-import { addDays, formatDate, REFUSAL_MESSAGES } from "@hourtide/domain";
+import { addDays, formatDate, formatDateRange, REFUSAL_MESSAGES } from "@hourtide/domain";
 import {
   createTestCompany,
   expect,
@@ -10,7 +10,6 @@ import {
   chooseOption,
   expectFieldError,
   fillFields,
-  getBodyRows,
   getButton,
   getField,
   getRow,
@@ -43,6 +42,22 @@ test("the name, time zone and leave year start are saved", async ({ page, compan
     "6 April",
   ]);
   await expect(getButton(page, "Southwind, switch company")).toBeVisible();
+});
+
+test("a change of periods shows its date and first period before it is saved", async ({
+  page,
+  company,
+}) => {
+  const { date } = await company.addEntry(company.employee, { date: addDays(company.today, 30) });
+  const startDate = addDays(company.getPeriod(date).endDate, 1);
+  await openPage(page, company.administrator, "/company");
+
+  const dialog = await openDialog(page, "Change");
+  await getField(dialog, "Week starts on").selectOption("Thursday");
+
+  const bridgePeriod = formatDateRange({ startDate, endDate: addDays(startDate, 2) }, startDate);
+  await expect(dialog).toContainText(`takes effect on ${formatDate(startDate)}`);
+  await expect(dialog).toContainText(`Next periods: ${bridgePeriod},`);
 });
 
 test("a change of period type says when it takes effect", async ({ page, company }) => {
@@ -83,7 +98,7 @@ test("two-step stays off after a wrong code", async ({ page, company, allowError
   expect((await company.readCompany()).requireTwoStep).toBe(false);
 });
 
-test("a new company opens with its creator as its only member", async ({ page, company }) => {
+test("a new company opens on its set-up steps", async ({ page, company }) => {
   await openPage(page, company.administrator, "/people");
 
   await getButton(page, "Northwind, switch company").click();
@@ -93,7 +108,12 @@ test("a new company opens with its creator as its only member", async ({ page, c
   await submitDialog(dialog, "Create company");
 
   await expect(getButton(page, "Westwind, switch company")).toBeVisible();
-  await expect(getBodyRows(page)).toHaveText([/Alice Archer/]);
+  await expect(getSection(page, "Finish setting up").getByRole("link")).toHaveText([
+    "Add your staff",
+    "Add a project",
+    "Add a leave type",
+    "Import from files",
+  ]);
 });
 
 test("switching company from a person's page lists the other company's people", async ({

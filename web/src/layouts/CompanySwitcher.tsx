@@ -14,10 +14,11 @@ export function CompanySwitcher({ memberships }: { memberships: Membership[] }):
   const navigate = useNavigate();
   const [isCreating, setIsCreating] = useState(false);
 
-  async function switchCompany(companyId: string): Promise<void> {
-    // The rest of the address names records of the company that is being left.
-    const [, sectionName] = pathname.split("/");
-    await navigate(`/${sectionName}`, { flushSync: true });
+  // The rest of the address names records of the company that is being left.
+  const [, sectionName] = pathname.split("/");
+
+  async function switchCompany(companyId: string, path: string): Promise<void> {
+    await navigate(path, { flushSync: true });
     selectCompany(companyId);
   }
 
@@ -41,14 +42,17 @@ export function CompanySwitcher({ memberships }: { memberships: Membership[] }):
             key={companyId}
             label={companyName}
             isCurrent={companyId === openMembership.companyId}
-            onSelect={() => switchCompany(companyId)}
+            onSelect={() => switchCompany(companyId, `/${sectionName}`)}
           />
         ))}
         <MenuSeparator />
         <MenuItem icon={Plus} label="New company" onSelect={() => setIsCreating(true)} />
       </Menu>
       {isCreating && (
-        <CreateCompanyDialog onCreated={switchCompany} onClose={() => setIsCreating(false)} />
+        <CreateCompanyDialog
+          onCreated={(companyId) => switchCompany(companyId, "/")}
+          onClose={() => setIsCreating(false)}
+        />
       )}
     </>
   );

@@ -3,23 +3,29 @@ import { useRecords } from "../../hooks/companyData";
 import { ButtonLink } from "../../ui/Button";
 import { Section } from "../../ui/Section";
 
-/** Shown until the company has both staff and a project. */
+/** Shown until the company has staff, a project and a leave type. */
 export function SetupPrompt(): ReactElement | null {
-  const hasStaff = useRecords("memberships").length > 1;
-  const hasProjects = useRecords("projects").length > 0;
-  if (hasStaff && hasProjects) return null;
+  const remainingSteps = [
+    { label: "Add your staff", path: "/people", isDone: useRecords("memberships").length > 1 },
+    { label: "Add a project", path: "/projects", isDone: useRecords("projects").length > 0 },
+    {
+      label: "Add a leave type",
+      path: "/leave-types",
+      isDone: useRecords("leaveTypes").length > 0,
+    },
+  ].filter(({ isDone }) => !isDone);
+  if (remainingSteps.length === 0) return null;
   return (
     <Section
       title="Finish setting up"
-      description="People can log hours on their phones once they are invited and have a project to log them on."
+      description="Your staff need a project to log hours on, and a leave type to request time off."
     >
       <div className="flex flex-wrap gap-2 max-sm:*:grow">
-        {!hasStaff && <ButtonLink to="/people">Add your staff</ButtonLink>}
-        {!hasProjects && (
-          <ButtonLink to="/projects" variant={hasStaff ? "primary" : "soft"}>
-            Add a project
+        {remainingSteps.map(({ label, path }, index) => (
+          <ButtonLink key={path} to={path} variant={index === 0 ? "primary" : "soft"}>
+            {label}
           </ButtonLink>
-        )}
+        ))}
         <ButtonLink to="/imports" variant="secondary">
           Import from files
         </ButtonLink>
