@@ -174,3 +174,13 @@ test("a sole administrator without a supervisor is told that nobody can approve 
     page.getByText("Nobody can approve timesheets or leave for Alice Archer"),
   ).toBeVisible();
 });
+
+test("a timesheet's back link returns to the status filter", async ({ page, company }) => {
+  await company.setTimesheetStatus(company.employee, company.previousPeriod, "submitted");
+  await openPage(page, company.administrator, "/periods?show=submitted");
+  await page.getByRole("link", { name: "Emma Ellis" }).click();
+
+  await page.getByRole("main").getByRole("link", { name: "Period close" }).click();
+
+  await expect(getBodyRows(page)).toHaveText([/Emma Ellis/]);
+});

@@ -65,3 +65,15 @@ test("a range past the limit gets a message at its field and no export", async (
   await expectFieldError(page, "To", "A report can cover at most 10 years.");
   await expect(getButton(page, "Export")).toBeHidden();
 });
+
+test("a report keeps its dates after a visit to a timesheet", async ({ page, company }) => {
+  const { startDate } = company.previousPeriod;
+  await getField(page, "Range").selectOption("By dates");
+  await fillFields(page, { To: startDate });
+  await page.getByRole("link", { name: "Emma Ellis" }).click();
+  await expect(page.getByRole("heading", { name: "Emma Ellis" })).toBeVisible();
+
+  await page.goBack();
+
+  await expect(getField(page, "To")).toHaveValue(startDate);
+});

@@ -9,7 +9,6 @@ import {
 } from "@hourtide/domain";
 import { ListChecks } from "lucide-react";
 import { useMemo, type ReactElement } from "react";
-import { useSearchParameter } from "../../hooks/useSearchParameter";
 import { EmptyState } from "../../ui/EmptyState";
 import { Select } from "../../ui/forms/Select";
 import { StatusPill } from "../../ui/StatusPill";
@@ -25,6 +24,7 @@ import { getTimesheetPath } from "./periodPaths";
 import { filterPeriodRows, PERIOD_FILTERS, type PeriodRow } from "./periodRows";
 import { RemindButton } from "./RemindButton";
 import { TimesheetStatusPill } from "./TimesheetStatusPill";
+import { usePeriodFilter } from "./usePeriodFilter";
 
 /** A column of hours whose cells also show the first locked figure, where that differs. */
 function createFigureColumn(
@@ -48,8 +48,7 @@ function createFigureColumn(
   };
 }
 
-const COLUMNS: DataColumn<PeriodRow>[] = [
-  createPersonColumn(({ timesheet }) => ({ to: getTimesheetPath(timesheet) })),
+const TIMESHEET_COLUMNS: DataColumn<PeriodRow>[] = [
   {
     heading: "Status",
     getValue: ({ timesheet }) => TIMESHEET_STATUS_LABELS[timesheet.status],
@@ -74,14 +73,22 @@ export function PeriodTable({
   period: Period;
   rows: readonly PeriodRow[];
 }): ReactElement {
-  const [filterParameter, setFilterName] = useSearchParameter("show");
-  const filterName = PERIOD_FILTERS.find(({ value }) => value === filterParameter)?.value ?? "all";
+  const [filterName, setFilterName] = usePeriodFilter();
+  const columns = useMemo(
+    () => [
+      createPersonColumn<PeriodRow>(({ timesheet }) => ({
+        to: getTimesheetPath(timesheet, filterName),
+      })),
+      ...TIMESHEET_COLUMNS,
+    ],
+    [filterName],
+  );
   const visibleRows = useMemo(() => filterPeriodRows(rows, filterName), [rows, filterName]);
   return (
     <DataTable
       label="Timesheets"
       rows={visibleRows}
-      columns={COLUMNS}
+      columns={columns}
       getRowId={({ person }) => person.userId}
       getSearchText={getPersonSearchText}
       initialSort={{ heading: "Person" }}

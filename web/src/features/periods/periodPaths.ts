@@ -5,9 +5,10 @@ export function getPeriodPath(periodId: string, filterName: PeriodFilterName = "
   return `/periods?period=${periodId}&show=${filterName}`;
 }
 
-export function getTimesheetPath({
-  periodId,
-  userId,
-}: Pick<Timesheet, "periodId" | "userId">): string {
-  return `/periods/${periodId}/${userId}`;
+/** `filterName` is the filter that the page's back link returns to. */
+export function getTimesheetPath(
+  { periodId, userId }: Pick<Timesheet, "periodId" | "userId">,
+  filterName: PeriodFilterName = "all",
+): string {
+  return `/periods/${periodId}/${userId}?show=${filterName}`;
 }

@@ -1,6 +1,6 @@
-import { MAX_DATE, MIN_DATE, reportRangeSchema, type DateRange } from "@hourtide/domain";
+import { reportRangeSchema, type DateRange } from "@hourtide/domain";
 import type { ReactElement } from "react";
-import { Field } from "../../ui/forms/Field";
+import { DateInput } from "../../ui/forms/DateInput";
 
 const FIELDS = [
   { name: "startDate", label: "From" },
@@ -18,24 +18,14 @@ export function DateRangeFields({ range, onChange }: DateRangeFieldsProps): Reac
   return (
     <>
       {FIELDS.map(({ name, label }) => (
-        <Field
+        <DateInput
           key={name}
           label={label}
           error={issue?.path[0] === name ? issue.message : undefined}
           className="basis-40 sm:basis-48"
-        >
-          {(attributes) => (
-            <input
-              {...attributes}
-              type="date"
-              min={MIN_DATE}
-              max={MAX_DATE}
-              value={range[name]}
-              onChange={(event) => onChange({ ...range, [name]: event.target.value })}
-              className="control"
-            />
-          )}
-        </Field>
+          value={range[name]}
+          onChange={(date) => onChange({ ...range, [name]: date })}
+        />
       ))}
     </>
   );

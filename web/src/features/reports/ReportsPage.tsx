@@ -1,6 +1,6 @@
-import { reportRangeSchema, type DateRange } from "@hourtide/domain";
+import { reportRangeSchema } from "@hourtide/domain";
 import { CalendarSearch } from "lucide-react";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { usePreload } from "../../hooks/companyData";
 import { EmptyState } from "../../ui/EmptyState";
 import { Select } from "../../ui/forms/Select";
@@ -10,6 +10,7 @@ import { useSelectedPeriod } from "../periods/usePeriods";
 import { DateRangeFields } from "./DateRangeFields";
 import { ExportMenu } from "./ExportMenu";
 import { ReportTabs } from "./ReportTabs";
+import { useTypedRange } from "./useTypedRange";
 
 const RANGE_MODES = [
   { value: "period", label: "By period" },
@@ -19,7 +20,7 @@ const RANGE_MODES = [
 export function ReportsPage(): ReactElement {
   usePreload("periods", "leaveTypes", "projects", "accounts");
   const [period, selectPeriod] = useSelectedPeriod();
-  const [typedRange, setTypedRange] = useState<DateRange | null>(null);
+  const [typedRange, setTypedRange] = useTypedRange();
   const range = reportRangeSchema.safeParse(typedRange ?? period).data;
 
   return (

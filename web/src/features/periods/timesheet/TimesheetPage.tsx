@@ -9,6 +9,7 @@ import { StatusPill } from "../../../ui/StatusPill";
 import { getPeriodPath } from "../periodPaths";
 import { RemindButton } from "../RemindButton";
 import { TimesheetStatusPill } from "../TimesheetStatusPill";
+import { usePeriodFilter } from "../usePeriodFilter";
 import { usePeriods } from "../usePeriods";
 import { TimesheetActions } from "./TimesheetActions";
 import { TimesheetContent } from "./TimesheetContent";
@@ -16,11 +17,12 @@ import { useTimesheetQuery } from "./useTimesheetQuery";
 
 function PersonTimesheet({ person, period }: { person: Membership; period: Period }): ReactElement {
   const query = useTimesheetQuery(person.userId, period);
+  const [filterName] = usePeriodFilter();
   const timesheet = query.data?.timesheet;
   return (
     <Page
       title={person.displayName}
-      backLink={{ to: getPeriodPath(period.id), label: "Period close" }}
+      backLink={{ to: getPeriodPath(period.id, filterName), label: "Period close" }}
       description={
         <div className="flex min-h-7 flex-wrap items-center gap-2">
           Timesheet for {formatDateRange(period)}
