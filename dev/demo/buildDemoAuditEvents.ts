@@ -47,7 +47,7 @@ function listPeopleEvents(
     });
     for (const { date, reason } of adjustments) {
       const summary = `Adjusted the ${ANNUAL_LEAVE_NAME} balance of ${displayName}`;
-      events.push({ at: getPastInstant(date, "11:05"), category: "people", summary, reason });
+      events.push({ at: getPastInstant(date, "11:05"), category: "leave", summary, reason });
     }
     if (employmentEnd) {
       events.push({

@@ -93,8 +93,13 @@ function auditTransitions(
     after: TIMESHEET_STATUS_LABELS[timesheet.status],
   }));
   if (!changes[0]) return;
+  const periodLabels = new Set(transitions.map(({ timesheet }) => formatDateRange(timesheet)));
+  const periodText =
+    periodLabels.size === 1 ? [...periodLabels][0] : `${periodLabels.size} periods`;
   const subject =
-    changes.length === 1 ? `the timesheet of ${changes[0].label}` : `${changes.length} timesheets`;
+    changes.length === 1
+      ? `the timesheet of ${changes[0].label}`
+      : `${changes.length} timesheets for ${periodText}`;
   const summary = `${TIMESHEET_EVENT_LABELS[action]} ${subject}`;
   recordAuditEvent(store, context, { category: "timesheets", summary, reason: comment, changes });
 }

@@ -116,7 +116,7 @@ test("an unreadable allowance is refused only while the allowance is on", async 
 
   await getField(dialog, "Has a yearly allowance").uncheck();
   await submitDialog(dialog, "Save");
-  await expect(getRow(page, "Annual leave")).toContainText("No limit");
+  await expect(getRow(page, "Annual leave")).toContainText("No allowance");
 });
 
 test("adding a holiday shows the year that it falls in", async ({ page, company }) => {

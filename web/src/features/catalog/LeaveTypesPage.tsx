@@ -18,7 +18,7 @@ import { createDraft } from "./createDraft";
 import { LeaveTypeDialog } from "./LeaveTypeDialog";
 
 function describeAllowance({ allowance }: LeaveType): string {
-  if (!allowance) return "No limit";
+  if (!allowance) return "No allowance";
   const accrual = allowance.accrual === "monthly" ? "earned monthly" : "up front";
   return `${formatQuantity(allowance.daysPerYear, "day")} a year, ${accrual}`;
 }

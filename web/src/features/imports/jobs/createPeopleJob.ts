@@ -106,7 +106,8 @@ async function invitePeople(
     return createLine({ action: "notice", row, title: person.email, detail });
   });
   const sentCount = invitations.length - lines.length;
-  return { lines, facts: [{ label: "Invitations sent", value: formatCount(sentCount) }] };
+  const sentFact = { label: "Invitations sent", value: formatCount(sentCount) };
+  return { lines, facts: invitations.length > 0 ? [sentFact] : [] };
 }
 
 export function createPeopleJob(

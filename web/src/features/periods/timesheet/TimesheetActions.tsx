@@ -71,7 +71,7 @@ export function TimesheetActions({ person, timesheet }: TimesheetActionsProps): 
       action,
       comment,
     });
-    toast.success(`Timesheet ${TIMESHEET_EVENT_LABELS[action].toLowerCase()}`);
+    toast.success(`Timesheet ${TIMESHEET_EVENT_LABELS[action].toLowerCase()}`, { id: seen.id });
   }
 
   return (

@@ -44,9 +44,9 @@ export function TimesheetContent({
   const { figures } = payrollRow;
   const hundredthsByLabel = {
     Worked: figures.workedHundredths,
-    Expected: figures.expectedHundredths,
     Leave: sumHundredths(figures.leave),
     Holiday: figures.holidayHundredths,
+    Expected: figures.expectedHundredths,
   };
 
   return (
