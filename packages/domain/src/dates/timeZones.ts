@@ -26,14 +26,35 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-/** Returns the zone's offset from UTC at `instant`, in milliseconds. */
-function getUtcOffset(instant: number, timeZone: string): number {
+function computeUtcOffset(instant: number, timeZone: string): number {
   // Parses format(), because formatToParts() differs between Hermes on iOS and on Android.
   const numbers = getFormatter(timeZone).format(instant).split(/\D+/).map(Number);
   const [month = NaN, day, year = NaN, hour = NaN, minute, second] = numbers;
   // Some engines print the first hour of the day as 24.
   const wallClock = Date.UTC(year, month - 1, day, hour % 24, minute, second);
   return wallClock - Math.floor(instant / 1000) * 1000;
+}
+
+const dayStartOffsets = new Map<string, number>();
+
+function getDayStartOffset(dayNumber: number, timeZone: string): number {
+  const key = `${dayNumber} ${timeZone}`;
+  let offset = dayStartOffsets.get(key);
+  if (offset === undefined) {
+    offset = computeUtcOffset(dayNumber * MILLISECONDS_PER_DAY, timeZone);
+    dayStartOffsets.set(key, offset);
+  }
+  return offset;
+}
+
+/** Returns the zone's offset from UTC at `instant`, in milliseconds. */
+function getUtcOffset(instant: number, timeZone: string): number {
+  const dayNumber = Math.floor(instant / MILLISECONDS_PER_DAY);
+  const startOffset = getDayStartOffset(dayNumber, timeZone);
+  // Intl is slow, so only a UTC day on which the clocks change is computed for each instant.
+  return startOffset === getDayStartOffset(dayNumber + 1, timeZone)
+    ? startOffset
+    : computeUtcOffset(instant, timeZone);
 }
 
 function formatWallClock(instant: number, timeZone: string): string {
