@@ -1,5 +1,8 @@
 import { connectToFirebase } from "@hourtide/client";
+import { createOfficeConnection } from "@hourtide/client/office";
 import { browserLocalPersistence } from "firebase/auth";
 import { startApp } from "./src/startApp";
 
-startApp(() => connectToFirebase(import.meta.env, browserLocalPersistence, "VITE_"));
+startApp(() =>
+  createOfficeConnection(connectToFirebase(import.meta.env, browserLocalPersistence, "VITE_")),
+);

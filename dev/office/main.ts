@@ -1,4 +1,10 @@
 import { startApp } from "../../web/src/startApp";
 import { connectBrowserToEmulators } from "../connectBrowserToEmulators";
+import { connectOfficeToEmulators } from "../connectOfficeToEmulators";
 
-startApp(connectBrowserToEmulators);
+startApp(() =>
+  connectOfficeToEmulators(
+    connectBrowserToEmulators(),
+    Number(import.meta.env.VITE_FIRESTORE_PORT),
+  ),
+);

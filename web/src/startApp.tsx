@@ -1,5 +1,5 @@
 import "@fontsource-variable/figtree/index.css";
-import { createClient, type FirebaseConnection } from "@hourtide/client";
+import { createOfficeClient, type OfficeConnection } from "@hourtide/client/office";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StrictMode, type ReactElement } from "react";
 import { createRoot } from "react-dom/client";
@@ -13,8 +13,8 @@ import { createQueryClient } from "./store/createQueryClient";
 import "./styles.css";
 import { Toaster } from "./ui/Toaster";
 
-function createApp(connection: FirebaseConnection): ReactElement {
-  const client = createClient(connection);
+function createApp(connection: OfficeConnection): ReactElement {
+  const client = createOfficeClient(connection);
   return (
     <StrictMode>
       <ClientContext value={client}>
@@ -28,7 +28,7 @@ function createApp(connection: FirebaseConnection): ReactElement {
 }
 
 /** Draws the back office into #root, or the message of the error that `connect` throws. */
-export function startApp(connect: () => FirebaseConnection): void {
+export function startApp(connect: () => OfficeConnection): void {
   const container = document.getElementById("root");
   if (!container) throw new Error("index.html has no #root element.");
   const root = createRoot(container, { onCaughtError: logUnexpectedError });

@@ -4,7 +4,6 @@ export * from "./connection";
 export * from "./reads/companyReads";
 export { fetchRecord } from "./reads/documents";
 export * from "./reads/fetchAllPages";
-export * from "./reads/refreshCollection";
 export * from "./reads/teamReads";
 export type { SignInRefusal } from "./session/memberships";
 export type { Session, SessionState } from "./session/session";

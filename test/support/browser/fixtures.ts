@@ -14,7 +14,8 @@ import { APP_OPTIONS } from "./appOptions";
 import { signIn } from "./signIn";
 
 /** What Chromium and the Firestore SDK log while the backend is unreachable. */
-export const NETWORK_ERRORS = /net::ERR_|Could not reach Cloud Firestore backend/;
+export const NETWORK_ERRORS =
+  /net::ERR_|Could not reach Cloud Firestore backend|HTTP error has no status/;
 /** What Chromium logs for a refused callable or sign-in. */
 export const REFUSAL_ERRORS = /the server responded with a status of 4\d\d/;
 

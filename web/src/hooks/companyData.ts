@@ -1,9 +1,10 @@
+import { fetchCompany, type Client } from "@hourtide/client";
 import {
-  fetchCompany,
   refreshCollection,
-  type Client,
+  type CollectionSnapshot,
+  type OfficeClient,
   type SmallCollectionName,
-} from "@hourtide/client";
+} from "@hourtide/client/office";
 import {
   getDateInZone,
   indexById,
@@ -41,19 +42,14 @@ function createCompanyOptions(client: Client, companyId: string): UseSuspenseQue
 }
 
 function createCollectionOptions<Name extends SmallCollectionName>(
-  client: Client,
+  client: OfficeClient,
   companyId: string,
   collectionName: Name,
-): UseSuspenseQueryOptions<CollectionRecords[Name][]> {
+): UseSuspenseQueryOptions<CollectionSnapshot<Name>> {
   return {
     queryKey: [companyId, "setup", collectionName],
     queryFn: ({ client: queryClient, queryKey }) =>
-      refreshCollection(
-        client,
-        companyId,
-        collectionName,
-        queryClient.getQueryData(queryKey) ?? [],
-      ),
+      refreshCollection(client, companyId, collectionName, queryClient.getQueryData(queryKey)),
     gcTime: SETUP_CACHE_MILLISECONDS,
   };
 }
@@ -73,7 +69,8 @@ export function useRecords<Name extends SmallCollectionName>(
   collectionName: Name,
 ): readonly CollectionRecords[Name][] {
   const { companyId } = useMembership();
-  return useSuspenseQuery(createCollectionOptions(useClient(), companyId, collectionName)).data;
+  return useSuspenseQuery(createCollectionOptions(useClient(), companyId, collectionName)).data
+    .records;
 }
 
 export function useRecordsById<Name extends SmallCollectionName>(
@@ -93,19 +90,21 @@ export function usePreload(...collectionNames: SmallCollectionName[]): void {
   });
 }
 
-/** A query of the open company's activity. It does not suspend. */
+/**
+ * A query of the open company's activity. It does not suspend. Staff change this data from their
+ * phones, so by default each visit to a page reads it again.
+ */
 export function useActivityQuery<Data>(
   key: readonly unknown[],
   fetchData: (client: Client, companyId: string, signal: AbortSignal) => Promise<Data>,
-  isEnabled = true,
+  { isEnabled = true, staleTime = 0 } = {},
 ): UseQueryResult<Data> {
   const client = useClient();
   const { companyId } = useMembership();
   return useQuery({
     queryKey: [companyId, "activity", ...key],
     queryFn: ({ signal }) => fetchData(client, companyId, signal),
-    // Staff change this data from their phones, so each visit to a page reads it again.
-    staleTime: 0,
+    staleTime,
     enabled: isEnabled,
   });
 }

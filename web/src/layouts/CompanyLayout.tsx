@@ -1,6 +1,7 @@
 import type { Membership } from "@hourtide/domain";
 import { useEffect, useRef, type ReactElement } from "react";
 import { Outlet, ScrollRestoration, useLocation } from "react-router";
+import { usePreload } from "../hooks/companyData";
 import { useMembership } from "../hooks/useMembership";
 import { usePreferencesStore } from "../store/preferencesStore";
 import { Button } from "../ui/Button";
@@ -12,6 +13,8 @@ import { UserMenu } from "./UserMenu";
 
 /** `memberships` are those in which the user is an administrator. */
 export function CompanyLayout({ memberships }: { memberships: Membership[] }): ReactElement {
+  // Starts reading the company, on whose time zone most pages' first request depends.
+  usePreload();
   const { companyId } = useMembership();
   const { pathname } = useLocation();
   const mainRef = useRef<HTMLElement>(null);

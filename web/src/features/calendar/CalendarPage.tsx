@@ -1,4 +1,5 @@
-import type { Membership } from "@hourtide/domain";
+import type { DateRange, Membership, ReportLeave } from "@hourtide/domain";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { clsx } from "clsx";
 import { SearchX } from "lucide-react";
 import { useDeferredValue, useState, type ReactElement } from "react";
@@ -6,6 +7,7 @@ import { usePreload } from "../../hooks/companyData";
 import { EmptyState } from "../../ui/EmptyState";
 import { Select } from "../../ui/forms/Select";
 import { Page } from "../../ui/Page";
+import { QueryBoundary } from "../../ui/QueryBoundary";
 import { QueryView } from "../../ui/QueryView";
 import { SearchInput } from "../../ui/SearchInput";
 import { useSearch } from "../../ui/useSearch";
@@ -50,10 +52,13 @@ function Legend(): ReactElement {
   );
 }
 
-export function CalendarPage(): ReactElement {
+interface CalendarContentProps {
+  month: DateRange;
+  query: UseQueryResult<ReportLeave[]>;
+}
+
+function CalendarContent({ month, query }: CalendarContentProps): ReactElement {
   usePreload("memberships", "leaveTypes", "companyHolidays");
-  const [month, selectMonth] = useSelectedMonth();
-  const query = useLeaveQuery(month);
   const [filter, setFilter] = useState(EVERYONE_FILTER);
   const [searchText, setSearchText] = useState("");
   const [openRow, setOpenRow] = useState<LeaveRow | null>(null);
@@ -61,11 +66,7 @@ export function CalendarPage(): ReactElement {
   const matchingPeople = useSearch(people, getSearchText, useDeferredValue(searchText));
 
   return (
-    <Page
-      title="Calendar"
-      description="Who is away, across the whole company."
-      actions={<MonthStepper month={month} onChange={selectMonth} />}
-    >
+    <>
       <div className="flex flex-col gap-3">
         <div className="flex flex-wrap items-center gap-2 max-sm:*:grow">
           <SearchInput label="Search people" value={searchText} onChange={setSearchText} />
@@ -102,6 +103,23 @@ export function CalendarPage(): ReactElement {
         </QueryView>
       </div>
       {openRow && <LeaveDialog row={openRow} onClose={() => setOpenRow(null)} />}
+    </>
+  );
+}
+
+export function CalendarPage(): ReactElement {
+  const [month, selectMonth] = useSelectedMonth();
+  const query = useLeaveQuery(month);
+  return (
+    <Page
+      title="Calendar"
+      description="Who is away, across the whole company."
+      actions={<MonthStepper month={month} onChange={selectMonth} />}
+    >
+      {/* The boundary lets `query` start while the people are still loading. */}
+      <QueryBoundary>
+        <CalendarContent month={month} query={query} />
+      </QueryBoundary>
     </Page>
   );
 }

@@ -6,16 +6,21 @@ import { Banner } from "../../ui/Banner";
 import { LockDifferences } from "../reports/LockDifferences";
 
 const LOOKBACK_MONTH_COUNT = 2;
+/** The check reads every timesheet of those months, so it does not run at each visit or tab focus. */
+const RECHECK_MILLISECONDS = 15 * 60_000;
 
 /** Leave that is decided or cancelled on a phone can change a period that was already paid. */
 export function RecentLockChanges(): ReactElement {
   const today = useToday();
   const range = { startDate: addMonths(today, -LOOKBACK_MONTH_COUNT), endDate: today };
-  const query = useActivityQuery(["lockChanges", today], (client, companyId, signal) =>
-    fetchAllPages(
-      (cursor) => client.callOperation("listLockChanges", { companyId, range, cursor }),
-      signal,
-    ),
+  const query = useActivityQuery(
+    ["lockChanges", today],
+    (client, companyId, signal) =>
+      fetchAllPages(
+        (cursor) => client.callOperation("listLockChanges", { companyId, range, cursor }),
+        signal,
+      ),
+    { staleTime: RECHECK_MILLISECONDS },
   );
   if (query.isLoadingError)
     return (

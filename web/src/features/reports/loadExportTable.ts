@@ -1,4 +1,5 @@
-import { fetchAllPages, fetchCollection, type Client } from "@hourtide/client";
+import { fetchAllPages } from "@hourtide/client";
+import { fetchCollection, type OfficeClient } from "@hourtide/client/office";
 import type { DateRange, ExportKind } from "@hourtide/domain";
 import {
   buildBalancesTable,
@@ -9,7 +10,7 @@ import {
 import { fetchBalances } from "../balances/fetchBalances";
 import { fetchPayroll } from "./reportQueries";
 
-type TableLoader = (client: Client, companyId: string, range: DateRange) => Promise<Table>;
+type TableLoader = (client: OfficeClient, companyId: string, range: DateRange) => Promise<Table>;
 
 // Names are read after the rows, so that every id in a row has one.
 const TABLE_LOADERS: Record<ExportKind, TableLoader> = {
@@ -41,7 +42,7 @@ const TABLE_LOADERS: Record<ExportKind, TableLoader> = {
 /** Reads from the server and never from the page's cache, because people are paid from the file. */
 export function loadExportTable(
   kind: ExportKind,
-  client: Client,
+  client: OfficeClient,
   companyId: string,
   range: DateRange,
 ): Promise<Table> {

@@ -30,6 +30,6 @@ export function useHoursQuery(range: DateRange, isEnabled = true): UseQueryResul
         (cursor) => client.callOperation("listHours", { companyId, range, cursor }),
         signal,
       ),
-    isEnabled,
+    { isEnabled },
   );
 }

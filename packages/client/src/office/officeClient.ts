@@ -1,0 +1,19 @@
+import { getFirestore, type Firestore } from "firebase/firestore/lite";
+import { createClient, type Client } from "../client";
+import type { FirebaseConnection } from "../connection";
+
+interface LiteAccess {
+  /** Firestore Lite reads a collection in one request, with no local cache to index it in. */
+  liteFirestore: Firestore;
+}
+
+export type OfficeConnection = FirebaseConnection & LiteAccess;
+export type OfficeClient = Client & LiteAccess;
+
+export function createOfficeConnection(connection: FirebaseConnection): OfficeConnection {
+  return { ...connection, liteFirestore: getFirestore(connection.auth.app) };
+}
+
+export function createOfficeClient(connection: OfficeConnection): OfficeClient {
+  return { ...createClient(connection), liteFirestore: connection.liteFirestore };
+}
