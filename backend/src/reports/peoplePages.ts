@@ -7,7 +7,7 @@ import {
 } from "@hourtide/domain";
 import type { CompanyReader } from "../platform/companyStore";
 
-const MAX_PEOPLE_PER_PAGE = 390;
+const MAX_PEOPLE_PER_PAGE = 1000;
 /** Well below the 10 MB that a callable may reply with. */
 const MAX_PAGE_BYTES = 4_000_000;
 
