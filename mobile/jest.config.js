@@ -24,7 +24,10 @@ function defineProject(platform) {
     globalTeardown: "<rootDir>/test/node/globalTeardown.js",
     testEnvironment: "<rootDir>/test/node/EmulatorEnvironment.js",
     setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/flash-list/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/test/support/mockNativeModules.js"],
+    setupFilesAfterEnv: [
+      "<rootDir>/test/support/installRuntimeGlobals.js",
+      "<rootDir>/test/support/mockNativeModules.js",
+    ],
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
       `node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,

@@ -32,7 +32,8 @@ export function connectToFirebase(
   const app = initializeApp({ apiKey, projectId });
   return {
     auth: initializeAuth(app, { persistence }),
-    functions: getFunctions(app, region),
+    // The SDK recognises a region by `new URL(region)` throwing, which React Native's never does.
+    functions: getFunctions(app, `https://${region}-${projectId}.cloudfunctions.net`),
     createFirestore: () => getFirestore(app),
   };
 }
