@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsLargeText } from "./largeText";
 import { Row } from "./Stack";
 import { Text } from "./Text";
 import type { ContentColor } from "./theme";
@@ -12,13 +13,13 @@ interface Figure {
   marker?: ReactNode;
 }
 
-/** Labelled figures in equal columns, lighter than `StatTile`s. Wraps at large text sizes. */
+/** Labelled figures in equal columns, lighter than `StatTile`s. Large text gets two columns. */
 export function FigureRow({ figures }: { figures: readonly Figure[] }): ReactNode {
-  const minWidth = `${Math.floor(90 / figures.length)}%` as const;
+  const style = useIsLargeText() ? styles.halfWidth : styles.equalWidth;
   return (
     <Row wrap gap="xs">
       {figures.map(({ label, value, color, marker }) => (
-        <View key={label} style={[styles.figure, { minWidth }]}>
+        <View key={label} style={style}>
           <Row gap="xs">
             {marker}
             <Text variant="caption" color="muted">
@@ -34,4 +35,4 @@ export function FigureRow({ figures }: { figures: readonly Figure[] }): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1 } });
+const styles = StyleSheet.create({ equalWidth: { flex: 1 }, halfWidth: { minWidth: "48%" } });

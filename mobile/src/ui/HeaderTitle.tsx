@@ -2,8 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "./Text";
 
-/** Headers do not scroll, so their text stays on one line and scales less than body text. */
-const HEADER_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+/** Text that does not scroll scales less than body text, to leave room for the content. */
+export const MAX_PINNED_FONT_SCALE = 1.4;
+
+const HEADER_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE };
 
 export function HeaderTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
   return (

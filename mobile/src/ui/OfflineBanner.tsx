@@ -3,6 +3,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useIsOnline } from "../store";
+import { MAX_PINNED_FONT_SCALE } from "./HeaderTitle";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { createStyles } from "./theme";
@@ -14,7 +15,12 @@ export function OfflineBanner(): ReactNode {
   return (
     <View aria-live="polite" style={styles.banner}>
       <Icon icon={CloudOff} size="sm" color="neutral" />
-      <Text variant="label" color="neutral" style={styles.message}>
+      <Text
+        variant="label"
+        color="neutral"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={styles.message}
+      >
         You're offline. Hours still save.
       </Text>
     </View>

@@ -10,7 +10,7 @@ export function Pill({ label, tone = "neutral" }: { label: string; tone?: Tone }
   return (
     <View style={[styles.pill, { backgroundColor: fill }]}>
       <View style={[styles.dot, { backgroundColor: solid }]} />
-      <Text variant="label" color={tone} numberOfLines={1} style={styles.label}>
+      <Text variant="label" color={tone} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 10,
     paddingVertical: 3,
-    borderRadius: radii.full,
+    borderRadius: radii.card,
   },
   dot: { width: 6, height: 6, borderRadius: radii.full },
   label: { flexShrink: 1 },

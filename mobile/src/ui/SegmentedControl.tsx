@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useDevice } from "../device/deviceContext";
 import type { ChoiceProps } from "./choices";
+import { useIsLargeText } from "./largeText";
 import { TAB_ROLE } from "./tabRole";
 import { Text } from "./Text";
 import { createStyles } from "./theme";
@@ -23,6 +24,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const { playHaptic } = useDevice();
+  const isLargeText = useIsLargeText();
   const isTabList = segmentRole === "tab";
   return (
     <View role={isTabList ? "tablist" : "radiogroup"} aria-label={label} style={styles.track}>
@@ -40,6 +42,7 @@ export function SegmentedControl<Value extends string>({
             }}
             style={({ pressed }) => [
               styles.segment,
+              isLargeText ? styles.contentWidth : styles.equalWidth,
               isSelected && styles.selected,
               pressed && styles.pressed,
             ]}
@@ -57,12 +60,14 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles(({ colors, shadows }) => ({
   track: {
     flexDirection: "row",
+    flexWrap: "wrap",
     padding: spacing.xxs,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1 },
   segment: {
-    flex: 1,
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: "center",
     padding: spacing.xs,

@@ -1,5 +1,6 @@
 import { formatDays, formatLeaveYear, getErrorMessage } from "@hourtide/domain";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { useIsOnline, useMembership } from "../../store";
 import {
   Banner,
@@ -130,7 +131,7 @@ function DayCount({ days, balances }: LeavePreview): ReactNode {
   return (
     <Row wrap spaceBetween gap="xs" aria-live="polite">
       <Text variant="subheading">{formatDays(days)}</Text>
-      <Stack gap="xxs">
+      <Stack gap="xxs" style={styles.balances}>
         {balances.map(({ left, leaveYear }) => (
           <Text
             key={leaveYear.startDate}
@@ -145,3 +146,5 @@ function DayCount({ days, balances }: LeavePreview): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ balances: { maxWidth: "100%" } });

@@ -94,6 +94,7 @@ export function TimeOffScreen({ route }: ScreenProps<"TimeOff" | "MyTimeOff">): 
             label="Holidays"
             icon={CalendarDays}
             variant="outline"
+            fill
             onPress={() => navigation.navigate("Holidays")}
           />
         </Row>

@@ -1,5 +1,6 @@
 import { getNotificationPath, type AppNotification } from "@hourtide/domain";
 import Bell from "lucide-react-native/icons/bell";
+import CheckCheck from "lucide-react-native/icons/check-check";
 import type { ReactNode } from "react";
 import { openLink } from "../../navigation/linkStore";
 import { LINK_PREFIX } from "../../navigation/parseLink";
@@ -11,7 +12,14 @@ import {
   useNotifications,
   useToday,
 } from "../../store";
-import { Button, EmptyState, ListScreen, showErrorToast } from "../../ui";
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  ListScreen,
+  showErrorToast,
+  useIsLargeText,
+} from "../../ui";
 import { DownloadPlaceholder } from "../entries/DownloadPlaceholder";
 import { NotificationCard } from "./NotificationCard";
 
@@ -19,12 +27,18 @@ export function NotificationsScreen(): ReactNode {
   const notifications = useNotifications();
   const isDownloaded = useIsDownloaded();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const activeCompanyId = useMembership().companyId;
   const otherMemberships = useMemberships()?.filter(
     ({ companyId }) => companyId !== activeCompanyId,
   );
   const { markNotificationsRead } = useActions();
   const unreadNotifications = notifications.filter(({ read }) => !read);
+
+  const markAllAction = {
+    label: "Mark all read",
+    onPress: () => markNotificationsRead(unreadNotifications).catch(showErrorToast),
+  };
 
   function openNotification(notification: AppNotification): void {
     if (!notification.read) markNotificationsRead([notification]).catch(showErrorToast);
@@ -35,14 +49,12 @@ export function NotificationsScreen(): ReactNode {
     <ListScreen
       title="Notifications"
       headerAction={
-        unreadNotifications.length > 0 && (
-          <Button
-            label="Mark all read"
-            variant="text"
-            compact
-            onPress={() => markNotificationsRead(unreadNotifications).catch(showErrorToast)}
-          />
-        )
+        unreadNotifications.length > 0 &&
+        (isLargeText ? (
+          <IconButton {...markAllAction} icon={CheckCheck} color="primary" />
+        ) : (
+          <Button {...markAllAction} variant="text" compact />
+        ))
       }
       data={notifications}
       keyExtractor={({ companyId, id }) => `${companyId}/${id}`}

@@ -56,19 +56,10 @@ function ResultRow({ result }: { result: ApprovalResult }): ReactNode {
       leading={<Icon icon={refusal ? CircleAlert : CircleCheck} size="lg" color={tone} />}
       title={ownerName}
       subtitle={`${dates} · ${formatHours(timesheet.totalHundredths)}`}
-      trailing={
-        !refusal && (
-          <Text variant="label" color={tone}>
-            Approved
-          </Text>
-        )
-      }
     >
-      {refusal && (
-        <Text variant="label" color={tone}>
-          {REFUSAL_MESSAGES[refusal]}
-        </Text>
-      )}
+      <Text variant="label" color={tone}>
+        {refusal ? REFUSAL_MESSAGES[refusal] : "Approved"}
+      </Text>
     </ListRow>
   );
 }

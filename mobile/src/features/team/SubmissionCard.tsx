@@ -2,7 +2,7 @@ import { spacing } from "@hourtide/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
-import { Card, Checkbox, ListRow, Text } from "../../ui";
+import { Avatar, Card, Checkbox, ListRow, Text } from "../../ui";
 import { formatHours } from "../entries/formatWorkedTime";
 import type { Submission } from "./useTimesheetQueue";
 
@@ -45,7 +45,7 @@ export function SubmissionCard({
         aria-label={`${ownerName}, ${periodLabel}, ${hours}, ${comparison}`}
         title={ownerName}
         value={hours}
-        chevron
+        leading={<Avatar name={ownerName} size="sm" />}
         style={styles.row}
         onPress={() => navigation.navigate("TimesheetDetail", { timesheetId })}
       >
@@ -59,5 +59,5 @@ export function SubmissionCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", paddingLeft: 6 },
-  row: { flex: 1, gap: spacing.xs, paddingLeft: spacing.xs, paddingRight: spacing.ms },
+  row: { flex: 1, gap: spacing.sm, paddingLeft: 0 },
 });

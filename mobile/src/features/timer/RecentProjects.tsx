@@ -2,45 +2,63 @@ import type { Project } from "@hourtide/domain";
 import { radii, spacing } from "@hourtide/tokens";
 import Play from "lucide-react-native/icons/play";
 import { memo, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useDevice } from "../../device/deviceContext";
 import { useTimer } from "../../store";
-import { Card, Icon, Section, Text } from "../../ui";
+import { Card, Icon, Section, Stack, Text, useIsLargeText } from "../../ui";
 import { useProjectNames, useRecentProjects } from "../entries/projectHooks";
 import { useProjectColor } from "../entries/useProjectColor";
 
 interface RecentProjectsProps {
+  /** Lists the tiles at full width, instead of on one line that scrolls. */
+  stacked?: boolean;
   onStart: (projectId: string) => void;
 }
 
-/** A line of tiles, each of which starts the timer on its project. */
-export function RecentProjects({ onStart }: RecentProjectsProps): ReactNode {
+/** Tiles, each of which starts the timer on its project. */
+export function RecentProjects({ stacked, onStart }: RecentProjectsProps): ReactNode {
+  const inlineWidth = useIsLargeText() ? styles.largeTextWidth : styles.inlineWidth;
   const timer = useTimer();
   const projects = useRecentProjects().filter(({ id }) => id !== timer?.projectId);
   if (projects.length === 0) return null;
+  const tiles = projects.map((project) => (
+    <ProjectTile
+      key={project.id}
+      project={project}
+      style={!stacked && inlineWidth}
+      onStart={onStart}
+    />
+  ));
   return (
     <Section title={timer ? "Switch to" : "Recent projects"}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.tiles}
-      >
-        {projects.map((project) => (
-          <ProjectTile key={project.id} project={project} onStart={onStart} />
-        ))}
-      </ScrollView>
+      {stacked ? (
+        <Stack>{tiles}</Stack>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.tiles}
+        >
+          {tiles}
+        </ScrollView>
+      )}
     </Section>
   );
 }
 
-function ProjectTile({ project, onStart }: RecentProjectsProps & { project: Project }): ReactNode {
+interface ProjectTileProps extends Pick<RecentProjectsProps, "onStart"> {
+  project: Project;
+  style: StyleProp<ViewStyle>;
+}
+
+function ProjectTile({ project, style, onStart }: ProjectTileProps): ReactNode {
   const { playHaptic } = useDevice();
   const { accountName = "" } = useProjectNames(project.id);
   return (
     <Card
       aria-label={`Start ${project.name}, ${accountName}`}
-      style={styles.tile}
+      style={[styles.tile, style]}
       onPress={() => {
         playHaptic("press");
         onStart(project.id);
@@ -81,8 +99,9 @@ const TileContent = memo(function TileContent({
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.md },
   tiles: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  inlineWidth: { maxWidth: 220 },
+  largeTextWidth: { maxWidth: 280 },
   tile: {
-    maxWidth: 220,
     flexDirection: "row",
     alignItems: "center",
     gap: 10,

@@ -47,7 +47,11 @@ export function TimerScreen(): ReactNode {
       }
     >
       {day ? <DayProgressRing day={day} timer={timer} /> : <DownloadPlaceholder />}
-      {timer ? <TimerDetails timer={timer} /> : <RecentProjects onStart={controls.startTimer} />}
+      {timer ? (
+        <TimerDetails timer={timer} />
+      ) : (
+        <RecentProjects stacked onStart={controls.startTimer} />
+      )}
       {day && !timer && !hasProjects && <NoProjectsBanner />}
       {controls.sheets}
     </Screen>

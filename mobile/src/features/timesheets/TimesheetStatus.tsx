@@ -4,13 +4,14 @@ import History from "lucide-react-native/icons/history";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
-import { Button, Row, Stack, StatusPill } from "../../ui";
+import { Button, Row, Stack, StatusPill, useIsLargeText } from "../../ui";
 
 /** The status, and the way to the events that led to it. */
 export function TimesheetStatus({ timesheet }: { timesheet: Timesheet }): ReactNode {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   return (
-    <Stack gap="xs" style={styles.container}>
+    <Stack gap="xs" style={isLargeText ? styles.row : styles.column}>
       <Row role="group" aria-label="Status">
         <StatusPill status={timesheet.status} />
       </Row>
@@ -27,6 +28,13 @@ export function TimesheetStatus({ timesheet }: { timesheet: Timesheet }): ReactN
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: "flex-end" },
+  column: { alignItems: "flex-end" },
+  row: {
+    width: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
   history: { paddingHorizontal: spacing.xs },
 });

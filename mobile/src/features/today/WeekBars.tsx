@@ -9,7 +9,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { useToday } from "../../store";
-import { createStyles, Text } from "../../ui";
+import { createStyles, Text, useIsLargeText } from "../../ui";
 import { formatHours } from "../entries/formatWorkedTime";
 
 /** The week at a glance. It opens the weekly report. */
@@ -17,6 +17,7 @@ export function WeekBars({ days }: { days: readonly DaySummary[] }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const maxHundredths = Math.max(
     1,
     ...days.flatMap((day) => [day.workedHundredths, day.expectedHundredths]),
@@ -28,7 +29,11 @@ export function WeekBars({ days }: { days: readonly DaySummary[] }): ReactNode {
       aria-label={totalText}
       accessibilityHint="Opens the weekly report"
       onPress={() => navigation.navigate("Reports")}
-      style={({ pressed }) => [styles.week, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.week,
+        isLargeText ? styles.fullWidth : styles.besideTotal,
+        pressed && styles.pressed,
+      ]}
     >
       <Text variant="micro" color="muted" centered tabular maxFontSizeMultiplier={1.2}>
         {totalText}
@@ -60,7 +65,9 @@ export function WeekBars({ days }: { days: readonly DaySummary[] }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  week: { flexGrow: 1, minWidth: 105, maxWidth: 154, gap: 6, paddingTop: spacing.xxs },
+  besideTotal: { flexGrow: 1, minWidth: 105, maxWidth: 154 },
+  fullWidth: { width: "100%" },
+  week: { gap: 6, paddingTop: spacing.xxs },
   days: { flexDirection: "row" },
   day: { flex: 1, alignItems: "center", gap: spacing.xs },
   track: {
