@@ -1,11 +1,9 @@
 import {
   auditEventSchema,
-  collectionSchemas,
   companySchema,
   RefusalError,
   type AuditCategory,
   type AuditEvent,
-  type CollectionRecords,
   type Company,
 } from "@hourtide/domain";
 import {
@@ -18,22 +16,17 @@ import {
   type QueryDocumentSnapshot,
 } from "firebase/firestore";
 import type { Client } from "../client";
-import { BULK_TIMEOUT_MILLISECONDS, runRequest } from "../runRequest";
-import {
-  fetchDocument,
-  fetchQuery,
-  getCollection,
-  getCompanyReference,
-  parseDocuments,
-} from "./documents";
+import { runRequest } from "../runRequest";
+import { fetchDocument, getCollection, getCompanyReference, parseDocuments } from "./documents";
 
-const AUDIT_PAGE_SIZE = 50;
+/** A page holds the events before this document or instant. */
+export type AuditCursor = QueryDocumentSnapshot | number;
 
-/** The collections that are small enough to read whole. */
-export type SmallCollectionName =
-  "memberships" | "accounts" | "projects" | "periods" | "leaveTypes" | "companyHolidays";
-
-export type AuditCursor = QueryDocumentSnapshot;
+interface AuditPageRequest {
+  category: AuditCategory | null;
+  cursor: AuditCursor | null;
+  pageSize: number;
+}
 
 export interface AuditPage {
   events: AuditEvent[];
@@ -47,23 +40,11 @@ export async function fetchCompany(client: Client, companyId: string): Promise<C
   return company;
 }
 
-export function fetchCollection<Name extends SmallCollectionName>(
-  client: Client,
-  companyId: string,
-  collectionName: Name,
-): Promise<CollectionRecords[Name][]> {
-  return fetchQuery(
-    collectionSchemas[collectionName],
-    getCollection(client, companyId, collectionName),
-    BULK_TIMEOUT_MILLISECONDS,
-  );
-}
-
 /** Newest first. A null `category` reads every category, and a null `cursor` the first page. */
 export function fetchAuditPage(
   client: Client,
   companyId: string,
-  { category, cursor }: { category: AuditCategory | null; cursor: AuditCursor | null },
+  { category, cursor, pageSize }: AuditPageRequest,
 ): Promise<AuditPage> {
   const events = category
     ? query(
@@ -73,12 +54,12 @@ export function fetchAuditPage(
       )
     : query(getCollection(client, companyId, "auditEvents"), orderBy("at", "desc"));
   // One extra document shows whether another page follows.
-  const page = query(events, ...(cursor ? [startAfter(cursor)] : []), limit(AUDIT_PAGE_SIZE + 1));
+  const page = query(events, ...(cursor === null ? [] : [startAfter(cursor)]), limit(pageSize + 1));
   return runRequest(async () => {
     const { docs } = await getDocsFromServer(page);
     return {
-      events: parseDocuments(auditEventSchema, docs.slice(0, AUDIT_PAGE_SIZE)),
-      nextCursor: docs.length > AUDIT_PAGE_SIZE ? (docs[AUDIT_PAGE_SIZE - 1] ?? null) : null,
+      events: parseDocuments(auditEventSchema, docs.slice(0, pageSize)),
+      nextCursor: docs.length > pageSize ? (docs[pageSize - 1] ?? null) : null,
     };
   });
 }
