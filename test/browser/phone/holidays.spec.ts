@@ -110,6 +110,7 @@ test("a holiday refused by a company that the user has left is listed until it i
   await openFromMore(page, "Holidays");
   await expect(page.getByRole("heading", { name: "Not saved" })).toBeVisible();
   await expect(getVisibleText(page, "Birthday")).toBeVisible();
+  await expect(getVisibleText(page, "You no longer have access to Northwind.")).toBeVisible();
 
   await getButton(page, "Discard change").click();
   await expect(getVisibleText(page, "Birthday")).toBeHidden();

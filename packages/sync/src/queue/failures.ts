@@ -23,8 +23,15 @@ export function selectHasAllPeriods(state: SyncState, companyId: string): boolea
 }
 
 export function createMembershipFailure(state: SyncState, companyId: string): Failure {
-  const causeVersion = selectMembership(state, companyId)?.changedAt ?? 0;
-  return createFailure("membership-ended", { causeVersion });
+  const membership = selectMembership(state, companyId);
+  return createFailure(
+    "membership-ended",
+    membership && {
+      causeVersion: membership.changedAt,
+      // The item is shown inside the user's other companies.
+      message: `You no longer have access to ${membership.companyName}.`,
+    },
+  );
 }
 
 export function getMembershipFailure(state: SyncState, companyId: string): Failure | null {
