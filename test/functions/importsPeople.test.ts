@@ -79,6 +79,23 @@ test("a deactivated person is not reactivated", async () => {
   expect(listActions(await importPeople({ email: company.employee.email }))).toEqual(["refuse"]);
 });
 
+test("an employee number is refused if a member outside the file has it", async () => {
+  await company.updateRecord("memberships", company.colleague.id, { employeeNumber: "N1" });
+
+  expect(await importPeople({ ...nina, employeeNumber: "N1" })).toMatchObject([
+    { action: "refuse", field: "employeeNumber" },
+  ]);
+});
+
+test("a change of supervisor names the previous one, who is not in the file", async () => {
+  const [outcome] = await importPeople(
+    { email: company.employee.email, supervisorEmail: omar.email },
+    omar,
+  );
+
+  expect(outcome.detail).toMatch(/^Supervisor: Simon Stone .* → Omar Osei/);
+});
+
 test("the first of two rows gets an employee number", async () => {
   const outcomes = await importPeople(
     { ...nina, employeeNumber: "N1" },

@@ -18,6 +18,7 @@ import { createMembership } from "../people/createMembership";
 import { parseSnapshot, runCompanyTransaction, type CompanyReader } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 import { MAX_IN_FILTER_VALUES } from "../platform/queryLimits";
+import { loadRelatedMembers } from "./loadRelatedMembers";
 
 async function findUsersByEmail(
   transaction: Transaction,
@@ -59,7 +60,7 @@ export function importPeople(
   return runCompanyTransaction(companyId, async (store) => {
     const [company, members, leaveTypes, holidays] = await Promise.all([
       store.getCompany(),
-      store.list("memberships"),
+      loadRelatedMembers(store, rows),
       store.list("leaveTypes"),
       store.list("companyHolidays"),
     ]);
