@@ -100,9 +100,10 @@ test("audit pages of one category skip no event when times are equal", async () 
     changes: [],
   }));
   await writeRecords(admin.firestore, company.id, "auditEvents", events);
-  const first = await fetchAuditPage(client, company.id, { category: "people", cursor: null });
+  const request = { category: "people", pageSize: 50 } as const;
+  const first = await fetchAuditPage(client, company.id, { ...request, cursor: null });
   const cursor = first.nextCursor;
-  const second = await fetchAuditPage(client, company.id, { category: "people", cursor });
+  const second = await fetchAuditPage(client, company.id, { ...request, cursor });
   expect(first.events[0].id).toBe("event-7");
   expect(new Set([...first.events, ...second.events].map(({ id }) => id)).size).toBe(55);
   expect(second.nextCursor).toBeNull();

@@ -1,11 +1,12 @@
+import { getInstantInZone } from "@hourtide/domain";
 import { admin, callOperation, expect, test } from "../../support/browser";
 import { getBodyRows, getButton, getField, getRow, openDialog, openPage } from "./pageActions";
 
 /** Adds events whose times follow their order in `fieldsList`. */
 async function addAuditEvents(company, fieldsList) {
-  const batch = admin.firestore.batch();
+  const writer = admin.firestore.bulkWriter();
   fieldsList.forEach((fields, index) =>
-    batch.create(company.reference.collection("auditEvents").doc(), {
+    writer.create(company.reference.collection("auditEvents").doc(), {
       at: Date.UTC(2020, 0, 1) + index,
       actorId: company.administrator.id,
       actorName: company.administrator.displayName,
@@ -15,7 +16,7 @@ async function addAuditEvents(company, fieldsList) {
       ...fields,
     }),
   );
-  await batch.commit();
+  await writer.close();
 }
 
 test("an event shows who changed which value", async ({ page, company }) => {
@@ -54,4 +55,33 @@ test("older events load below the newest", async ({ page, company }) => {
 
   await expect(getBodyRows(page)).toHaveCount(60);
   await expect(getBodyRows(page).last()).toContainText("Event 0");
+});
+
+test("a search finds an event that is several pages older than those listed", async ({
+  page,
+  company,
+}) => {
+  const newerEvents = Array.from({ length: 600 }, () => ({ summary: "Added Noor" }));
+  await addAuditEvents(company, [{ summary: "Deactivated Zoë" }, ...newerEvents]);
+  await openPage(page, company.administrator, "/audit-log");
+
+  await getField(page, "Search events").fill("zoe");
+
+  await expect(getBodyRows(page)).toHaveText([/Deactivated Zoë/]);
+});
+
+test("events are listed up to the end of a date in the company's time zone", async ({
+  page,
+  company,
+}) => {
+  const midnight = getInstantInZone("2020-03-02", "00:00", company.record.timeZone);
+  await addAuditEvents(company, [
+    { summary: "Added Noor", at: midnight - 1 },
+    { summary: "Added Omar", at: midnight },
+  ]);
+  await openPage(page, company.administrator, "/audit-log");
+
+  await getField(page, "Up to").fill("2020-03-01");
+
+  await expect(getBodyRows(page)).toHaveText([/Added Noor/]);
 });

@@ -1,14 +1,21 @@
-import { auditEventSchema, type AuditCategory, type AuditEvent } from "@hourtide/domain";
-import { ScrollText } from "lucide-react";
-import { useState, type ReactElement } from "react";
+import {
+  auditEventSchema,
+  dateSchema,
+  type AuditCategory,
+  type AuditEvent,
+} from "@hourtide/domain";
+import { ScrollText, Search } from "lucide-react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { useCompany } from "../../hooks/companyData";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
-import { formatCount } from "../../ui/formatCount";
 import { formatInstant } from "../../ui/formatInstant";
+import { DateInput } from "../../ui/forms/DateInput";
 import { Select, type SelectOption } from "../../ui/forms/Select";
+import { NoSearchResults } from "../../ui/NoSearchResults";
 import { Page } from "../../ui/Page";
 import { QueryView } from "../../ui/QueryView";
+import { SearchInput } from "../../ui/SearchInput";
 import type { DataColumn } from "../../ui/table/DataColumn";
 import { DataTable } from "../../ui/table/DataTable";
 import { RowTitle } from "../../ui/table/RowTitle";
@@ -36,15 +43,19 @@ const CATEGORY_OPTIONS: SelectOption<AuditCategory | "all">[] = [
 // Several server pages fit on one table page, so that older events appear below the current ones.
 const TABLE_PAGE_SIZE = 500;
 
-function getEventText({ summary, actorName, reason, changes }: AuditEvent): string {
-  return [summary, actorName, reason, ...changes.flatMap(Object.values)].join(" ");
-}
-
 export function AuditLogPage(): ReactElement {
   const { timeZone } = useCompany();
   const [category, setCategory] = useState<AuditCategory | "all">("all");
   const [openEvent, setOpenEvent] = useState<AuditEvent | null>(null);
-  const query = useAuditEvents(category === "all" ? null : category);
+  const [endDateText, setEndDateText] = useState("");
+  const [searchText, setSearchText] = useState("");
+  const endDate = dateSchema.safeParse(endDateText).data ?? null;
+  const { query, matchingEvents, isSearching } = useAuditEvents({
+    category: category === "all" ? null : category,
+    endDate,
+    searchText: useDeferredValue(searchText),
+  });
+  const oldestEvent = query.data?.at(-1);
 
   const columns: DataColumn<AuditEvent>[] = [
     {
@@ -67,6 +78,29 @@ export function AuditLogPage(): ReactElement {
     { heading: "Area", render: (event) => CATEGORY_LABELS[event.category] },
   ];
 
+  function renderEmptyState(loadedCount: number): ReactElement {
+    if (isSearching)
+      return <EmptyState icon={Search} tone="neutral" title="Searching older events…" />;
+    if (loadedCount > 0) return <NoSearchResults />;
+    if (category !== "all" || endDate) {
+      return (
+        <EmptyState
+          icon={ScrollText}
+          tone="neutral"
+          title="No events match these filters"
+          message="Choose another area or date."
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon={ScrollText}
+        title="Nothing recorded yet"
+        message="Each change made in the back office will be listed here."
+      />
+    );
+  }
+
   return (
     <Page
       title="Audit log"
@@ -77,32 +111,35 @@ export function AuditLogPage(): ReactElement {
           <>
             <DataTable
               label="Events"
-              rows={events}
+              rows={matchingEvents}
               columns={columns}
               getRowId={({ id }) => id}
-              getSearchText={getEventText}
               pageSize={TABLE_PAGE_SIZE}
               toolbar={
-                <Select
-                  label="Area"
-                  hidesLabel
-                  options={CATEGORY_OPTIONS}
-                  value={category}
-                  onChange={setCategory}
-                />
+                <>
+                  <SearchInput label="Search events" value={searchText} onChange={setSearchText} />
+                  <DateInput
+                    label="Up to"
+                    value={endDateText}
+                    onChange={setEndDateText}
+                    className="flex-row! items-center gap-2 *:first:shrink-0"
+                  />
+                  <Select
+                    label="Area"
+                    hidesLabel
+                    options={CATEGORY_OPTIONS}
+                    value={category}
+                    onChange={setCategory}
+                  />
+                </>
               }
-              empty={
-                <EmptyState
-                  icon={ScrollText}
-                  title="Nothing recorded yet"
-                  message="Each change made in the back office will be listed here."
-                />
-              }
+              empty={renderEmptyState(events.length)}
             />
-            {query.hasNextPage && (
+            {query.hasNextPage && oldestEvent && (
               <div className="flex flex-col items-center gap-2 text-center">
                 <p className="text-caption text-text-muted">
-                  The list and its search cover the latest {formatCount(events.length)} events.
+                  {searchText ? "Searched" : "Listed"} back to{" "}
+                  {formatInstant(oldestEvent.at, timeZone)}.
                 </p>
                 <Button
                   variant="secondary"

@@ -1,6 +1,5 @@
-import { SearchX } from "lucide-react";
 import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { EmptyState } from "../EmptyState";
+import { NoSearchResults } from "../NoSearchResults";
 import { SearchInput } from "../SearchInput";
 import { useIsNarrow } from "../useIsNarrow";
 import { useSearch } from "../useSearch";
@@ -74,14 +73,7 @@ export function DataTable<Row>({
         </div>
       )}
       {rows.length === 0 && empty}
-      {rows.length > 0 && matchingRows.length === 0 && (
-        <EmptyState
-          icon={SearchX}
-          tone="neutral"
-          title="Nothing matches your search"
-          message="Check the spelling, or try fewer words."
-        />
-      )}
+      {rows.length > 0 && matchingRows.length === 0 && <NoSearchResults />}
       {matchingRows.length > 0 && (
         <Layout
           label={label}
