@@ -13,7 +13,7 @@ async function tourHoursImport(page: Page, inspectView: InspectView) {
   await openImport(page, company, "hours");
   await inspectPage(page, "Import", "import-choose", inspectView);
 
-  await chooseFile(page, "Clockify_Time_Report_Detailed_01_03_2024-12_03_2024.csv", [
+  await chooseFile(page, "Clockify_Time_Report_Detailed_Northwind_March.csv", [
     "Project,Client,Description,User,Email,Billable,Start Date,Start Time,End Time,Duration (h)",
     `Website,Acme,Logo,Emma Ellis,${company.employee.email},Yes,03/04/2024,09:00,12:30,3:30`,
     `Audit,Initech,Report,${LONG_NAME},${randomUUID()}@example.com,No,03/05/2024,22:00,02:00,4:00`,
@@ -73,8 +73,8 @@ async function tourHolidayImport(page: Page, inspectView: InspectView) {
   await getButton(page, "Back").click();
   await chooseFile(page, "holidays.csv", [
     "Date,Name,State",
-    `${year}-03-08,Labour Day,Victoria`,
-    `${year}-03-09,Eight Hours Day,Tasmania`,
+    `8 March ${year},Labour Day,Victoria`,
+    `9 March ${year},Eight Hours Day,Tasmania`,
   ]);
   await chooseOption(getSection(page, "Which days?"), "Region", "Victoria");
   await expect(page.getByText(`1 holiday in ${year} found`)).toBeVisible();

@@ -3,6 +3,7 @@ import type { TourSuite } from "../../support/browser";
 import { IMPORT_TOURS } from "./importTours";
 import { PAYROLL_TOURS } from "./payrollTours";
 import { SETUP_TOURS } from "./setupTours";
+import { STATE_TOURS } from "./stateTours";
 
 /** A focusable region, such as the calendar, scrolls sideways by design. */
 function listClippedElements(page: Page) {
@@ -16,7 +17,7 @@ function listClippedElements(page: Page) {
 }
 
 export const OFFICE_TOUR_SUITE: TourSuite = {
-  toursByName: { ...SETUP_TOURS, ...IMPORT_TOURS, ...PAYROLL_TOURS },
+  toursByName: { ...SETUP_TOURS, ...IMPORT_TOURS, ...PAYROLL_TOURS, ...STATE_TOURS },
   allowedErrors: [],
   narrowViewport: { width: 390, height: 844 },
   listLayoutDefects: listClippedElements,
