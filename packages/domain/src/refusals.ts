@@ -2,7 +2,7 @@ import { z } from "zod";
 
 /** The text that users see for each stable refusal code. */
 export const REFUSAL_MESSAGES = {
-  "no-connection": "No connection. Check your signal and try again.",
+  "no-connection": "No connection. Check your network and try again.",
   "storage-failed": "This phone could not save that. Free some storage and try again.",
   unexpected: "Something went wrong. Please try again.",
   "invalid-request": "Some of that could not be read. Check it and try again.",

@@ -142,7 +142,7 @@ test.describe("a period with approved and unapproved hours", () => {
     await getButton(page, "Export").click();
     await page.getByRole("menuitem", { name: "Payroll summary (CSV)" }).click();
 
-    await expect(page.getByText("No connection. Check your signal and try again.")).toBeVisible();
+    await expect(page.getByText("No connection. Check your network and try again.")).toBeVisible();
   });
 });
 

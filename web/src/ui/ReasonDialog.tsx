@@ -39,6 +39,7 @@ export function ReasonDialog({
         control={form.control}
         name="reason"
         label="Reason"
+        hint="They will see this in the app."
         isOptional={isReasonOptional}
       />
     </FormDialog>

@@ -57,7 +57,8 @@ export function isBeforeKnownEmployment(
   );
 }
 
-function findSchedule(schedules: readonly Schedule[], date: IsoDate): Schedule | undefined {
+/** Returns the schedule in force on `date`. */
+export function findSchedule(schedules: readonly Schedule[], date: IsoDate): Schedule | undefined {
   let latest: Schedule | undefined;
   for (const schedule of schedules) {
     if (schedule.fromDate <= date && (!latest || schedule.fromDate > latest.fromDate))

@@ -1,4 +1,5 @@
 import {
+  findSchedule,
   formatDate,
   formatHundredths,
   listEmploymentRanges,
@@ -8,7 +9,7 @@ import {
 import { Pencil } from "lucide-react";
 import { useState, type ReactElement } from "react";
 import { Link } from "react-router";
-import { useCompany, useRecordsById } from "../../hooks/companyData";
+import { useCompany, useRecordsById, useToday } from "../../hooks/companyData";
 import { Button } from "../../ui/Button";
 import { DetailList } from "../../ui/DetailList";
 import { formatInstant } from "../../ui/formatInstant";
@@ -20,11 +21,17 @@ function formatOptionalDate(date: IsoDate | null): string {
   return date ? formatDate(date) : "Not set";
 }
 
+function describeDailyHours({ schedules, dailyHundredths }: Membership, today: IsoDate): string {
+  if (findSchedule(schedules, today)) return "Own schedule";
+  return dailyHundredths === null ? "Company default" : formatHundredths(dailyHundredths);
+}
+
 export function PersonDetailsSection({ person }: { person: Membership }): ReactElement {
   const { timeZone } = useCompany();
+  const today = useToday();
   const supervisorName = describeSupervisor(person, useRecordsById("memberships"));
   const [isEditing, setIsEditing] = useState(false);
-  const { supervisorId, dailyHundredths, invitedAt } = person;
+  const { supervisorId, invitedAt } = person;
   const earlierLastDays = listEmploymentRanges(person)
     .slice(0, -1)
     .map(({ endDate }) => formatDate(endDate))
@@ -42,10 +49,7 @@ export function PersonDetailsSection({ person }: { person: Membership }): ReactE
       ),
     },
     { label: "Employee number", value: person.employeeNumber || "Not set" },
-    {
-      label: "Hours a day",
-      value: dailyHundredths === null ? "Company default" : formatHundredths(dailyHundredths),
-    },
+    { label: "Hours a day", value: describeDailyHours(person, today) },
     { label: "First day", value: formatOptionalDate(person.employmentStart) },
     { label: "Last day", value: formatOptionalDate(person.employmentEnd) },
     ...(earlierLastDays ? [{ label: "Previously left on", value: earlierLastDays }] : []),

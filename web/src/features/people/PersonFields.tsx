@@ -52,7 +52,7 @@ export function PersonFields({ person }: { person?: Membership }): ReactElement 
           name="details.employmentStart"
           type="date"
           label="First day"
-          hint="Set it for a new hire: their expected hours and leave start then."
+          hint="Set it for a new hire. Expected hours and allowances count from it."
           isOptional
         />
         <TextField

@@ -1,4 +1,4 @@
-import { compareKeys, formatDate, type Schedule } from "@hourtide/domain";
+import { compareKeys, findSchedule, formatDate, type Schedule } from "@hourtide/domain";
 import { Pencil, Plus, Trash2 } from "lucide-react";
 import { useState, type ReactElement } from "react";
 import { toast } from "sonner";
@@ -34,7 +34,7 @@ export function SchedulesSection({
   const newestFirst = [...schedules].sort((first, second) =>
     compareKeys(second.fromDate, first.fromDate),
   );
-  const currentSchedule = newestFirst.find(({ fromDate }) => fromDate <= today);
+  const currentSchedule = findSchedule(schedules, today);
   const otherSchedules = schedules.filter(
     ({ fromDate }) => fromDate !== dialog?.schedule?.fromDate,
   );

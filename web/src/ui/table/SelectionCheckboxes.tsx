@@ -4,13 +4,19 @@ import { Checkbox } from "../forms/Checkbox";
 import type { RowSelection } from "./useDataTable";
 
 /** Selects every row that matches the search, on all pages. */
-export function SelectAllCheckbox<Row>({ table }: { table: Table<Row> }): ReactElement {
+export function SelectAllCheckbox<Row>({
+  table,
+  hidesLabel,
+}: {
+  table: Table<Row>;
+  hidesLabel?: boolean;
+}): ReactElement {
   const hasSelectableRows = table.getCoreRowModel().rows.some((row) => row.getCanSelect());
   const isAllSelected = hasSelectableRows && table.getIsAllRowsSelected();
   return (
     <Checkbox
       label="Select all"
-      hidesLabel
+      hidesLabel={hidesLabel}
       checked={isAllSelected}
       isIndeterminate={!isAllSelected && table.getSelectedRowModel().rows.length > 0}
       disabled={!hasSelectableRows}

@@ -61,7 +61,7 @@ function TableCard<Row>({
         </div>
         {hasCompactActions && <div className="relative z-10 -my-3 -mr-2 flex">{actions}</div>}
       </div>
-      <DetailList details={details} />
+      {details.length > 0 && <DetailList details={details} />}
       {!hasCompactActions && (
         <div className="relative z-10 flex flex-wrap gap-2 self-start empty:hidden">{actions}</div>
       )}
@@ -77,7 +77,11 @@ export function TableCards<Row>(props: TableLayoutProps<Row>): ReactElement {
   return (
     <>
       <div className="flex items-center bg-page px-2 empty:hidden">
-        {selection && <SelectAllCheckbox table={table} />}
+        {selection && (
+          <div className="pl-3">
+            <SelectAllCheckbox table={table} />
+          </div>
+        )}
         <SortControls table={table} />
       </div>
       <ul aria-label={label} className="divide-y">

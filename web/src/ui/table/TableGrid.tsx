@@ -65,7 +65,7 @@ export function TableGrid<Row>({
           <tr>
             {selection && (
               <th scope="col" className="w-0 pl-2">
-                <SelectAllCheckbox table={table} />
+                <SelectAllCheckbox table={table} hidesLabel />
               </th>
             )}
             {columns.map((column) => (

@@ -178,7 +178,13 @@ export function EntryDialog({
         </Banner>
       )}
       <TextAreaField control={control} name="note" label="Note" isOptional />
-      <TextField control={control} name="reason" label="Reason" isOptional={!requiresReason} />
+      <TextField
+        control={control}
+        name="reason"
+        label="Reason"
+        hint="They will see this in the app."
+        isOptional={!requiresReason}
+      />
     </FormDialog>
   );
 }

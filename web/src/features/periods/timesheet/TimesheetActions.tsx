@@ -45,6 +45,16 @@ const ACTION_DISPLAYS = {
   },
 } as const;
 
+/** The main action comes last, as in every page header and dialog. */
+const BUTTON_ORDER: TimesheetAction[] = [
+  "withdraw",
+  "reopen",
+  "reject",
+  "submit",
+  "approve",
+  "lock",
+];
+
 interface TimesheetActionsProps {
   person: Membership;
   timesheet: Timesheet;
@@ -58,6 +68,7 @@ interface PendingChange {
 
 export function TimesheetActions({ person, timesheet }: TimesheetActionsProps): ReactElement {
   const authority = getAuthority(useMembership(), person, true);
+  const allowedActions = listTimesheetActions(timesheet.status, authority);
   const changeTimesheet = useOperation("changeTimesheet");
   const [change, setChange] = useState<PendingChange | null>(null);
 
@@ -76,7 +87,7 @@ export function TimesheetActions({ person, timesheet }: TimesheetActionsProps): 
 
   return (
     <>
-      {listTimesheetActions(timesheet.status, authority).map((action) => {
+      {BUTTON_ORDER.filter((action) => allowedActions.includes(action)).map((action) => {
         const { label, icon, variant } = ACTION_DISPLAYS[action];
         return (
           <Button
