@@ -10,7 +10,7 @@ import { formatPickerValue, getPickerOptions } from "./pickerValues";
 
 /** Android has a system dialog for this. iOS has only an inline view, which goes in a sheet. */
 export function NativeDateTimeInput(props: DateTimeInputProps): ReactNode {
-  const { mode, label, valueText, onChange, disabled, style, children } = props;
+  const { label, valueText, onChange, disabled, style, children } = props;
   const timeZone = useTimeZone();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
