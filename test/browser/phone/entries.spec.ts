@@ -13,6 +13,15 @@ import {
 } from "./hoursActions";
 import { confirmDialog, getButton, getVisibleText, openFromMore, openTab } from "./screenActions";
 
+test("choosing a project before an account fills in its account", async ({ page, company }) => {
+  await signIn(page, company.employee);
+  await getButton(page, "Add hours").click();
+
+  await fillSheet(page, { Project: "Warehouse" });
+
+  await expect(getButton(page, "Account: Globex")).toBeVisible();
+});
+
 test("acceptance 11: hours that a supervisor adds for a member show who entered them", async ({
   page,
   company,

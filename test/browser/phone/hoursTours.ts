@@ -193,6 +193,10 @@ async function tourEmptyStates(page: Page, inspectView: InspectView) {
   await getButton(page, "Back").click();
 
   await openTab(page, "Today");
+  await company.addHoliday({ date: company.today, name: "Founders' Day" });
+  await expect(getVisibleText(page, "Holiday · Founders' Day")).toBeVisible();
+  await expect(getVisibleText(page, "Working on your day off?")).toBeVisible();
+  await inspectView("today-holiday");
   for (const { id } of [company.account, company.otherAccount]) {
     await company.updateRecord("accounts", id, { active: false });
   }

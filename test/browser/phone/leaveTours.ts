@@ -148,7 +148,9 @@ async function tourTeamLeave(page: Page, inspectView: InspectView) {
   await getButton(page, "Back").click();
 
   await getButton(page, "Add time off").click();
-  await chooseOption(page, "For", LONG_PERSON_NAME);
+  await getButton(page, /^For:/).click();
+  await inspectView("member-picker");
+  await page.getByRole("radio", { name: LONG_PERSON_NAME }).click();
   await chooseOption(page, "Type", LONG_TYPE_NAME);
   await inspectView("member-request-form");
   await discardSheet(page);

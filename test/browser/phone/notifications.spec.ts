@@ -1,6 +1,13 @@
 import { formatDateRange, getTimesheetId } from "@hourtide/domain";
 import { createTestCompany, expect, signIn, test } from "../../support/browser";
-import { getGreeting, getVisibleText, openFromMore } from "./screenActions";
+import {
+  confirmDialog,
+  getButton,
+  getGreeting,
+  getVisibleText,
+  openFromMore,
+  openTab,
+} from "./screenActions";
 
 async function addRejection(company, person) {
   const timesheet = await company.setTimesheetStatus(person, company.previousPeriod, "rejected");
@@ -48,6 +55,38 @@ test("a notification from another company switches to it first", async ({ page, 
   await expectPreviousTimesheet(page, otherCompany);
   await page.getByRole("button", { name: "Back" }).click();
   await expect(getVisibleText(page, /^Southwind$/)).toBeVisible();
+});
+
+test("opening a timesheet marks only its own notifications read", async ({ page, company }) => {
+  const { employee, currentPeriod } = company;
+  const { id } = await addRejection(company, employee);
+  const request = await company.addLeave(employee, { startDate: currentPeriod.startDate });
+  await company.addNotification(employee, request, { kind: "leave_approved" });
+  await signIn(page, employee);
+  await expect(getButton(page, "Notifications, 2 unread")).toBeVisible();
+
+  await getButton(page, /^Timesheet needs changes/).click();
+
+  await expect
+    .poll(() => company.readRecords("notifications", { read: true }))
+    .toMatchObject([{ id }]);
+});
+
+test("approving from the queue marks the request for approval read", async ({ page, company }) => {
+  const { employee, supervisor, previousPeriod } = company;
+  const timesheet = await company.setTimesheetStatus(employee, previousPeriod, "submitted");
+  const { id } = await company.addNotification(employee, timesheet, {
+    kind: "approval_needed",
+    userId: supervisor.userId,
+  });
+  await signIn(page, supervisor);
+  await expect(getButton(page, "Notifications, 1 unread")).toBeVisible();
+  await openTab(page, "Team");
+
+  await getButton(page, "Approve 1 timesheet").click();
+  await confirmDialog(page, "Approve");
+
+  await expect.poll(() => company.readRecord("notifications", id)).toMatchObject({ read: true });
 });
 
 test("Mark all read clears the bell's count", async ({ page, company }) => {

@@ -67,9 +67,9 @@ export const ProjectFields = memo(function ProjectFields({
           control={control}
           name="projectId"
           label="Project"
-          placeholder={accountId ? "Choose" : "Choose an account first"}
           options={projectOptions}
-          disabled={disabled || !accountId}
+          disabled={disabled}
+          onOpen={accountId ? undefined : () => setIsSearchOpen(true)}
         />
         {!disabled && (
           <Button

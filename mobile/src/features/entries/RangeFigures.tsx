@@ -6,17 +6,24 @@ import { formatHours } from "./formatWorkedTime";
 
 interface RangeFiguresProps {
   range: DateRange;
+  /** The hours can no longer change, even if `range` has not ended. */
+  isClosed?: boolean;
   figures: PayrollFigures;
   failedCount: number;
 }
 
 /** Explains a range's total: its difference from expected, the absences, and what it leaves out. */
-export function RangeFigures({ range, figures, failedCount }: RangeFiguresProps): ReactNode {
-  const hasEnded = range.endDate < useToday();
+export function RangeFigures({
+  range,
+  isClosed,
+  figures,
+  failedCount,
+}: RangeFiguresProps): ReactNode {
+  const isFinal = range.endDate < useToday() || isClosed;
   const difference = figures.workedHundredths - figures.expectedHundredths;
   const leaveHundredths = sumHundredths(figures.leave);
   const details = [
-    difference < 0 && `${formatHours(-difference)} ${hasEnded ? "under" : "to go"}`,
+    difference < 0 && `${formatHours(-difference)} ${isFinal ? "under" : "to go"}`,
     difference > 0 && `${formatHours(difference)} over`,
     leaveHundredths > 0 && `${formatHours(leaveHundredths)} time off`,
     figures.holidayHundredths > 0 && `${formatHours(figures.holidayHundredths)} holidays`,

@@ -14,6 +14,7 @@ import { useState, type ReactNode } from "react";
 import type { ScreenProps } from "../../navigation/routes";
 import { useMembership, useToday } from "../../store";
 import { Banner, ErrorBanner, OfflineNotice, Screen, useConfirm } from "../../ui";
+import { ReadReceipt } from "../notifications/ReadReceipt";
 import { LoadingState } from "../team/LoadingState";
 import { RefreshErrorBanner } from "../team/RefreshErrorBanner";
 import { useRefreshTeam } from "../team/teamCache";
@@ -114,6 +115,7 @@ function LeaveDetail({
         )
       }
     >
+      <ReadReceipt targetIds={[request.id]} />
       <RefreshErrorBanner data={request} error={refreshError} />
       {!hasAuthority(authority) && (
         <Banner

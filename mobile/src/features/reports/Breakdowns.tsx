@@ -4,7 +4,7 @@ import { spacing } from "@hourtide/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useRecordsById } from "../../store";
-import { Card, ProgressBar, Row, Section, Stack, Text } from "../../ui";
+import { Card, ProgressBar, Row, Section, Stack, Text, useIsLargeText } from "../../ui";
 import { formatHours } from "../entries/formatWorkedTime";
 import { useProjectNames } from "../entries/projectHooks";
 import { useProjectColor } from "../entries/useProjectColor";
@@ -68,10 +68,11 @@ interface ShareRowProps extends ShareProps {
 }
 
 function ShareRow({ name, description, color, total, rangeHundredths }: ShareRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Stack role="listitem">
-      <Row gap="ms">
-        <Stack fill gap="xxs">
+      <Row wrap={isLargeText}>
+        <Stack fill gap="xxs" style={isLargeText && styles.fullWidth}>
           <Text variant="bodyStrong">{name}</Text>
           {description ? (
             <Text variant="caption" color="muted" numberOfLines={1}>
@@ -93,4 +94,4 @@ function ShareRow({ name, description, color, total, rangeHundredths }: ShareRow
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.md } });
+const styles = StyleSheet.create({ list: { gap: spacing.md }, fullWidth: { minWidth: "100%" } });

@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { useToday } from "../../store";
 import { Button, Icon, ListRow, Sheet, Text } from "../../ui";
 import { formatHours } from "../entries/formatWorkedTime";
+import { ReadReceipt } from "../notifications/ReadReceipt";
 import type { ApprovalResult } from "./useApproveTimesheets";
 
 const MAX_UNVIRTUALIZED_ROW_COUNT = 8;
@@ -28,6 +29,7 @@ export function ApprovalResultsSheet({ results, onClose }: ApprovalResultsSheetP
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}
     >
+      <ReadReceipt targetIds={approvedResults.map(({ timesheet }) => timesheet.id)} />
       {isVirtualized ? (
         <FlashList
           tabIndex={0}

@@ -17,6 +17,7 @@ import { PeriodStepper, Screen } from "../../ui";
 import { EntriesPlaceholder } from "../entries/EntriesPlaceholder";
 import { HoursSummaryCard } from "../entries/HoursSummaryCard";
 import { RangeFigures } from "../entries/RangeFigures";
+import { ReadReceipt } from "../notifications/ReadReceipt";
 import { LoadingState } from "../team/LoadingState";
 import { RefreshErrorBanner } from "../team/RefreshErrorBanner";
 import { CopyPeriodButton } from "./CopyPeriodButton";
@@ -109,10 +110,16 @@ export function TimesheetView({
       footer={isDetail && actionButtons}
     >
       {stepper}
+      <ReadReceipt key={timesheet.id} targetIds={[timesheet.id]} />
       <RefreshErrorBanner data={records} error={error} />
       <StatusBanners timesheet={timesheet} owner={owner} />
       <HoursSummaryCard figures={figures} accessory={<TimesheetStatus timesheet={timesheet} />}>
-        <RangeFigures range={period} figures={figures} failedCount={failedEntries.length} />
+        <RangeFigures
+          range={period}
+          isClosed={!isEditableStatus(timesheet.status)}
+          figures={figures}
+          failedCount={failedEntries.length}
+        />
         {canCopy && previousPeriod && (
           <CopyPeriodButton records={records} days={days} previousPeriod={previousPeriod} />
         )}

@@ -7,6 +7,7 @@ import {
   type DateRange,
   type IsoDate,
 } from "@hourtide/domain";
+import moment from "moment";
 
 export function getRangeUnit(range: DateRange): "week" | "month" | "period" {
   if (countDates(range) === 7) return "week";
@@ -15,7 +16,7 @@ export function getRangeUnit(range: DateRange): "week" | "month" | "period" {
   return isMonth ? "month" : "period";
 }
 
-/** Returns "This week", "Last month" or "Earlier period". */
+/** Returns "This week", "Last month", "3 weeks ago" or "Earlier period". */
 export function describeRelativeRange(range: DateRange, today: IsoDate): string {
   const unit = getRangeUnit(range);
   const shiftToday = (direction: number): IsoDate =>
@@ -23,5 +24,9 @@ export function describeRelativeRange(range: DateRange, today: IsoDate): string 
   if (containsDate(range, today)) return `This ${unit}`;
   if (containsDate(range, shiftToday(-1))) return `Last ${unit}`;
   if (containsDate(range, shiftToday(1))) return `Next ${unit}`;
-  return range.endDate < today ? `Earlier ${unit}` : `Later ${unit}`;
+  const isPast = range.endDate < today;
+  if (unit === "period") return isPast ? "Earlier period" : "Later period";
+  const offset = moment.utc(range.startDate).diff(moment.utc(today), unit, true);
+  const unitCount = Math.abs(Math.ceil(offset));
+  return isPast ? `${unitCount} ${unit}s ago` : `In ${unitCount} ${unit}s`;
 }

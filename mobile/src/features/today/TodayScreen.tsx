@@ -151,7 +151,7 @@ const TodayContent = memo(function TodayContent({ onOpenEditor }: TodayContentPr
           <RecentProjects onStart={controls.startTimer} />
           <EntrySection title="Today's hours" entries={entries} onOpen={openEntry} />
           {week && day && entries.length === 0 && !timer && hasProjects && !closedTimesheet && (
-            <EmptyDayCard>
+            <EmptyDayCard isDayOff={day.expectedHundredths === 0}>
               <CopyDayButton day={day} failedEntries={week.failedEntries} />
             </EmptyDayCard>
           )}

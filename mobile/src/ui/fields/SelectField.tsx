@@ -11,8 +11,9 @@ import { useControlStyles } from "./useControlStyles";
 
 interface SelectFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   options: readonly Option[];
-  placeholder?: string;
   searchable?: boolean;
+  /** Opens another picker instead of the list of `options`. */
+  onOpen?: () => void;
   /** Called after the form value changes. */
   onChange?: (value: string) => void;
 }
@@ -21,9 +22,9 @@ export function SelectField<Values extends FieldValues, Output>({
   control,
   name,
   options,
-  placeholder = "Choose",
   searchable,
   disabled,
+  onOpen,
   onChange,
   ...frameProps
 }: SelectFieldProps<Values, Output>): ReactNode {
@@ -31,7 +32,7 @@ export function SelectField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === field.value);
-  const valueText = selectedOption?.label ?? placeholder;
+  const valueText = selectedOption?.label ?? "Choose";
 
   return (
     <FieldFrame {...frameProps} errorMessage={fieldState.error?.message}>
@@ -39,7 +40,7 @@ export function SelectField<Values extends FieldValues, Output>({
         role="button"
         aria-label={`${frameProps.label}: ${valueText}`}
         disabled={disabled}
-        onPress={() => setIsOpen(true)}
+        onPress={onOpen ?? (() => setIsOpen(true))}
         style={({ pressed }) => [
           styles.box,
           fieldState.invalid && styles.invalid,
