@@ -95,11 +95,16 @@ service cloud.firestore {
           || request.auth.token.get('twoStep', false) == true;
       }
 
+      // Mirrors `toSessionClaims` in packages/domain.
+      function getAuthTime() {
+        return request.auth.token.get('codeTime', request.auth.token.auth_time);
+      }
+
       // Mirrors `getAccessRefusal` in packages/domain.
       function hasAccess() {
         let membership = getMembership(request.auth.uid);
         return membership.active
-          && request.auth.token.auth_time >= membership.minAuthTime
+          && getAuthTime() >= membership.minAuthTime
           && satisfiesTwoStep(membership);
       }
 

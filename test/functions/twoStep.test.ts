@@ -1,10 +1,17 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
-import { sendFirstCode } from "../../backend/src/auth/twoStepCodes";
-import { admin, callOperation, readMails, waitForTwoStepCode } from "../support";
+import { redeemCode, sendFirstCode } from "../../backend/src/auth/twoStepCodes";
+import {
+  admin,
+  callOperation,
+  createCustomTokenSession,
+  readMails,
+  waitForTwoStepCode,
+} from "../support";
 import {
   buildDependencies,
   callAs,
+  createFixedClock,
   FAILING_MAILER,
   generateEmail,
   getRefusal,
@@ -79,4 +86,21 @@ test("another person's code does not turn two-step on", async ({ company }) => {
     "challenge-expired",
   );
   expect((await company.readCompany()).requireTwoStep).toBe(false);
+});
+
+test("a custom token from before a new password starts no usable session", async ({ company }) => {
+  const { userId } = company.employee;
+  const dependencies = buildDependencies({ clock: createFixedClock(Date.now() - 60_000) });
+  const challengeId = await sendFirstCode(userId, dependencies);
+  const [code] = dependencies.mails[0].text.match(/\d{6}/);
+  const token = await redeemCode(userId, challengeId, code, dependencies.clock);
+  await company.updateRecord("memberships", userId, {
+    minAuthTime: Math.floor(Date.now() / 1000) - 30,
+  });
+
+  const session = await createCustomTokenSession(token);
+
+  expect(await getRefusal(callOperation(session, "getServerTime", { companyId: company.id }))).toBe(
+    "session-expired",
+  );
 });

@@ -52,6 +52,9 @@ const CALLERS = [
   ...listRefusedCallers("password only", "two-step"),
   ...listRefusedCallers("deactivated", "deactivated"),
   ...listRefusedCallers("before minAuthTime", COMPANY_ID, { auth_time: MIN_AUTH_TIME - 1 }),
+  ...listRefusedCallers("with a code from before minAuthTime", COMPANY_ID, {
+    codeTime: MIN_AUTH_TIME - 1,
+  }),
 ];
 
 const OWNER = ["owner"];

@@ -43,7 +43,10 @@ export function createPasswordSession({ email, password }: Credentials) {
 
 /** Signs in with the `twoStep` claim, without sending a code. */
 export async function createTwoStepSession({ userId }: { userId: string }) {
-  const token = await admin.auth.createCustomToken(userId, { twoStep: true });
+  return createCustomTokenSession(await admin.auth.createCustomToken(userId, { twoStep: true }));
+}
+
+export function createCustomTokenSession(token: string) {
   return requestSession("signInWithCustomToken", { token });
 }
 

@@ -107,5 +107,8 @@ export async function redeemCode(
     return result.refusal;
   });
   if (refusal) throw new RefusalError(refusal);
-  return getAuth().createCustomToken(userId, { twoStep: true });
+  return getAuth().createCustomToken(userId, {
+    twoStep: true,
+    codeTime: Math.floor(clock.now() / 1000),
+  });
 }

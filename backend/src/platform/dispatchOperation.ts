@@ -5,6 +5,7 @@ import {
   operationsByCallable,
   REFUSAL_MESSAGES,
   RefusalError,
+  toSessionClaims,
   type CallableName,
   type Membership,
   type OperationAccess,
@@ -46,10 +47,7 @@ async function authorizeCaller(
 ): Promise<Membership> {
   if (!auth) throw new RefusalError("session-expired");
   const actor = await new CompanyReader(companyId).get("memberships", auth.uid, "membership-ended");
-  const refusal = getAccessRefusal(actor, {
-    authTime: auth.token.auth_time,
-    twoStep: auth.token.twoStep === true,
-  });
+  const refusal = getAccessRefusal(actor, toSessionClaims(auth.token));
   if (refusal) throw new RefusalError(refusal);
   if (access === "administrator" && !actor.isAdministrator)
     throw new RefusalError("administrator-required");

@@ -1,6 +1,7 @@
 import {
   getAccessRefusal,
   membershipSchema,
+  toSessionClaims,
   type AccessRefusal,
   type Membership,
   type SessionClaims,
@@ -30,7 +31,7 @@ function createMembershipQuery(database: Database, userId: string): Query {
 
 export async function readClaims(user: User): Promise<SessionClaims> {
   const { claims } = await runRequest(() => user.getIdTokenResult());
-  return { authTime: Number(claims.auth_time), twoStep: claims.twoStep === true };
+  return toSessionClaims(claims);
 }
 
 async function toAccess(user: User, memberships: Membership[]): Promise<Access> {

@@ -2,10 +2,18 @@ import type { Membership } from "../model/membership";
 import type { RefusalCode } from "../refusals";
 
 export interface SessionClaims {
-  /** The ID token's `auth_time`, in seconds. */
+  /** When the user proved their identity, in seconds. */
   authTime: number;
   /** The ID token's `twoStep` custom claim. */
   twoStep: boolean;
+}
+
+/**
+ * Reads an ID token's claims. A custom token can start new sessions for an hour, each with a new
+ * `auth_time`, so a two-step session counts from `codeTime`, when its code was accepted.
+ */
+export function toSessionClaims(token: Record<string, unknown>): SessionClaims {
+  return { authTime: Number(token.codeTime ?? token.auth_time), twoStep: token.twoStep === true };
 }
 
 export type AccessRefusal = Extract<
