@@ -33,12 +33,12 @@ test("an administrator administers the further company that they create", async 
 });
 
 test("renaming a company of 600 people updates every membership", async ({ company }) => {
-  const batch = company.reference.firestore.bulkWriter();
+  const batch = company.reference.firestore.batch();
   const { id, password, ...membership } = company.employee;
   for (let index = 0; index < 596; index += 1) {
     batch.set(company.reference.collection("memberships").doc(`member-${index}`), membership);
   }
-  await batch.close();
+  await batch.commit();
   await callAs(company.administrator, "updateCompany", { details: { name: "Southwind" } });
   expect(await company.readRecords("memberships", { companyName: "Southwind" })).toHaveLength(600);
 });
