@@ -1,4 +1,5 @@
 import { getPersonKey, groupBy, matchPeople } from "@hourtide/domain";
+import { proxy } from "comlink";
 import { useMemo, useState, type ReactElement } from "react";
 import { useCompany, useRecords, useRecordsById } from "../../../hooks/companyData";
 import { compareText } from "../../../ui/compareText";
@@ -50,9 +51,12 @@ export function HoursFileStep(props: FileStepProps): ReactElement {
     projects: useRecords("projects"),
     periods: useRecords("periods"),
   };
-  const reading = useFileReading({ timeZone: state.company.timeZone }, (readers, options) =>
-    readers.readPlainHours(props.file, options),
-  );
+  const reading = useFileReading({ timeZone: state.company.timeZone }, async (readers, options) => {
+    const rows: PlainHoursRow[] = [];
+    const appendRows = proxy((chunk: PlainHoursRow[]) => rows.push(...chunk));
+    const result = await readers.streamHours(props.file, options, appendRows);
+    return { ...result, rows };
+  });
   const [choices, setChoices] = useState<PersonChoices>(new Map());
   const people = useMatchedPeople(reading.query.data?.rows, choices);
 
