@@ -11,7 +11,7 @@ export interface ListRowProps extends ViewProps {
   title: string;
   titleColor?: ContentColor;
   subtitle?: string;
-  /** A figure at the end of the row, or under the title when text is large. */
+  /** A figure at the end of the row, or on its last line when text is large. */
   value?: string;
   leading?: ReactNode;
   /** Must not be a control when the row has `onPress`. */
@@ -50,13 +50,13 @@ export function ListRow({
         <Text variant="bodyStrong" color={titleColor} numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </Text>
-        {isLargeText && valueText}
         {subtitle ? (
           <Text variant="caption" color="muted">
             {subtitle}
           </Text>
         ) : null}
         {children}
+        {isLargeText && valueText}
       </View>
       {!isLargeText && valueText}
       {trailing}
