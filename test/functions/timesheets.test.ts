@@ -128,6 +128,30 @@ test("the first lock records the payroll figures", async ({ company }) => {
   });
 });
 
+test("locking more people than one `in` filter takes records each person's leave", async ({
+  company,
+}) => {
+  const period = company.currentPeriod;
+  const people = await company.addPeople(Array.from({ length: 31 }, () => ({})));
+  const targets = await Promise.all(
+    people.map(async (person) => {
+      await company.addLeave(person, { startDate: period.startDate, status: "approved" });
+      await company.setTimesheetStatus(person, period, "approved");
+      return readTarget(company, person);
+    }),
+  );
+
+  const { results } = await callAs(company.administrator, "changeTimesheets", {
+    asAdministrator: true,
+    action: "lock",
+    targets,
+  });
+
+  expect(results.map(({ timesheet }) => timesheet.lockedFigures.leave[0]?.days)).toEqual(
+    people.map(() => 1),
+  );
+});
+
 test("a second lock keeps the first figures", async ({ company }) => {
   await company.addEntry(company.employee, { hundredths: 750 });
   await setStatus(company, "locked");

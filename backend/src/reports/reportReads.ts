@@ -7,7 +7,9 @@ import {
 } from "@hourtide/domain";
 import type { Query } from "firebase-admin/firestore";
 import type { z } from "zod";
+import { createLeaveRangeQuery } from "../leave/createLeaveRangeQuery";
 import { parseSnapshot, type CompanyReader } from "../platform/companyStore";
+import { getUserIdBounds } from "../platform/getUserIdBounds";
 
 type ObjectSchema<T> = z.ZodType<T> & { shape: z.ZodRawShape };
 
@@ -34,10 +36,6 @@ async function selectByUserId<T extends OwnedRecord>(
 ): Promise<Map<string, T[]>> {
   const recordLists = await Promise.all(queries.map((query) => selectRecords(schema, query)));
   return groupBy(recordLists.flat(), ({ userId }) => userId);
-}
-
-function getUserIdBounds(members: PageScope["members"]): [string, string] {
-  return [members[0]?.userId ?? "", members.at(-1)?.userId ?? ""];
 }
 
 /** Returns the entries in `range` by user id, deleted and excess ones included. */
@@ -86,15 +84,5 @@ export function loadLeave(
   members: PageScope["members"],
   range: DateRange,
 ): Promise<Map<string, ReportLeave[]>> {
-  const [firstUserId, lastUserId] = getUserIdBounds(members);
-  const query = reader
-    .getCollection("leaveRequests")
-    .where("userId", ">=", firstUserId)
-    .where("userId", "<=", lastUserId)
-    .where("endDate", ">=", range.startDate)
-    .where("startDate", "<=", range.endDate)
-    .orderBy("userId")
-    .orderBy("endDate")
-    .orderBy("startDate");
-  return selectByUserId(reportLeaveSchema, [query]);
+  return selectByUserId(reportLeaveSchema, [createLeaveRangeQuery(reader, members, range)]);
 }

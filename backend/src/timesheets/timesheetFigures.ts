@@ -6,15 +6,18 @@ import {
   getEarlierDate,
   getLaterDate,
   groupBy,
+  indexById,
   RefusalError,
-  splitIntoChunks,
   sumHundredths,
   summarizeDays,
+  type DateRange,
+  type LeaveRequest,
   type Membership,
   type PayrollFigures,
   type Timesheet,
 } from "@hourtide/domain";
 import { loadHolidays } from "../catalog/loadHolidays";
+import { createLeaveRangeQuery } from "../leave/createLeaveRangeQuery";
 import type { CompanyReader } from "../platform/companyStore";
 import { MAX_IN_FILTER_VALUES } from "../platform/queryLimits";
 
@@ -41,6 +44,21 @@ export async function loadTotalHundredths(
   return sumHundredths(counted);
 }
 
+/** Returns at least the owners' requests that overlap `range`, in one query. */
+function loadOwnersLeave(
+  reader: CompanyReader,
+  owners: readonly Membership[],
+  range: DateRange,
+): Promise<LeaveRequest[]> {
+  // The back office locks in the order of user ids, so a large batch spans few other people.
+  if (owners.length > MAX_IN_FILTER_VALUES)
+    return reader.list("leaveRequests", () => createLeaveRangeQuery(reader, owners, range));
+  const userIds = owners.map(({ userId }) => userId);
+  return reader.list("leaveRequests", (query) =>
+    query.where("userId", "in", userIds).where("endDate", ">=", range.startDate),
+  );
+}
+
 /** Returns the current payroll figures of submitted, approved or locked timesheets, by id. */
 export async function loadPayrollFigures(
   reader: CompanyReader,
@@ -49,20 +67,13 @@ export async function loadPayrollFigures(
   if (items.length === 0) return new Map();
   const startDate = items.map(({ timesheet }) => timesheet.startDate).reduce(getEarlierDate);
   const endDate = items.map(({ timesheet }) => timesheet.endDate).reduce(getLaterDate);
-  const userIdChunks = splitIntoChunks(
-    [...new Set(items.map(({ owner }) => owner.userId))],
-    MAX_IN_FILTER_VALUES,
-  );
-  const [company, holidays, ...leaveChunks] = await Promise.all([
+  const owners = [...indexById(items.map(({ owner }) => owner)).values()];
+  const [company, holidays, leave] = await Promise.all([
     reader.getCompany(),
     loadHolidays(reader, { startDate, endDate }),
-    ...userIdChunks.map((userIds) =>
-      reader.list("leaveRequests", (query) =>
-        query.where("userId", "in", userIds).where("endDate", ">=", startDate),
-      ),
-    ),
+    loadOwnersLeave(reader, owners, { startDate, endDate }),
   ]);
-  const leaveByUserId = groupBy(leaveChunks.flat(), ({ userId }) => userId);
+  const leaveByUserId = groupBy(leave, ({ userId }) => userId);
 
   return new Map(
     items.map(({ owner, timesheet }) => {
