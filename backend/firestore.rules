@@ -37,8 +37,9 @@ service cloud.firestore {
         && value <= max;
     }
 
+    // A day below the schema's maximum, so that a function can always write a later `updatedAt`.
     function isInstant(value) {
-      return isIntegerBetween(value, 0, timestamp.date(2100, 1, 2).toMillis());
+      return isIntegerBetween(value, 0, timestamp.date(2100, 1, 1).toMillis());
     }
 
     // `timestamp.date` denies the request for a day that the month does not have.

@@ -35,7 +35,8 @@ export function createFunctions(
     });
   }
 
-  const mailOptions = { secrets: mailSecrets };
+  // A slow mail server can take more than the default 60 s for a full batch of invitations.
+  const mailOptions = { secrets: mailSecrets, timeoutSeconds: 120 };
   // A company-wide request can use most of an instance's memory.
   const bulkOptions = { ...LONG_JOB_OPTIONS, concurrency: 1 };
 

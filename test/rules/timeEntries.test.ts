@@ -92,7 +92,7 @@ describe("creating an entry", () => {
     ["a note that is not text", { note: ["text"] }],
     ["a deleted flag that is not a boolean", { deleted: "false" }],
     ["a negative updatedAt", { updatedAt: -1 }],
-    ["an updatedAt after 2100", { updatedAt: Date.UTC(2100, 0, 2) + 1 }],
+    ["an updatedAt that no correction could follow", { updatedAt: Date.UTC(2100, 0, 2) }],
     ["a start without an end", { startAt: START_AT }],
     ["an end without a start", { endAt: END_AT }],
     ["an end before the start", { startAt: END_AT, endAt: START_AT }],
