@@ -8,7 +8,7 @@ import {
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Plus from "lucide-react-native/icons/plus";
 import TreePalm from "lucide-react-native/icons/tree-palm";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { memo, useState, type ReactElement, type ReactNode } from "react";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { useIsDownloaded, useRecords, useToday, useWorkCalendar } from "../../store";
 import {
@@ -42,6 +42,25 @@ function matchesFilter(request: LeaveRequest, filter: StatusFilter): boolean {
 }
 
 export function TimeOffScreen({ route }: ScreenProps<"TimeOff" | "MyTimeOff">): ReactNode {
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  const openForm = useCallback(() => setIsFormOpen(true), []);
+  return (
+    <>
+      <RequestList
+        title={route.name === "MyTimeOff" ? "Time off" : undefined}
+        onOpenForm={openForm}
+      />
+      {isFormOpen && <LeaveFormSheet onClose={() => setIsFormOpen(false)} />}
+    </>
+  );
+}
+
+interface RequestListProps {
+  title: string | undefined;
+  onOpenForm: () => void;
+}
+
+const RequestList = memo(function RequestList({ title, onOpenForm }: RequestListProps): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
   const isDownloaded = useIsDownloaded();
@@ -49,9 +68,7 @@ export function TimeOffScreen({ route }: ScreenProps<"TimeOff" | "MyTimeOff">): 
   const allRequests = useRecords("leaveRequests");
   const hasLeaveTypes = useRecords("leaveTypes").some(({ active }) => active);
   const [filter, setFilter] = useState<StatusFilter>("all");
-  const [isFormOpen, setIsFormOpen] = useState(false);
 
-  const title = route.name === "MyTimeOff" ? "Time off" : undefined;
   if (!isDownloaded) {
     return (
       <Screen title={title}>
@@ -65,47 +82,44 @@ export function TimeOffScreen({ route }: ScreenProps<"TimeOff" | "MyTimeOff">): 
     .sort((first, second) => compareKeys(first.startDate, second.startDate));
 
   return (
-    <>
-      <SectionListScreen
-        title={title}
-        sections={[
-          { title: "Coming up", items: requests.filter(({ endDate }) => endDate >= today) },
-          { title: "Past", items: requests.filter(({ endDate }) => endDate < today).reverse() },
-        ]}
-        keyExtractor={({ id }) => id}
-        renderItem={(request) => (
-          <LeaveCard request={request} days={countLeaveDays(request, isWorkingDay)} />
-        )}
-        empty={<NoRequests filter={filter} />}
-      >
-        <BalanceCarousel />
-        {!hasLeaveTypes && (
-          <Banner message="Your company has no types of time off yet. Contact your administrator." />
-        )}
-        <Row wrap>
-          <Button
-            label="New request"
-            icon={Plus}
-            fill
-            disabled={!hasLeaveTypes}
-            onPress={() => setIsFormOpen(true)}
-          />
-          <Button
-            label="Holidays"
-            icon={CalendarDays}
-            variant="outline"
-            fill
-            onPress={() => navigation.navigate("Holidays")}
-          />
-        </Row>
-        {allRequests.length > 0 && (
-          <ChipGroup label="Status" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
-        )}
-      </SectionListScreen>
-      {isFormOpen && <LeaveFormSheet onClose={() => setIsFormOpen(false)} />}
-    </>
+    <SectionListScreen
+      title={title}
+      sections={[
+        { title: "Coming up", items: requests.filter(({ endDate }) => endDate >= today) },
+        { title: "Past", items: requests.filter(({ endDate }) => endDate < today).reverse() },
+      ]}
+      keyExtractor={({ id }) => id}
+      renderItem={(request) => (
+        <LeaveCard request={request} days={countLeaveDays(request, isWorkingDay)} />
+      )}
+      empty={<NoRequests filter={filter} />}
+    >
+      <BalanceCarousel />
+      {!hasLeaveTypes && (
+        <Banner message="Your company has no types of time off yet. Contact your administrator." />
+      )}
+      <Row wrap>
+        <Button
+          label="New request"
+          icon={Plus}
+          fill
+          disabled={!hasLeaveTypes}
+          onPress={onOpenForm}
+        />
+        <Button
+          label="Holidays"
+          icon={CalendarDays}
+          variant="outline"
+          fill
+          onPress={() => navigation.navigate("Holidays")}
+        />
+      </Row>
+      {allRequests.length > 0 && (
+        <ChipGroup label="Status" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+      )}
+    </SectionListScreen>
   );
-}
+});
 
 function NoRequests({ filter }: { filter: StatusFilter }): ReactElement {
   if (filter !== "all") {

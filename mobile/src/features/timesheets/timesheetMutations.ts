@@ -11,6 +11,9 @@ import { formatHours } from "../entries/formatWorkedTime";
 import { useCacheReply, useRefreshTeam } from "../team/teamCache";
 import { useMemberTimesheetKey, type MemberTimesheet } from "./useTimesheetRecords";
 
+/** The team's lists are covered by the timesheet, which is drawn first. */
+const TEAM_LIST_DELAY_MILLISECONDS = 100;
+
 type ChangeTimesheet = (
   seen: Timesheet,
   action: TimesheetAction,
@@ -27,7 +30,7 @@ function useCacheMemberTimesheet(): (timesheet: Timesheet) => Promise<void> {
     const queryKey = getQueryKey(timesheet.userId, timesheet.periodId);
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData<MemberTimesheet>(queryKey, (data) => data && { ...data, timesheet });
-    await cacheTeamTimesheets([timesheet]);
+    setTimeout(() => cacheTeamTimesheets([timesheet]), TEAM_LIST_DELAY_MILLISECONDS);
   };
 }
 
