@@ -1,7 +1,7 @@
 import {
   formatWeekdayDate,
   sumHundredths,
-  totalHoursBy,
+  sumHoursBy,
   type CopiedDay,
   type CopyPlan,
   type IsoDate,
@@ -74,7 +74,7 @@ function CopyPreviewSheet({
   }
 
   function describeProjects({ entries }: CopiedDay): string {
-    return totalHoursBy(entries, ({ projectId }) => projectId)
+    return sumHoursBy(entries, ({ projectId }) => projectId)
       .map(({ key, hundredths }) =>
         joinDetails(formatHours(hundredths), projectsById.get(key)?.name),
       )

@@ -1,4 +1,4 @@
-import { sumHundredths, totalHoursBy, type HoursTotal } from "@hourtide/domain";
+import { sumHundredths, sumHoursBy, type HoursTotal } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
 import { spacing } from "@hourtide/tokens";
 import type { ReactNode } from "react";
@@ -14,8 +14,8 @@ export function Breakdowns({ entries }: { entries: readonly LocalEntry[] }): Rea
   const projectsById = useRecordsById("projects");
   const accountsById = useRecordsById("accounts");
   const rangeHundredths = sumHundredths(entries);
-  const projectTotals = totalHoursBy(entries, ({ projectId }) => projectId);
-  const accountTotals = totalHoursBy(
+  const projectTotals = sumHoursBy(entries, ({ projectId }) => projectId);
+  const accountTotals = sumHoursBy(
     projectTotals,
     ({ key }) => projectsById.get(key)?.accountId ?? "",
   );

@@ -1,9 +1,8 @@
 import Decimal from "decimal.js";
 import { getEarlierDate, getLaterDate } from "../dates/calendarDates";
-import type { CountableLeave } from "../leave/leaveAllocation";
+import { isApprovedPortion, type CountableLeave } from "../leave/leaveAllocation";
 import type { DateRange, IsoDate } from "../model/fields";
 import type { LeaveRange } from "../model/leave";
-import { isApprovedPortion } from "../reports/daySummaries";
 import { getLeaveYear, getLeaveYearNumber } from "./leaveYears";
 import {
   buildLedger,

@@ -60,6 +60,10 @@ export function listDates(range: DateRange): IsoDate[] {
   );
 }
 
+export function isWithinRange(inner: DateRange, outer: DateRange): boolean {
+  return containsDate(outer, inner.startDate) && containsDate(outer, inner.endDate);
+}
+
 export function containsDate(range: DateRange, date: IsoDate): boolean {
   return range.startDate <= date && date <= range.endDate;
 }
@@ -80,10 +84,4 @@ export function getMonthRange(date: IsoDate): DateRange {
     startDate: toMoment(date).startOf("month").format(ISO_DATE_FORMAT),
     endDate: toMoment(date).endOf("month").format(ISO_DATE_FORMAT),
   };
-}
-
-/** Orders dates and ids by code unit, so that every locale sorts them alike. */
-export function compareKeys(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
 }

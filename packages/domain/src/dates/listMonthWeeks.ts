@@ -1,5 +1,5 @@
 import type { DateRange, IsoDate } from "../model/fields";
-import { splitIntoChunks } from "../reports/grouping";
+import { splitIntoChunks } from "../utilities/arrays";
 import { getWeekRange, listDates } from "./calendarDates";
 
 /** Returns the full weeks that cover `month`. The first and last may reach into other months. */

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { buildCalendar, buildLeave } from "../../test/builders";
 import { addDays, getMonthRange, listDates } from "../dates/calendarDates";
-import { summarizeDays } from "../reports/daySummaries";
+import { summarizeDays } from "../timesheets/daySummaries";
 import { findMatchingDate, planCopy } from "./copyHours";
 import { toWorkedTimeFields } from "./entryForm";
 import { resolveInterval, splitInterval } from "./intervals";

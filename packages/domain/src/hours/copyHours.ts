@@ -2,7 +2,7 @@ import { addDays, getDayDifference, getWeekday, listDates } from "../dates/calen
 import { getClockTimeInZone, getInstantInZone } from "../dates/timeZones";
 import type { WorkedTime } from "../model/entry";
 import type { DateRange, IsoDate } from "../model/fields";
-import type { DaySummary } from "../reports/daySummaries";
+import type { DaySummary } from "../timesheets/daySummaries";
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 

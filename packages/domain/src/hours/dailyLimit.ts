@@ -1,6 +1,6 @@
-import { compareKeys } from "../dates/calendarDates";
 import type { TimeEntry } from "../model/entry";
 import { MAX_DAY_HUNDREDTHS } from "../model/fields";
+import { compareKeys } from "../utilities/compareKeys";
 import { sumHundredths } from "./hours";
 
 export interface CountableEntry extends Pick<

@@ -2,13 +2,14 @@ import Decimal from "decimal.js";
 import { calculateBalance } from "../balances/balances";
 import { recordEarlierAllowance } from "../balances/earlierAllowances";
 import { getLeaveYearNumber } from "../balances/leaveYears";
-import { compareKeys, getLaterDate } from "../dates/calendarDates";
+import { getLaterDate } from "../dates/calendarDates";
 import type { Company, Schedule } from "../model/company";
 import type { IsoDate } from "../model/fields";
 import type { CompanyHoliday } from "../model/holiday";
 import type { LeaveRequest, LeaveType } from "../model/leave";
 import type { BalanceAdjustment, Membership, PersonDetails } from "../model/membership";
 import { createWorkCalendar, getWeekdayHundredths } from "../schedules/workCalendar";
+import { compareKeys } from "../utilities/compareKeys";
 import { EARLIEST_IMPORT_DATE, type PersonImport } from "./importRows";
 
 const OPENING_BALANCE_ID_PREFIX = "opening-";

@@ -1,6 +1,7 @@
-import { compareKeys, countDates } from "../dates/calendarDates";
+import { countDates } from "../dates/calendarDates";
 import { MIN_DATE, type DateRange, type IsoDate } from "../model/fields";
-import { groupBy } from "../reports/grouping";
+import { groupBy } from "../utilities/arrays";
+import { compareKeys } from "../utilities/compareKeys";
 
 // These two bound the stored entries that one request makes the server read.
 export const MAX_IMPORT_BATCH_PEOPLE = 30;

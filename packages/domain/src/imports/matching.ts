@@ -1,5 +1,5 @@
 import type { Membership } from "../model/membership";
-import { groupBy } from "../reports/grouping";
+import { groupBy } from "../utilities/arrays";
 
 /** Returns a key that is equal for names that differ only in letter case or spacing. */
 export function getMatchKey(name: string): string {

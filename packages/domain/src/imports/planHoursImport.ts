@@ -7,8 +7,8 @@ import { isTimeZone, type Unstamped } from "../model/fields";
 import type { Timesheet } from "../model/timesheet";
 import { findPeriod } from "../periods/periods";
 import { REFUSAL_MESSAGES } from "../refusals";
-import { groupBy, indexById } from "../reports/grouping";
 import { getTimesheetId, isEditableStatus } from "../timesheets/timesheets";
+import { groupBy, indexById } from "../utilities/arrays";
 import { acceptRow, refuseRow, type ImportOutcome } from "./importOutcomes";
 import type { EntryImport } from "./importRows";
 

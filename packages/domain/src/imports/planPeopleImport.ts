@@ -12,8 +12,8 @@ import { dayCountSchema } from "../model/fields";
 import type { LeaveType } from "../model/leave";
 import { MAX_ADJUSTMENT_COUNT } from "../model/membership";
 import { REFUSAL_MESSAGES } from "../refusals";
-import { groupBy } from "../reports/grouping";
 import { getEmploymentRange } from "../schedules/workCalendar";
+import { groupBy } from "../utilities/arrays";
 import {
   applyPersonRow,
   findOpeningBalance,

@@ -1,4 +1,4 @@
-import { groupBy } from "../reports/grouping";
+import { groupBy } from "../utilities/arrays";
 import type { ImportedPerson } from "./applyPersonRow";
 import { refuseRow, type ImportOutcome } from "./importOutcomes";
 import { personImportSchema, type PersonImport } from "./importRows";

@@ -1,8 +1,9 @@
-import { compareKeys, intersectRanges } from "../dates/calendarDates";
+import { intersectRanges } from "../dates/calendarDates";
 import type { DateRange } from "../model/fields";
 import type { LeaveRange, LeaveRequest } from "../model/leave";
-import { groupBy } from "../reports/grouping";
 import type { WorkCalendar } from "../schedules/workCalendar";
+import { groupBy } from "../utilities/arrays";
+import { compareKeys } from "../utilities/compareKeys";
 import { allocateLeave, type LeavePortion } from "./leaveAllocation";
 import { getDayPart } from "./leaveDays";
 

@@ -1,6 +1,7 @@
-import { compareKeys, intersectRanges, listDates } from "../dates/calendarDates";
+import { intersectRanges, listDates } from "../dates/calendarDates";
 import type { DateRange, IsoDate } from "../model/fields";
 import type { LeaveRange, LeaveRequest } from "../model/leave";
+import { compareKeys } from "../utilities/compareKeys";
 import { getDayPart, type DayPart } from "./leaveDays";
 import { isActiveLeave } from "./leaveStatus";
 
@@ -51,4 +52,8 @@ export function allocateLeave<T extends CountableLeave>(
     if (afternoon) portions.push({ date, part: "afternoon", request: afternoon });
   }
   return portions.sort((first, second) => compareKeys(first.date, second.date));
+}
+
+export function isApprovedPortion({ request }: LeavePortion): boolean {
+  return request.decision === "approved";
 }

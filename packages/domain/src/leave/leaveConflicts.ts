@@ -1,9 +1,10 @@
-import { compareKeys, intersectRanges } from "../dates/calendarDates";
+import { intersectRanges } from "../dates/calendarDates";
 import { formatDateRange } from "../dates/formatDates";
 import type { DateRange, IsoDate } from "../model/fields";
 import type { LeaveDecision, LeaveRange } from "../model/leave";
 import type { TimesheetStatus } from "../model/timesheet";
 import { isEditableStatus } from "../timesheets/timesheets";
+import { compareKeys } from "../utilities/compareKeys";
 import type { CountableLeave } from "./leaveAllocation";
 import { getDayPart } from "./leaveDays";
 import { isActiveLeave } from "./leaveStatus";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { dateSchema, idSchema } from "../model/fields";
-import { reportRangeSchema } from "../payroll/reportRanges";
+import { reportRangeSchema } from "../reports/reportRanges";
 import {
   balanceRowSchema,
   entryRowSchema,
@@ -8,7 +8,7 @@ import {
   payrollRowSchema,
   reportLeaveSchema,
   reportTimesheetSchema,
-} from "../payroll/reportRows";
+} from "../reports/reportRows";
 import { companyRequestSchema, emptyReplySchema, type OperationDefinitions } from "./definitions";
 
 const exportKindSchema = z.enum(["payroll-summary", "detailed-list", "leave-balances"]);

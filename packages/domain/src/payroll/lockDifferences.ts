@@ -1,8 +1,9 @@
 import type Decimal from "decimal.js";
+import { isWithinRange } from "../dates/calendarDates";
 import type { DateRange } from "../model/fields";
+import type { LockComparison, PayrollRow } from "../reports/reportRows";
+import { sumPayrollFigures } from "./payrollFigures";
 import type { PayrollItem } from "./payrollItems";
-import { isWithinRange, sumPayrollFigures } from "./payrollRows";
-import type { LockComparison, PayrollRow } from "./reportRows";
 
 export interface LockDifference {
   label: string;

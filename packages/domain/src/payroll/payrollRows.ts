@@ -1,14 +1,19 @@
-import { compareKeys, containsDate, intersectRanges } from "../dates/calendarDates";
+import { intersectRanges } from "../dates/calendarDates";
 import { sumHundredths } from "../hours/hours";
+import { isApprovedPortion } from "../leave/leaveAllocation";
 import type { DateRange } from "../model/fields";
-import type { PayrollFigures, Timesheet, TimesheetStatus } from "../model/timesheet";
-import { isApprovedPortion, summarizeDays, type PersonRecords } from "../reports/daySummaries";
-import { groupBy } from "../reports/grouping";
-import { calculatePayrollFigures } from "../reports/payrollFigures";
+import type { PayrollFigures, Timesheet } from "../model/timesheet";
+import type {
+  PayrollRow,
+  PayrollTimesheet,
+  ReportEntry,
+  ReportPerson,
+} from "../reports/reportRows";
 import { isBeforeKnownEmployment, overlapsEmployment } from "../schedules/workCalendar";
+import { summarizeDays, type PersonRecords } from "../timesheets/daySummaries";
 import { isEditableStatus } from "../timesheets/timesheets";
-import type { PayrollRow, PayrollTimesheet, ReportEntry, ReportPerson } from "./reportRows";
-import { sumBy } from "./sumBy";
+import { groupBy, sumBy } from "../utilities/arrays";
+import { calculatePayrollFigures } from "./payrollFigures";
 
 type SourceTimesheet = Omit<Timesheet, "changedAt" | "lastEvent">;
 
@@ -25,36 +30,9 @@ interface TimesheetSummary {
   pendingLeaveHundredths: number;
 }
 
-export function isApprovedStatus(status: TimesheetStatus): boolean {
-  return status === "approved" || status === "locked";
-}
-
-export function isWithinRange(inner: DateRange, outer: DateRange): boolean {
-  return containsDate(outer, inner.startDate) && containsDate(outer, inner.endDate);
-}
-
 /** Whether `totalHundredths` equals the timesheet's hours in `range`, so no entry need be read. */
 export function isStoredTotalExact(timesheet: SourceTimesheet, range: DateRange): boolean {
   return !isEditableStatus(timesheet.status) && isWithinRange(timesheet, range);
-}
-
-export function sumPayrollFigures(figuresList: readonly PayrollFigures[]): PayrollFigures {
-  const leaveByType = groupBy(
-    figuresList.flatMap(({ leave }) => leave),
-    ({ leaveTypeId }) => leaveTypeId,
-  );
-  return {
-    workedHundredths: sumBy(figuresList, (figures) => figures.workedHundredths),
-    expectedHundredths: sumBy(figuresList, (figures) => figures.expectedHundredths),
-    holidayHundredths: sumBy(figuresList, (figures) => figures.holidayHundredths),
-    leave: [...leaveByType]
-      .map(([leaveTypeId, totals]) => ({
-        leaveTypeId,
-        hundredths: sumHundredths(totals),
-        days: sumBy(totals, ({ days }) => days),
-      }))
-      .sort((first, second) => compareKeys(first.leaveTypeId, second.leaveTypeId)),
-  };
 }
 
 /** `range` lies within the timesheet. */

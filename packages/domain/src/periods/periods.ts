@@ -1,7 +1,6 @@
 import {
   addDays,
   addMonths,
-  compareKeys,
   containsDate,
   getDayDifference,
   getMonthRange,
@@ -9,6 +8,7 @@ import {
 } from "../dates/calendarDates";
 import type { Company, Period, PeriodSettings } from "../model/company";
 import type { DateRange, IsoDate, Unstamped } from "../model/fields";
+import { compareKeys } from "../utilities/compareKeys";
 
 const BIWEEK_DAY_COUNT = 14;
 

@@ -52,3 +52,7 @@ export function createOpenTimesheet(
 export function isEditableStatus(status: TimesheetStatus): boolean {
   return status === "open" || status === "rejected";
 }
+
+export function isApprovedStatus(status: TimesheetStatus): boolean {
+  return status === "approved" || status === "locked";
+}

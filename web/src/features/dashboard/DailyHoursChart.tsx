@@ -4,7 +4,7 @@ import {
   formatWeekdayDate,
   listDates,
   toHours,
-  totalHoursBy,
+  sumHoursBy,
   type DateRange,
   type HoursRow,
 } from "@hourtide/domain";
@@ -24,7 +24,7 @@ export function DailyHoursChart({
   range: DateRange;
   rows: readonly HoursRow[];
 }): ReactElement {
-  const totals = totalHoursBy(
+  const totals = sumHoursBy(
     rows.flatMap(({ days }) => days),
     ({ date }) => date,
   );

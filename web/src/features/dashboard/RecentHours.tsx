@@ -7,7 +7,7 @@ import { LoadingState } from "../../ui/LoadingState";
 import { QueryView } from "../../ui/QueryView";
 import { Section } from "../../ui/Section";
 import { HoursBars } from "../reports/HoursBars";
-import { totalByDimension, useHoursCells } from "../reports/hoursTotals";
+import { sumByDimension, useHoursCells } from "../reports/hoursTotals";
 import { useHoursQuery } from "../reports/reportQueries";
 
 // The chart library is large, and the rest of the dashboard does not wait for it.
@@ -28,7 +28,7 @@ function ProjectBars({ rows }: { rows: readonly HoursRow[] }): ReactElement {
   return (
     <HoursBars
       label="Projects"
-      totals={totalByDimension(useHoursCells(rows), "project")}
+      totals={sumByDimension(useHoursCells(rows), "project")}
       maxBarCount={5}
     />
   );

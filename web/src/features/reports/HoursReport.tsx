@@ -7,7 +7,7 @@ import type { DataColumn } from "../../ui/table/DataColumn";
 import { DataTable } from "../../ui/table/DataTable";
 import { RowTitle } from "../../ui/table/RowTitle";
 import { HoursBars } from "./HoursBars";
-import { totalByDimension, useHoursCells, type Dimension, type NamedTotal } from "./hoursTotals";
+import { sumByDimension, useHoursCells, type Dimension, type NamedTotal } from "./hoursTotals";
 import { createHoursColumn, UNAPPROVED_COLUMN } from "./reportColumns";
 
 const DIMENSIONS: Record<Dimension, { heading: string; plural: string; breakdown: Dimension }> = {
@@ -29,7 +29,7 @@ function getSearchText({ name, detail = "" }: NamedTotal): string {
 export function HoursReport({ range, dimension, rows }: HoursReportProps): ReactElement {
   const { heading, plural, breakdown } = DIMENSIONS[dimension];
   const cells = useHoursCells(rows);
-  const totals = useMemo(() => totalByDimension(cells, dimension), [cells, dimension]);
+  const totals = useMemo(() => sumByDimension(cells, dimension), [cells, dimension]);
   const [openTotal, setOpenTotal] = useState<NamedTotal | null>(null);
   const columns: DataColumn<NamedTotal>[] = [
     {
@@ -79,7 +79,7 @@ export function HoursReport({ range, dimension, rows }: HoursReportProps): React
         >
           <HoursBars
             label={`Hours by ${breakdown}`}
-            totals={totalByDimension(openTotal.cells, breakdown)}
+            totals={sumByDimension(openTotal.cells, breakdown)}
             maxBarCount={100}
           />
         </Dialog>

@@ -51,7 +51,7 @@ export function useHoursCells(rows: readonly HoursRow[]): HoursCell[] {
 }
 
 /** Largest first. */
-export function totalByDimension(cells: readonly HoursCell[], dimension: Dimension): NamedTotal[] {
+export function sumByDimension(cells: readonly HoursCell[], dimension: Dimension): NamedTotal[] {
   return [...groupBy(cells, (cell) => cell[dimension].id).values()]
     .flatMap((group) => {
       const subject = group[0]?.[dimension];

@@ -1,6 +1,3 @@
-import { compareKeys } from "../dates/calendarDates";
-import { sumHundredths } from "../hours/hours";
-
 /** Equivalent to `Map.groupBy`, which Node 20 lacks. */
 export function groupBy<T, Key>(items: readonly T[], getKey: (item: T) => Key): Map<Key, T[]> {
   const groups = new Map<Key, T[]>();
@@ -17,25 +14,13 @@ export function indexById<T extends { id: string }>(records: readonly T[]): Map<
   return new Map(records.map((record) => [record.id, record]));
 }
 
-export interface HoursTotal {
-  key: string;
-  hundredths: number;
-}
-
-/** Totals counted entries (see `applyDailyLimit`) by key, largest first. */
-export function totalHoursBy<T extends { hundredths: number }>(
-  entries: readonly T[],
-  getKey: (entry: T) => string,
-): HoursTotal[] {
-  return [...groupBy(entries, getKey)]
-    .map(([key, group]) => ({ key, hundredths: sumHundredths(group) }))
-    .sort(
-      (first, second) => second.hundredths - first.hundredths || compareKeys(first.key, second.key),
-    );
-}
-
 export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
+}
+
+/** Exact for whole hundredths and half days. Use `sumDecimals` for other fractions. */
+export function sumBy<T>(items: readonly T[], getValue: (item: T) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
 }

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { buildCalendar, buildLeave } from "../../test/builders";
-import { summarizeDays } from "./daySummaries";
+import { summarizeDays } from "../timesheets/daySummaries";
 import { calculatePayrollFigures } from "./payrollFigures";
 
 const WEEK = { startDate: "2027-05-03", endDate: "2027-05-09" };

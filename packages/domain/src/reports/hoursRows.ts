@@ -1,7 +1,8 @@
 import { applyDailyLimit } from "../hours/dailyLimit";
 import { sumHundredths } from "../hours/hours";
-import { groupBy, totalHoursBy } from "../reports/grouping";
-import { isApprovedStatus } from "./payrollRows";
+import { sumHoursBy } from "../hours/sumHoursBy";
+import { isApprovedStatus } from "../timesheets/timesheets";
+import { groupBy } from "../utilities/arrays";
 import type { HoursRow, ReportEntry, ReportPerson, ReportTimesheet } from "./reportRows";
 
 /** Totals one person's `entries`. A period that is absent from `timesheets` is open. */
@@ -25,7 +26,7 @@ export function buildHoursRow(
         ),
       }),
     ),
-    days: totalHoursBy(counted, ({ date }) => date).map(({ key, hundredths }) => ({
+    days: sumHoursBy(counted, ({ date }) => date).map(({ key, hundredths }) => ({
       date: key,
       hundredths,
     })),

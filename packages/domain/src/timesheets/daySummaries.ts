@@ -5,7 +5,7 @@ import { allocateLeave, type CountableLeave, type LeavePortion } from "../leave/
 import type { DayPart } from "../leave/leaveDays";
 import type { DateRange, IsoDate } from "../model/fields";
 import type { WorkCalendar } from "../schedules/workCalendar";
-import { groupBy } from "./grouping";
+import { groupBy } from "../utilities/arrays";
 
 /** One person's records. They may reach beyond the range that is summarized. */
 export interface PersonRecords {
@@ -29,10 +29,6 @@ export interface DaySummary {
 function getPartHundredths(part: DayPart, scheduledHundredths: number): number {
   if (part === "morning") return Math.ceil(scheduledHundredths / 2);
   return part === "afternoon" ? Math.floor(scheduledHundredths / 2) : scheduledHundredths;
-}
-
-export function isApprovedPortion({ request }: LeavePortion): boolean {
-  return request.decision === "approved";
 }
 
 export function summarizeDays(
