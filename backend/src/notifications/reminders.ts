@@ -1,6 +1,5 @@
 import {
   addDays,
-  createOpenTimesheet,
   formatDateRange,
   getClockTimeInZone,
   getDateInZone,
@@ -8,6 +7,7 @@ import {
   isAwaitingSubmission,
   listChanges,
   MAX_BATCH_SIZE,
+  resolveTimesheet,
   splitIntoChunks,
   type Company,
   type Membership,
@@ -56,9 +56,7 @@ function sendReminders({
     ]);
     const remindedMembers: Membership[] = [];
     for (const owner of members) {
-      const target =
-        timesheets.get(getTimesheetId(owner.userId, period.id)) ??
-        createOpenTimesheet(owner.userId, period);
+      const target = resolveTimesheet(timesheets, owner.userId, period);
       if (!isAwaitingSubmission(target, owner) || sentReminders.has(getReminderId(owner))) continue;
       saveNotification(store, getReminderId(owner), owner, {
         kind: "submit_reminder",

@@ -1,9 +1,7 @@
 import {
   belongsInPayroll,
   buildPayrollRow,
-  createOpenTimesheet,
   createWorkCalendar,
-  getTimesheetId,
   groupBy,
   indexById,
   isStoredTotalExact,
@@ -11,13 +9,14 @@ import {
   listPayrollItems,
   reportEntrySchema,
   reportPersonSchema,
+  resolveTimesheet,
   timesheetSchema,
   type DateRange,
-  type Period,
-  type ReportEntry,
   type ParsedRequest,
   type PayrollRecords,
   type PayrollRow,
+  type Period,
+  type ReportEntry,
   type ReportPage,
   type Timesheet,
 } from "@hourtide/domain";
@@ -74,12 +73,7 @@ async function loadWorkedTime(
   const storedByUserId = await loadTimesheets(reader, storedTimesheetSchema, scope);
   const storedById = indexById([...storedByUserId.values()].flat());
   const timesheets = periods
-    .flatMap((period) =>
-      members.map(
-        ({ userId }) =>
-          storedById.get(getTimesheetId(userId, period.id)) ?? createOpenTimesheet(userId, period),
-      ),
-    )
+    .flatMap((period) => members.map(({ userId }) => resolveTimesheet(storedById, userId, period)))
     .filter(includesTimesheet);
   const untotalledByPeriodId = groupBy(
     timesheets.filter((timesheet) => !isStoredTotalExact(timesheet, range)),

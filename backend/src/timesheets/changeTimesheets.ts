@@ -1,10 +1,10 @@
 import {
   applyTimesheetChange,
-  createOpenTimesheet,
   formatDateRange,
   getTimesheetId,
   indexById,
   RefusalError,
+  resolveTimesheet,
   TIMESHEET_EVENT_LABELS,
   TIMESHEET_STATUS_LABELS,
   type OperationReply,
@@ -69,8 +69,7 @@ async function planTransitions(
     try {
       const { owner, authority } = authorizeOwner(actor, members.get(userId), asAdministrator);
       const period = requireActivePeriod(periods.get(periodId));
-      const stored =
-        timesheets.get(getTimesheetId(userId, periodId)) ?? createOpenTimesheet(userId, period);
+      const stored = resolveTimesheet(timesheets, userId, period);
       const timesheet = applyTimesheetChange(stored, { ...event, seenRevision }, authority);
       return { owner, timesheet, previousStatus: stored.status };
     } catch (error) {

@@ -130,7 +130,7 @@ test("search finds a project by its account's name", async ({ page, company }) =
   await expect(getButton(page, "Project: Warehouse")).toBeVisible();
 });
 
-test("Today nudges about an unsubmitted past timesheet, but none before the person was added", async ({
+test("Today warns about an unsubmitted past timesheet, but none before the person was added", async ({
   page,
   company,
 }) => {

@@ -109,7 +109,7 @@ test("a timer that overfills the day stays as a failed entry", async ({ page, co
   await expectTotal(page, "23.50");
 });
 
-test("Today nudges once a timer has run past 12 h", async ({ page, company }) => {
+test("Today warns once a timer has run past 12 h", async ({ page, company }) => {
   await signIn(page, company.employee);
   await runTimerFor(page, 12.5);
   await page.reload();

@@ -1,12 +1,11 @@
 import { fetchEntriesInRange, fetchPeriodTimesheets } from "@hourtide/client";
 import {
   calculatePayrollFigures,
-  createOpenTimesheet,
-  getTimesheetId,
   groupBy,
   indexById,
   isAwaitingSubmission,
   isEditableStatus,
+  resolveTimesheet,
   sumHundredths,
   summarizeDays,
   type Period,
@@ -41,9 +40,7 @@ function useMemberTimesheets(period: Period): Loadable<MemberTimesheet[]> {
     const timesheetsById = indexById(storedTimesheets);
     return members.data?.map((member) => ({
       member,
-      timesheet:
-        timesheetsById.get(getTimesheetId(member.userId, period.id)) ??
-        createOpenTimesheet(member.userId, period),
+      timesheet: resolveTimesheet(timesheetsById, member.userId, period),
     }));
   }, [members.data, storedTimesheets, period]);
   return { data, error };

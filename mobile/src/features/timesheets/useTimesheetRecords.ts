@@ -6,9 +6,8 @@ import {
   type Client,
 } from "@hourtide/client";
 import {
-  createOpenTimesheet,
-  getTimesheetId,
   RefusalError,
+  resolveTimesheet,
   type LeaveRequest,
   type Membership,
   type Period,
@@ -77,9 +76,7 @@ function useOwnRecords(period: Period | undefined): TimesheetRecords | null {
   const { entries, failedEntries, isComplete } = useEntries(period ?? EMPTY_RANGE);
   return useMemo(() => {
     if (!period || !isComplete) return null;
-    const timesheet =
-      timesheetsById.get(getTimesheetId(owner.userId, period.id)) ??
-      createOpenTimesheet(owner.userId, period);
+    const timesheet = resolveTimesheet(timesheetsById, owner.userId, period);
     return { owner, timesheet, entries, failedEntries, leaveRequests };
   }, [period, isComplete, timesheetsById, owner, entries, failedEntries, leaveRequests]);
 }

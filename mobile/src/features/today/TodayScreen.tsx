@@ -19,8 +19,8 @@ import {
 } from "../../store";
 import { Button, Row, Screen } from "../../ui";
 import { AbsencePills } from "../entries/AbsencePills";
-import { EntriesPlaceholder } from "../entries/EntriesPlaceholder";
 import type { EditorTarget } from "../entries/editorForm";
+import { EntriesPlaceholder } from "../entries/EntriesPlaceholder";
 import { EntryEditor } from "../entries/EntryEditor";
 import { HoursSummaryCard } from "../entries/HoursSummaryCard";
 import { NoProjectsBanner } from "../entries/NoProjectsBanner";
@@ -33,9 +33,9 @@ import { CopyDayButton } from "./CopyDayButton";
 import { DamagedCopyCard } from "./DamagedCopyCard";
 import { EmptyDayCard } from "./EmptyDayCard";
 import { EntrySection } from "./EntrySection";
-import { LongTimerNudge } from "./LongTimerNudge";
-import { Nudge } from "./Nudge";
-import { SubmissionNudge } from "./SubmissionNudge";
+import { LongTimerBanner } from "./LongTimerBanner";
+import { OverdueTimesheetBanner } from "./OverdueTimesheetBanner";
+import { ReminderBanner } from "./ReminderBanner";
 import { WeekBars } from "./WeekBars";
 
 export function TodayScreen(): ReactNode {
@@ -111,7 +111,7 @@ const TodayContent = memo(function TodayContent({ onOpenEditor }: TodayContentPr
 
   return (
     <Screen onRefresh={sendNow}>
-      {timer && <LongTimerNudge startedAt={timer.startedAt} />}
+      {timer && <LongTimerBanner startedAt={timer.startedAt} />}
       {timer && <RunningTimerCard timer={timer} onStop={controls.stopTimer} />}
       {!week && !isDamaged && <EntriesPlaceholder range={weekRange} />}
       {!week && isDamaged && <DamagedCopyCard>{loggingButtons}</DamagedCopyCard>}
@@ -127,7 +127,7 @@ const TodayContent = memo(function TodayContent({ onOpenEditor }: TodayContentPr
           </HoursSummaryCard>
           {!hasProjects && <NoProjectsBanner />}
           {closedTimesheet && (
-            <Nudge
+            <ReminderBanner
               icon={Lock}
               tone="neutral"
               title={`Today's timesheet is ${closedTimesheet.status}`}
@@ -137,7 +137,7 @@ const TodayContent = memo(function TodayContent({ onOpenEditor }: TodayContentPr
               }
             />
           )}
-          <SubmissionNudge />
+          <OverdueTimesheetBanner />
         </>
       )}
       {(week || isDamaged) && (

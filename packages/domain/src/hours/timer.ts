@@ -4,7 +4,7 @@ import { splitInterval } from "./intervals";
 const MILLISECONDS_PER_HOUR = 3_600_000;
 const MAX_TIMER_MILLISECONDS = 24 * MILLISECONDS_PER_HOUR;
 
-/** A timer that has run longer than this raises a nudge. */
+/** The elapsed time after which a running timer shows a warning. */
 export const LONG_TIMER_MILLISECONDS = 12 * MILLISECONDS_PER_HOUR;
 
 export type TimerStopPlan =

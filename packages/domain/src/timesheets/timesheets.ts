@@ -49,6 +49,17 @@ export function createOpenTimesheet(
   };
 }
 
+/** Returns the stored timesheet of `userId` for `period`, or an open one if none is stored. */
+export function resolveTimesheet<Stored>(
+  timesheetsById: ReadonlyMap<string, Stored>,
+  userId: string,
+  period: Pick<Period, "id" | "startDate" | "endDate">,
+): Stored | Timesheet {
+  return (
+    timesheetsById.get(getTimesheetId(userId, period.id)) ?? createOpenTimesheet(userId, period)
+  );
+}
+
 export function isEditableStatus(status: TimesheetStatus): boolean {
   return status === "open" || status === "rejected";
 }

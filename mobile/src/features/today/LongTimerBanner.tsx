@@ -3,14 +3,14 @@ import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import type { ReactNode } from "react";
 import { useAppNavigation } from "../../navigation/routes";
 import { MILLISECONDS_PER_MINUTE, useElapsedMilliseconds } from "../timer/useElapsedMilliseconds";
-import { Nudge } from "./Nudge";
+import { ReminderBanner } from "./ReminderBanner";
 
-export function LongTimerNudge({ startedAt }: { startedAt: number }): ReactNode {
+export function LongTimerBanner({ startedAt }: { startedAt: number }): ReactNode {
   const navigation = useAppNavigation();
   const milliseconds = useElapsedMilliseconds(startedAt, MILLISECONDS_PER_MINUTE);
   if (milliseconds <= LONG_TIMER_MILLISECONDS) return null;
   return (
-    <Nudge
+    <ReminderBanner
       icon={AlarmClock}
       tone="warning"
       title="Still working?"

@@ -1,36 +1,25 @@
-import {
-  createOpenTimesheet,
-  formatDateRange,
-  getTimesheetId,
-  isAwaitingSubmission,
-} from "@hourtide/domain";
+import { formatDateRange, listOverdueTimesheets } from "@hourtide/domain";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import { memo, type ReactNode } from "react";
 import { useAppNavigation } from "../../navigation/routes";
 import { useMembership, usePeriods, useRecordsById, useToday } from "../../store";
-import { Nudge } from "./Nudge";
+import { ReminderBanner } from "./ReminderBanner";
 
-/** Points to the latest timesheet that has ended unsubmitted or was rejected. */
-export const SubmissionNudge = memo(function SubmissionNudge(): ReactNode {
+/** Links to the latest overdue timesheet. */
+export const OverdueTimesheetBanner = memo(function OverdueTimesheetBanner(): ReactNode {
   const navigation = useAppNavigation();
   const membership = useMembership();
   const today = useToday();
   const timesheetsById = useRecordsById("timesheets");
-  const [latest, ...earlier] = usePeriods()
-    .map(
-      (period) =>
-        timesheetsById.get(getTimesheetId(membership.userId, period.id)) ??
-        createOpenTimesheet(membership.userId, period),
-    )
-    .filter(({ endDate, status }) => endDate < today || status === "rejected")
-    .filter((timesheet) => isAwaitingSubmission(timesheet, membership))
-    .reverse();
+  const periods = usePeriods();
+  const overdueTimesheets = listOverdueTimesheets(membership, periods, timesheetsById, today);
+  const [latest, ...earlier] = overdueTimesheets.reverse();
   if (!latest) return null;
 
   const isRejected = latest.status === "rejected";
   const dates = formatDateRange(latest, today);
   return (
-    <Nudge
+    <ReminderBanner
       icon={ClipboardList}
       tone={isRejected ? "danger" : "warning"}
       title={isRejected ? "Timesheet needs changes" : "Timesheet not submitted"}

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Icon, Text, useTheme, type IconComponent } from "../../ui";
 
-interface NudgeProps {
+interface ReminderBannerProps {
   icon: IconComponent;
   tone: Tone;
   title: string;
@@ -13,13 +13,19 @@ interface NudgeProps {
 }
 
 /** A reminder that opens the screen on which to act. */
-export function Nudge({ icon, tone, title, message, onPress }: NudgeProps): ReactNode {
+export function ReminderBanner({
+  icon,
+  tone,
+  title,
+  message,
+  onPress,
+}: ReminderBannerProps): ReactNode {
   const backgroundColor = useTheme().tones[tone].fill;
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      style={({ pressed }) => [styles.nudge, { backgroundColor }, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.banner, { backgroundColor }, pressed && styles.pressed]}
     >
       <Icon icon={icon} color={tone} />
       <View style={styles.texts}>
@@ -36,7 +42,7 @@ export function Nudge({ icon, tone, title, message, onPress }: NudgeProps): Reac
 }
 
 const styles = StyleSheet.create({
-  nudge: {
+  banner: {
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.ms,
