@@ -1,13 +1,12 @@
 import { fetchCollection, refreshCollection } from "@hourtide/client/office";
 import { randomUUID } from "node:crypto";
+import { MILLISECONDS_PER_MINUTE } from "@hourtide/domain";
 import { expect, test } from "vitest";
 import { connectOfficeToEmulators } from "../../dev/connectOfficeToEmulators";
 import { buildProject } from "../../dev/records/buildRecords";
 import { writeRecords } from "../../dev/records/writeRecords";
 import { admin, createTestCompany, ports } from "../support";
 import { openTestClient } from "./openTestPhone";
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 async function openOfficeClient(person) {
   const { client, connection } = await openTestClient();

@@ -1,10 +1,9 @@
-import { RefusalError } from "@hourtide/domain";
+import { MILLISECONDS_PER_HOUR, RefusalError } from "@hourtide/domain";
 import { getFirestore, Timestamp, type DocumentReference } from "firebase-admin/firestore";
 import { z } from "zod";
 import type { Clock } from "../platform/dependencies";
 import { generateSecretToken, hashText } from "../platform/secrets";
 
-const MILLISECONDS_PER_HOUR = 3_600_000;
 const LIFETIME_HOURS = { invitation: 7 * 24, reset: 1 };
 
 const passwordTokenSchema = z.object({

@@ -1,4 +1,4 @@
-import { RefusalError } from "@hourtide/domain";
+import { MILLISECONDS_PER_MINUTE, RefusalError } from "@hourtide/domain";
 import { FieldValue, getFirestore, Timestamp } from "firebase-admin/firestore";
 import type { Clock } from "./dependencies";
 import { hashText } from "./secrets";
@@ -23,7 +23,7 @@ export async function enforceRateLimit(
   cost = 1,
 ): Promise<void> {
   const { maxCount, windowMinutes } = RATE_LIMITS[limitName];
-  const windowMilliseconds = windowMinutes * 60_000;
+  const windowMilliseconds = windowMinutes * MILLISECONDS_PER_MINUTE;
   const windowIndex = Math.floor(clock.now() / windowMilliseconds);
   const counter = getFirestore()
     .collection("rateLimits")

@@ -1,10 +1,8 @@
-import { getDateInZone, type IsoDate } from "@hourtide/domain";
+import { getDateInZone, MILLISECONDS_PER_MINUTE, type IsoDate } from "@hourtide/domain";
 import { systemClock } from "@hourtide/sync";
 import NetInfo from "@react-native-community/netinfo";
 import { AppState } from "react-native";
 import { createStore, useStore } from "zustand";
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 interface DeviceState {
   isOnline: boolean;

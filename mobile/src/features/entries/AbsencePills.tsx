@@ -1,9 +1,8 @@
-import { isApprovedPortion, type DaySummary } from "@hourtide/domain";
+import { isApprovedPortion, joinDetails, type DaySummary } from "@hourtide/domain";
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { Pill, Row } from "../../ui";
 import { useLeaveTypeName } from "../leave/useLeaveTypeName";
-import { joinDetails } from "./formatWorkedTime";
 
 interface AbsencePillsProps {
   day: DaySummary;

@@ -1,7 +1,8 @@
 import {
   formatWeekdayDate,
-  sumHundredths,
+  joinDetails,
   sumHoursBy,
+  sumHundredths,
   type CopiedDay,
   type CopyPlan,
   type IsoDate,
@@ -11,7 +12,7 @@ import { useState, type ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useActions, useMembership, useRecordsById, useToday } from "../../store";
 import { Banner, Button, Checkbox, Sheet, showToast, Text, useFormSubmit } from "../../ui";
-import { formatHours, joinDetails } from "./formatWorkedTime";
+import { formatHours } from "./formatWorkedTime";
 
 interface CopyHoursProps {
   label: string;

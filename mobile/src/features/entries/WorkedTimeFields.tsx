@@ -1,5 +1,6 @@
 import {
   formatWeekdayDate,
+  joinDetails,
   resolveWorkedTimes,
   sumHundredths,
   type WorkedTime,
@@ -11,7 +12,7 @@ import { Platform } from "react-native";
 import { useTimeZone, useToday } from "../../store";
 import { Banner, DateTimeField, FieldRow, SegmentedControl, Text, TextField } from "../../ui";
 import type { EditorForm } from "./editorForm";
-import { formatHours, formatRecordedZone, joinDetails } from "./formatWorkedTime";
+import { formatHours, formatRecordedZone } from "./formatWorkedTime";
 
 const MODE_OPTIONS = [
   { value: "hours", label: "Duration" },

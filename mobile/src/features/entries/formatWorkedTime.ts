@@ -33,8 +33,3 @@ export function formatRecordedZone(
   }
   return `${timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ")} time`;
 }
-
-/** Joins the parts that are present into one line. */
-export function joinDetails(...details: (string | null | undefined | false)[]): string {
-  return details.filter(Boolean).join(" · ");
-}

@@ -3,6 +3,7 @@ import {
   formatDateRange,
   formatDays,
   isActiveLeave,
+  joinDetails,
   type LeaveRequest,
 } from "@hourtide/domain";
 import { spacing } from "@hourtide/tokens";
@@ -12,7 +13,6 @@ import { StyleSheet } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { useToday } from "../../store";
 import { Avatar, Card, DateTile, Row, Stack, Text } from "../../ui";
-import { joinDetails } from "../entries/formatWorkedTime";
 import { LeaveStatusPills } from "./LeaveStatusPills";
 import { useLeaveTypeName } from "./useLeaveTypeName";
 

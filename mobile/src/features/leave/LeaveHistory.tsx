@@ -1,7 +1,8 @@
 import {
-  formatDateRange,
-  LEAVE_EVENT_LABELS,
   describeHalfDays,
+  formatDateRange,
+  joinDetails,
+  LEAVE_EVENT_LABELS,
   type IsoDate,
   type LeaveEvent,
 } from "@hourtide/domain";
@@ -9,7 +10,6 @@ import { statusTones, type Tone } from "@hourtide/tokens";
 import type { ReactNode } from "react";
 import { useToday } from "../../store";
 import { HistoryList, Section } from "../../ui";
-import { joinDetails } from "../entries/formatWorkedTime";
 
 const EVENT_TONES: Record<LeaveEvent["action"], Tone> = {
   request: statusTones.pending,

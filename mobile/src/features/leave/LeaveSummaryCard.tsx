@@ -6,6 +6,7 @@ import {
   formatDays,
   formatLeaveYear,
   isActiveLeave,
+  joinDetails,
   type DateRange,
   type LeaveRequest,
 } from "@hourtide/domain";
@@ -13,7 +14,6 @@ import type { ReactNode } from "react";
 import { useMembership, useToday } from "../../store";
 import { Avatar, Banner, Card, Divider, Quote, Row, Stack, StatTile, Text } from "../../ui";
 import { listOverdraftWarnings, useBalancePreviews } from "../balances/useBalancePreviews";
-import { joinDetails } from "../entries/formatWorkedTime";
 import type { Member } from "../team/useMember";
 import { usePersonLeave } from "./leaveQueries";
 import { LeaveStatusPills } from "./LeaveStatusPills";

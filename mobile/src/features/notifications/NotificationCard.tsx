@@ -1,5 +1,6 @@
 import {
   describeNotification,
+  joinDetails,
   type AppNotification,
   type IsoDate,
   type NotificationKind,
@@ -61,7 +62,7 @@ export function NotificationCard({
         </Text>
         {comment ? <Quote text={comment} /> : null}
         <Text variant="micro" color="muted" style={styles.timestamp}>
-          {[formatInstant(createdAt), companyName].filter(Boolean).join(" · ")}
+          {joinDetails(formatInstant(createdAt), companyName)}
         </Text>
       </Stack>
     </Card>

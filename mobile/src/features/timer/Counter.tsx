@@ -1,7 +1,8 @@
+import { MILLISECONDS_PER_SECOND } from "@hourtide/domain";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Text, type ContentColor } from "../../ui";
-import { MILLISECONDS_PER_SECOND, useElapsedMilliseconds } from "./useElapsedMilliseconds";
+import { useElapsedMilliseconds } from "./useElapsedMilliseconds";
 
 /** Returns H:MM:SS. The hours do not wrap at 24. */
 function formatElapsedTime(milliseconds: number): string {

@@ -1,6 +1,7 @@
 import {
   getElapsedHundredths,
   getInstantInZone,
+  MILLISECONDS_PER_MINUTE,
   type DaySummary,
   type RunningTimer,
 } from "@hourtide/domain";
@@ -12,7 +13,7 @@ import { useMembership, useTimeZone } from "../../store";
 import { Text, useTheme } from "../../ui";
 import { formatHours } from "../entries/formatWorkedTime";
 import { Counter, CounterText } from "./Counter";
-import { MILLISECONDS_PER_MINUTE, useElapsedMilliseconds } from "./useElapsedMilliseconds";
+import { useElapsedMilliseconds } from "./useElapsedMilliseconds";
 
 const DIAMETER = 256;
 const STROKE_WIDTH = 12;

@@ -1,4 +1,4 @@
-import type { RunningTimer } from "@hourtide/domain";
+import { joinDetails, type RunningTimer } from "@hourtide/domain";
 import { MIN_TOUCH_TARGET, opacities, spacing } from "@hourtide/tokens";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CircleStop from "lucide-react-native/icons/circle-stop";
@@ -6,7 +6,6 @@ import type { ReactNode } from "react";
 import { Pressable } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { Button, Card, createStyles, Icon, Row, Stack, Text } from "../../ui";
-import { joinDetails } from "../entries/formatWorkedTime";
 import { Counter } from "./Counter";
 import { useTimerLabels } from "./useTimerLabels";
 

@@ -1,9 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
-export const MILLISECONDS_PER_SECOND = 1000;
-export const MILLISECONDS_PER_MINUTE = 60_000;
-
 /**
  * The time since `startedAt`, updated at each whole `stepMilliseconds` while the screen is focused.
  * Call it in a leaf component, so that a tick renders nothing else.

@@ -1,8 +1,8 @@
-import { LONG_TIMER_MILLISECONDS } from "@hourtide/domain";
+import { LONG_TIMER_MILLISECONDS, MILLISECONDS_PER_MINUTE } from "@hourtide/domain";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import type { ReactNode } from "react";
 import { useAppNavigation } from "../../navigation/routes";
-import { MILLISECONDS_PER_MINUTE, useElapsedMilliseconds } from "../timer/useElapsedMilliseconds";
+import { useElapsedMilliseconds } from "../timer/useElapsedMilliseconds";
 import { ReminderBanner } from "./ReminderBanner";
 
 export function LongTimerBanner({ startedAt }: { startedAt: number }): ReactNode {

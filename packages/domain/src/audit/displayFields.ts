@@ -1,3 +1,4 @@
+import { ROLE_LABELS } from "../access/roleLabels";
 import { formatDate, getWeekdayName } from "../dates/formatDates";
 import { formatHundredths } from "../hours/hours";
 import type { AuditChange } from "../model/audit";
@@ -44,7 +45,7 @@ export function getPersonDisplayFields(
   return {
     Name: details.displayName,
     "Employee number": details.employeeNumber || NO_VALUE,
-    Role: details.role === "supervisor" ? "Supervisor" : "Employee",
+    Role: ROLE_LABELS[details.role],
     Supervisor: supervisor ? `${supervisor.displayName} (${supervisor.email})` : NO_VALUE,
     Administrator: formatBoolean(details.isAdministrator),
     "Hours a day": dailyHundredths === null ? "Company default" : formatHundredths(dailyHundredths),

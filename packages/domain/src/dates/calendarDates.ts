@@ -1,7 +1,7 @@
 import moment from "moment";
 import type { DateRange, IsoDate } from "../model/fields";
+import { MILLISECONDS_PER_DAY } from "./timeUnits";
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 const ISO_DATE_FORMAT = "YYYY-MM-DD";
 
 // Dates are converted to day numbers, never to local instants, so no time zone affects a result.

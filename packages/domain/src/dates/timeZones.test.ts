@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
+import { MILLISECONDS_PER_MINUTE } from "./timeUnits";
 import { getClockTimeInZone } from "./timeZones";
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 const MINUTES_IN_THREE_DAYS = 3 * 24 * 60;
 
 test.each([

@@ -1,6 +1,5 @@
 import { isTimeZone, type IsoDate } from "../model/fields";
-
-const MILLISECONDS_PER_DAY = 86_400_000;
+import { MILLISECONDS_PER_DAY } from "./timeUnits";
 
 /** A 24-hour time of day as HH:mm or HH:mm:ss. */
 export type ClockTime = string;

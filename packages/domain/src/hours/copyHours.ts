@@ -1,10 +1,9 @@
 import { addDays, getDayDifference, getWeekday, listDates } from "../dates/calendarDates";
+import { MILLISECONDS_PER_MINUTE } from "../dates/timeUnits";
 import { getClockTimeInZone, getInstantInZone } from "../dates/timeZones";
 import type { WorkedTime } from "../model/entry";
 import type { DateRange, IsoDate } from "../model/fields";
 import type { DaySummary } from "../timesheets/daySummaries";
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 type ProjectTime = WorkedTime & { projectId: string };
 

@@ -1,7 +1,7 @@
+import { MILLISECONDS_PER_HOUR } from "../dates/timeUnits";
 import type { WorkedTime } from "../model/entry";
 import { splitInterval } from "./intervals";
 
-const MILLISECONDS_PER_HOUR = 3_600_000;
 const MAX_TIMER_MILLISECONDS = 24 * MILLISECONDS_PER_HOUR;
 
 /** The elapsed time after which a running timer shows a warning. */

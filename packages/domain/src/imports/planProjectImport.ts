@@ -1,5 +1,6 @@
 import type { Account, Project } from "../model/company";
 import type { Unstamped } from "../model/fields";
+import { joinDetails } from "../utilities/joinDetails";
 import { acceptRow, type ImportOutcome } from "./importOutcomes";
 import type { ProjectImport } from "./importRows";
 import { getMatchKey } from "./matching";
@@ -71,7 +72,7 @@ export function planProjectImport(
     const details = [storedAccount ? "" : "New account", projectOutcome.detail];
     return {
       ...projectOutcome,
-      detail: details.filter(Boolean).join(" · "),
+      detail: joinDetails(...details),
       projectId: project.id,
     };
   });

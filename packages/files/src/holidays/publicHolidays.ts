@@ -1,8 +1,14 @@
-import { addDays, compareKeys, getYear, listDates, type HolidayFields } from "@hourtide/domain";
+import {
+  addDays,
+  compareKeys,
+  getYear,
+  listDates,
+  MILLISECONDS_PER_DAY,
+  type HolidayFields,
+} from "@hourtide/domain";
 import type Holidays from "date-holidays";
 import { getHolidayKey } from "./readHolidays";
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 const LANGUAGE = "en";
 
 export interface HolidayArea {

@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_HOUR } from "@hourtide/domain";
 import { unzipSync } from "fflate";
 import readExcelFile from "read-excel-file/universal";
 import {
@@ -42,7 +43,7 @@ function formatDateValue(value: Date): string {
     return `${isoText.slice(0, 10)} ${isoText.slice(11, 19)}`.replace(" 00:00:00", "");
   }
   const epoch = instant >= EPOCH_1904 ? EPOCH_1904 : EPOCH_1900;
-  return `${Math.floor((instant - epoch) / 3_600_000)}${isoText.slice(13, 19)}`;
+  return `${Math.floor((instant - epoch) / MILLISECONDS_PER_HOUR)}${isoText.slice(13, 19)}`;
 }
 
 function formatValue(value: unknown): string {

@@ -8,6 +8,7 @@ import {
   indexById,
   isApprovedStatus,
   isTimeZone,
+  MILLISECONDS_PER_MINUTE,
   sumHundredths,
   TIMESHEET_STATUS_LABELS,
   toHours,
@@ -56,7 +57,7 @@ const COLUMNS: TableColumn[] = [
 function formatExactTime(instant: number, date: IsoDate, timeZone: string): string {
   const time = `${getClockTimeInZone(instant, timeZone)}:${moment.utc(instant).format("ss")}`;
   if (getInstantInZone(date, time, timeZone) === instant) return time;
-  const offsetMinutes = (Date.parse(`${date}T${time}Z`) - instant) / 60_000;
+  const offsetMinutes = (Date.parse(`${date}T${time}Z`) - instant) / MILLISECONDS_PER_MINUTE;
   return moment.utc(instant).utcOffset(offsetMinutes).format("HH:mm:ssZ");
 }
 

@@ -1,3 +1,4 @@
+import { joinDetails } from "@hourtide/domain";
 import { CSV_MEDIA_TYPE, writeCsv } from "@hourtide/files";
 import { Download } from "lucide-react";
 import { useMemo, type ReactElement } from "react";
@@ -50,9 +51,7 @@ const PROBLEM_COLUMNS: DataColumn<ReportLine>[] = [
     render: ({ row, title, subtitle, detail }) => (
       <div className="wrap-anywhere">
         <p>{detail}</p>
-        <p className="text-caption text-text-muted">
-          {[row && title, subtitle].filter(Boolean).join(" · ")}
-        </p>
+        <p className="text-caption text-text-muted">{joinDetails(row ? title : null, subtitle)}</p>
       </div>
     ),
   },

@@ -8,6 +8,7 @@ import {
   formatDays,
   formatLeaveYear,
   isAwaitingDecision,
+  joinDetails,
   LEAVE_EVENT_LABELS,
   type LeaveEvent,
   type LeaveRequest,
@@ -64,10 +65,10 @@ function getEventLabel({ action, range }: LeaveEvent): string {
 export function LeaveDetails({ row }: { row: LeaveRow & { request: LeaveRequest } }): ReactElement {
   const { request, leaveType, calendar } = row;
   const { timeZone } = useCompany();
-  const length = [
+  const length = joinDetails(
     formatDays(countLeaveDays(request, calendar.isWorkingDay)),
     describeHalfDays(request),
-  ];
+  );
   return (
     <>
       <DetailList
@@ -75,7 +76,7 @@ export function LeaveDetails({ row }: { row: LeaveRow & { request: LeaveRequest 
           { label: "Type", value: leaveType.name },
           { label: "Status", value: <LeaveStatusPills request={request} /> },
           { label: "Dates", value: formatDateRange(request) },
-          { label: "Length", value: length.filter(Boolean).join(" · ") },
+          { label: "Length", value: length },
         ]}
       />
       {request.note && (

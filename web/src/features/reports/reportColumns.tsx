@@ -1,4 +1,4 @@
-import { formatHundredths, sumBy, type ReportPerson } from "@hourtide/domain";
+import { formatHundredths, joinDetails, sumBy, type ReportPerson } from "@hourtide/domain";
 import type { ComponentProps, ReactNode } from "react";
 import type { DataColumn } from "../../ui/table/DataColumn";
 import { RowTitle } from "../../ui/table/RowTitle";
@@ -14,7 +14,7 @@ export function getPersonSearchText({ person }: PersonRow): string {
 }
 
 export function describeReportPerson({ employeeNumber, active }: ReportPerson): string {
-  return [employeeNumber, !active && "Deactivated"].filter(Boolean).join(" · ");
+  return joinDetails(employeeNumber, !active && "Deactivated");
 }
 
 export function createPersonColumn<Row extends PersonRow>(

@@ -5,6 +5,7 @@ import {
   formatWeekdayDate,
   getBatchRange,
   groupBy,
+  joinDetails,
   listActivePeriods,
   planEarlierPeriods,
   sumHundredths,
@@ -90,7 +91,7 @@ function listNewProjectLines(entries: readonly AssignedEntry[], catalog: Catalog
         count: 0,
         title: project.projectName ?? "",
         subtitle: project.accountName,
-        detail: ["New project", outcome.detail].filter(Boolean).join(" · "),
+        detail: joinDetails("New project", outcome.detail),
       }),
     );
 }

@@ -1,6 +1,7 @@
 import {
   formatHundredths,
   formatWeekdayDate,
+  joinDetails,
   type Membership,
   type TimeEntry,
 } from "@hourtide/domain";
@@ -50,7 +51,7 @@ export function EntryRow({ person, entry, isExcess, onEdit }: EntryRowProps): Re
     <li className="flex flex-wrap items-center justify-end gap-x-3 rounded-control bg-page px-3.5 py-2">
       <div className="min-w-0 flex-1 basis-44">
         <p className="font-medium">{projectName}</p>
-        <p className="text-caption text-text-muted">{details.filter(Boolean).join(" · ")}</p>
+        <p className="text-caption text-text-muted">{joinDetails(...details)}</p>
         {entry.note && <p className="mt-0.5 text-caption whitespace-pre-line">{entry.note}</p>}
         {isExcess && (
           <p className="mt-0.5 text-label text-danger">
