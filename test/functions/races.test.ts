@@ -9,8 +9,8 @@ import { expect } from "vitest";
 import { redeemCode, sendFirstCode } from "../../backend/src/auth/twoStepCodes";
 import { setupHandlers } from "../../backend/src/setupHandlers";
 import { staffHandlers } from "../../backend/src/staffHandlers";
-import { connectToEmulators } from "../../dev/connectToEmulators";
 import { ports } from "../support";
+import { connectToEmulators } from "../support/connectToEmulators";
 import { buildDependencies, buildEntryInput, getRefusal, readTarget, test } from "./helpers";
 
 function runHandler(actor, operation, request) {

@@ -1,6 +1,6 @@
 import { createOpenTimesheet } from "@hourtide/domain";
 import { buildLeaveRequest } from "../../dev/records/buildLeaveRequest";
-import * as builders from "../../dev/records/buildRecords";
+import * as builders from "../support/buildRecords";
 import { connectWithToken, seedDocuments } from "./rulesEnvironment";
 
 export const MIN_AUTH_TIME = 1000;

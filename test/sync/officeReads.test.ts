@@ -3,9 +3,9 @@ import { randomUUID } from "node:crypto";
 import { MILLISECONDS_PER_MINUTE } from "@hourtide/domain";
 import { expect, test } from "vitest";
 import { connectOfficeToEmulators } from "../../dev/connectOfficeToEmulators";
-import { buildProject } from "../../dev/records/buildRecords";
 import { writeRecords } from "../../dev/records/writeRecords";
 import { admin, createTestCompany, ports } from "../support";
+import { buildProject } from "../support/buildRecords";
 import { openTestClient } from "./openTestPhone";
 
 async function openOfficeClient(person) {

@@ -1,7 +1,7 @@
 import { clearAllMockStorages } from "@react-native-async-storage/async-storage/jest";
 import { configure, render, screen, userEvent } from "@testing-library/react-native";
 import { deleteApp } from "firebase/app";
-import { connectToEmulators } from "../../../dev/connectToEmulators";
+import { connectToEmulators } from "../../../test/support/connectToEmulators";
 import { App } from "../../src/App";
 import { createAuthPersistence } from "../../src/createAuthPersistence";
 import { nativeDeviceModules } from "../../src/device/native/nativeDeviceModules";

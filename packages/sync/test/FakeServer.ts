@@ -8,7 +8,7 @@ import {
   planPeriods,
   RefusalError,
 } from "@hourtide/domain";
-import { buildCompany, buildMembership, buildProject } from "../../../dev/records/buildRecords";
+import { buildCompany, buildMembership, buildProject } from "../../../test/support/buildRecords";
 
 export const COMPANY_IDS = ["north", "south"];
 export const EMPLOYEE_ID = "employee";

@@ -1,6 +1,6 @@
-import { buildProject } from "../../../dev/records/buildRecords";
 import { writeRecords } from "../../../dev/records/writeRecords";
 import { admin, expect, test } from "../../support/browser";
+import { buildProject } from "../../support/buildRecords";
 import {
   getBodyRows,
   getButton,

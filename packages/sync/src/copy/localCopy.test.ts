@@ -1,6 +1,6 @@
 import { getMonthRange, listDates, MAX_NAME_LENGTH } from "@hourtide/domain";
 import { expect, test } from "vitest";
-import { buildEntry, buildNotification, buildProject } from "../../../../dev/records/buildRecords";
+import { buildEntry, buildNotification, buildProject } from "../../../../test/support/buildRecords";
 import {
   buildDraft,
   COMPANY_ID,
