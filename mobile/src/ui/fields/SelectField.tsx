@@ -11,7 +11,6 @@ import { useControlStyles } from "./useControlStyles";
 
 interface SelectFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   options: readonly Option[];
-  searchable?: boolean;
   /** Opens another picker instead of the list of `options`. */
   onOpen?: () => void;
   /** Called after the form value changes. */
@@ -22,7 +21,6 @@ export function SelectField<Values extends FieldValues, Output>({
   control,
   name,
   options,
-  searchable,
   disabled,
   onOpen,
   onChange,
@@ -62,7 +60,6 @@ export function SelectField<Values extends FieldValues, Output>({
           title={frameProps.label}
           options={options}
           value={selectedOption?.value}
-          searchable={searchable}
           onClose={() => setIsOpen(false)}
           onSelect={(value) => {
             if (value === field.value) return;

@@ -66,4 +66,3 @@ export const importedTimesheetSchema = z.strictObject({
   /** The total that the file holds for this timesheet. */
   hundredths: z.int().positive(),
 });
-export type ImportedTimesheet = z.infer<typeof importedTimesheetSchema>;

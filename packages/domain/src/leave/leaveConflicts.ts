@@ -15,7 +15,7 @@ export type LeaveConflict =
   | { kind: "timesheet-not-open"; range: DateRange; status: TimesheetStatus };
 
 /** Returns the shared dates, or null. A morning and an afternoon of one date do not overlap. */
-export function intersectLeave(first: LeaveRange, second: LeaveRange): DateRange | null {
+function intersectLeave(first: LeaveRange, second: LeaveRange): DateRange | null {
   const range = intersectRanges(first, second);
   if (!range || range.startDate !== range.endDate) return range;
   const parts = [getDayPart(first, range.startDate), getDayPart(second, range.startDate)];

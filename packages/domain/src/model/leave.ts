@@ -62,7 +62,7 @@ export const leaveDecisionActionSchema = z.enum(["approve", "reject", "reopen"])
 export type LeaveDecisionAction = z.infer<typeof leaveDecisionActionSchema>;
 export type LeaveAction = LeaveDecisionAction | "cancel" | "shorten";
 
-export const leaveEventSchema = historyEventSchema.extend({
+const leaveEventSchema = historyEventSchema.extend({
   action: z.enum(["request", ...leaveDecisionActionSchema.options, "cancel", "shorten"]),
   /** The request's range after this event. */
   range: leaveRangeSchema,

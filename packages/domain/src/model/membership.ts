@@ -26,7 +26,6 @@ export const personalAllowanceSchema = z.object({
   leaveTypeId: idSchema,
   daysPerYear: dayCountSchema.nonnegative("Enter 0 or more days."),
 });
-export type PersonalAllowance = z.infer<typeof personalAllowanceSchema>;
 
 export const balanceAdjustmentSchema = z.object({
   id: idSchema,

@@ -1,5 +1,5 @@
-export const MAX_FILE_BYTES = 20 * 1024 * 1024;
-export const MAX_ROW_COUNT = 100_000;
+const MAX_FILE_BYTES = 20 * 1024 * 1024;
+const MAX_ROW_COUNT = 100_000;
 
 /** A problem with one of these codes stops the whole file from being read. */
 const FILE_PROBLEM_CODES = [
