@@ -117,7 +117,7 @@ service cloud.firestore {
         return getMembership(request.auth.uid).role == 'supervisor';
       }
 
-      function supervises(membership) {
+      function isSupervisorOf(membership) {
         return isSupervisor()
           && isCaller(membership.supervisorId);
       }
@@ -125,7 +125,7 @@ service cloud.firestore {
       function canReview(userId) {
         return isCaller(userId)
           || isAdministrator()
-          || supervises(getMembership(userId));
+          || isSupervisorOf(getMembership(userId));
       }
 
       function canReadRecordsOf(userId) {
@@ -138,7 +138,7 @@ service cloud.firestore {
           && isCaller(userId);
       }
 
-      // Lets a member learn that a refused write of a new record did not land.
+      // Lets a member confirm that a refused write of a new record was not committed.
       function canSeeAbsence() {
         return resource == null
           && hasAccess();
@@ -216,7 +216,7 @@ service cloud.firestore {
           && isName(holiday.name);
       }
 
-      function onlyMarksRead() {
+      function isReadMarkOnly() {
         return request.resource.data.diff(resource.data).affectedKeys().hasOnly(['read', 'changedAt'])
           && request.resource.data.read == true
           && isStampedByServer();
@@ -253,7 +253,7 @@ service cloud.firestore {
         allow read: if hasAccess()
           && isAdministrator();
         allow read: if hasAccess()
-          && supervises(resource.data);
+          && isSupervisorOf(resource.data);
       }
 
       match /timesheets/{timesheetId} {
@@ -293,7 +293,7 @@ service cloud.firestore {
       match /notifications/{notificationId} {
         allow read: if canReadOwnRecord(resource.data.userId);
         allow update: if canReadOwnRecord(resource.data.userId)
-          && onlyMarksRead();
+          && isReadMarkOnly();
       }
     }
   }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { DateTimeInputProps } from "../../mobile/src/device/DeviceModules";
 
-/** Lays a transparent `<input>` over the app's own rendering of the value. */
+/** Overlays a transparent `<input>` on the app's own rendering of the value. */
 export function BrowserDateTimeInput(props: DateTimeInputProps): ReactNode {
   return (
     <View style={props.style}>

@@ -83,7 +83,7 @@ export async function spawnEmulators({
     await rm(temporaryDirectory, { recursive: true, force: true });
   });
 
-  function stop(): Promise<void> {
+  function stopEmulators(): Promise<void> {
     child.stdin?.end();
     return exited;
   }
@@ -108,13 +108,13 @@ export async function spawnEmulators({
   try {
     await waitForOutput(READY_PATTERN, 0);
   } catch (error) {
-    await stop();
+    await stopEmulators();
     throw error;
   }
 
   return {
     logPath,
-    stop,
+    stop: stopEmulators,
     runUntil,
     waitForOutputOf: async (action, pattern) => {
       const { size } = await stat(logPath);

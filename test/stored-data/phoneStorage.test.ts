@@ -43,7 +43,7 @@ test("the running timer and the queue open", async () => {
   });
 });
 
-test("the local copy opens with the queue laid over it", async () => {
+test("the local copy opens with the queued changes applied", async () => {
   const state = await readFixtureState();
   expect(selectIsDownloaded(state, OWNER.companyId)).toBe(true);
   expect(selectOwnEntries(state, OWNER, ALL_DATES)).toMatchObject({

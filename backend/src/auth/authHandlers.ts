@@ -6,7 +6,7 @@ import { getChallengeUserId, redeemCode, resendCode, sendFirstCode } from "./two
 
 export const authHandlers: Handlers<"auth"> = {
   async startTwoStep(credentials, context) {
-    // The key includes the IP address, so that a stranger cannot use up someone's attempts.
+    // The key includes the IP address, so that one caller cannot exhaust another's attempts.
     const rateLimitKey = `${credentials.email} ${context.ipAddress}`;
     await enforceRateLimit("passwordChecksPerEmailAndAddress", rateLimitKey, context.clock);
     const user = await checkPassword(credentials, context.getSettings());

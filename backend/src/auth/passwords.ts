@@ -12,7 +12,7 @@ import { findUser, findUserByEmail, getUserReference } from "./users";
 /** Longer than a usual SMTP delivery, so that the reply's timing does not reveal an account. */
 const RESET_REPLY_MILLISECONDS = 2000;
 
-async function mailResetLink(
+async function sendResetLink(
   email: string,
   { mailer, clock, getSettings }: BackendDependencies,
 ): Promise<void> {
@@ -32,7 +32,7 @@ export async function requestPasswordReset(
   dependencies: BackendDependencies,
 ): Promise<OperationReply<"requestPasswordReset">> {
   await enforceRateLimit("resetMailsPerEmail", email, dependencies.clock);
-  await Promise.all([mailResetLink(email, dependencies), setTimeout(RESET_REPLY_MILLISECONDS)]);
+  await Promise.all([sendResetLink(email, dependencies), setTimeout(RESET_REPLY_MILLISECONDS)]);
   return {};
 }
 

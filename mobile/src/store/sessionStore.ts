@@ -33,7 +33,7 @@ export function createSessionStore(client: Client, storage: KeyValueStorage): St
     return engine?.userId ?? deviceRecords.readRecord(LAST_USER_KEY, idSchema);
   }
 
-  /** The user is forgotten last, so that a restart in between clears the copy again. */
+  /** The stored user is removed last, so that a restart in between clears the copy again. */
   async function closeUser(userId: string): Promise<void> {
     const previousEngine = engine;
     engine = null;

@@ -13,7 +13,7 @@ interface SpringPressableProps extends Omit<PressableProps, "style" | "children"
   children: ReactNode;
 }
 
-/** Answers a press with a spring and a haptic. List rows use a plain Pressable, which is cheaper. */
+/** Plays a spring animation and a haptic on press. List rows use a plain Pressable, which is cheaper. */
 export function SpringPressable({
   onPress,
   style,

@@ -72,12 +72,12 @@ export async function openSyncEngine({ storage, ...options }: SyncOptions): Prom
   });
   const context: SyncContext = { ...options, store, records, queue, copy };
   const subscriptions = new Subscriptions(context);
-  const sender = new Sender(context, reconcile);
+  const sender = new Sender(context, startPendingWork);
   let phase: "loaded" | "started" | "closed" = "loaded";
   let isOnline = true;
 
   /** Starts whatever work the current state calls for. It runs after every state change. */
-  function reconcile(): void {
+  function startPendingWork(): void {
     if (phase !== "started") return;
     subscriptions.update();
     requeueFailedItems(context).catch(ignoreStorageFailure);
@@ -87,7 +87,7 @@ export async function openSyncEngine({ storage, ...options }: SyncOptions): Prom
   function refresh(): void {
     subscriptions.unsubscribeAll();
     sender.resetBackoff();
-    reconcile();
+    startPendingWork();
   }
 
   async function sendQueue(): Promise<void> {
@@ -133,7 +133,7 @@ export async function openSyncEngine({ storage, ...options }: SyncOptions): Prom
   }
 
   await loadStoredState(context, storedKeys);
-  store.subscribe(reconcile);
+  store.subscribe(startPendingWork);
 
   return {
     userId: options.userId,
@@ -155,7 +155,7 @@ export async function openSyncEngine({ storage, ...options }: SyncOptions): Prom
     },
     start() {
       if (phase === "loaded") phase = "started";
-      reconcile();
+      startPendingWork();
     },
     setOnline(isNowOnline) {
       const hasReturned = isNowOnline && !isOnline;

@@ -33,7 +33,7 @@ async function createTourCompany() {
     name: LONG_TYPE_NAME,
     allowance: { ...annualLeave.allowance, daysPerYear: 7, accrual: "monthly" },
   });
-  const days = (...position: [number, number, number?]) => getWeekdays(company, ...position);
+  const getDates = (...position: [number, number, number?]) => getWeekdays(company, ...position);
   const adjustment = {
     id: "a1",
     leaveTypeId: annualLeave.id,
@@ -43,25 +43,25 @@ async function createTourCompany() {
   };
   await Promise.all([
     company.updateRecord("memberships", employee.id, { adjustments: [adjustment] }),
-    company.addHoliday({ date: days(0, 0).startDate, name: LONG_HOLIDAY_NAME }),
+    company.addHoliday({ date: getDates(0, 0).startDate, name: LONG_HOLIDAY_NAME }),
     company.addHoliday({ date: addMonths(today, 3), name: "Founders' Day" }),
     company.addPersonalHoliday(employee, { date: today, name: "Birthday" }),
     company.addLeave(employee, {
-      ...days(1, 1, 4),
+      ...getDates(1, 1, 4),
       startHalf: true,
       note: "My sister's wedding in Lisbon.",
     }),
-    company.addLeave(employee, { ...days(2, 0, 4), status: "partially_cancelled" }),
-    company.addLeave(employee, { ...days(-3, 0, 2), status: "approved" }),
-    company.addLeave(employee, { ...days(-4, 4), endHalf: true, status: "rejected" }),
-    company.addLeave(colleague, { ...days(1, 3, 9), status: "approved" }),
-    company.addLeave(longNamed, { ...days(1, 0, 4), leaveTypeId: studyLeave.id }),
-    company.addLeave(fourthMember, { ...days(1, 4), startHalf: true, status: "approved" }),
+    company.addLeave(employee, { ...getDates(2, 0, 4), status: "partially_cancelled" }),
+    company.addLeave(employee, { ...getDates(-3, 0, 2), status: "approved" }),
+    company.addLeave(employee, { ...getDates(-4, 4), endHalf: true, status: "rejected" }),
+    company.addLeave(colleague, { ...getDates(1, 3, 9), status: "approved" }),
+    company.addLeave(longNamed, { ...getDates(1, 0, 4), leaveTypeId: studyLeave.id }),
+    company.addLeave(fourthMember, { ...getDates(1, 4), startHalf: true, status: "approved" }),
     ...[employee, colleague, longNamed].map(async (person, personIndex) => {
       const hundredths = 800 - 25 * personIndex;
       await company.addEntries(
         person,
-        [0, 1, 2, 3, 4].map((index) => ({ date: days(-1, index).startDate, hundredths })),
+        [0, 1, 2, 3, 4].map((index) => ({ date: getDates(-1, index).startDate, hundredths })),
       );
       await company.setTimesheetStatus(person, previousPeriod, "submitted");
     }),

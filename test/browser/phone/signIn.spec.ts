@@ -12,7 +12,7 @@ import {
 } from "../../support/browser";
 import { getGreeting } from "./screenActions";
 
-async function reachCodeScreen(page) {
+async function openCodeScreen(page) {
   const { employee } = await createTestCompany({ requireTwoStep: true });
   await signIn(page, employee);
   const code = await waitForTwoStepCode(employee.email);
@@ -27,7 +27,7 @@ async function submitCode(page, code) {
 test("acceptance 1: a valid password leads to the code screen, and the right code to Today", async ({
   page,
 }) => {
-  const { code } = await reachCodeScreen(page);
+  const { code } = await openCodeScreen(page);
   await expect(page.getByRole("heading", { name: "Two-step code" })).toBeVisible();
 
   await submitCode(page, code);
@@ -78,7 +78,7 @@ test("a wrong code shows an error, and the right one still works", async ({
   allowErrors,
 }) => {
   allowErrors(REFUSAL_ERRORS);
-  const { code, wrongCode } = await reachCodeScreen(page);
+  const { code, wrongCode } = await openCodeScreen(page);
 
   await submitCode(page, wrongCode);
   await expect(page.getByRole("alert")).toHaveText(REFUSAL_MESSAGES["wrong-code"]);
@@ -89,7 +89,7 @@ test("a wrong code shows an error, and the right one still works", async ({
 
 test("after five wrong codes even the right one must wait", async ({ page, allowErrors }) => {
   allowErrors(REFUSAL_ERRORS);
-  const { code, wrongCode } = await reachCodeScreen(page);
+  const { code, wrongCode } = await openCodeScreen(page);
   for (let attempt = 0; attempt < 5; attempt += 1) {
     await submitCode(page, wrongCode);
     await expect(page.getByRole("alert")).toBeVisible();
@@ -101,7 +101,7 @@ test("after five wrong codes even the right one must wait", async ({ page, allow
 });
 
 test("a new code can be requested only after the countdown", async ({ page }) => {
-  const { employee } = await reachCodeScreen(page);
+  const { employee } = await openCodeScreen(page);
   await expect(page.getByText(/^Resend code in \d+ s$/)).toBeVisible();
 
   await page.getByRole("button", { name: "Resend code", exact: true }).click({ timeout: 60_000 });
@@ -111,7 +111,7 @@ test("a new code can be requested only after the countdown", async ({ page }) =>
 });
 
 test("the code screen leads back to sign-in", async ({ page }) => {
-  await reachCodeScreen(page);
+  await openCodeScreen(page);
 
   await page.getByRole("button", { name: "Back to sign-in" }).click();
 

@@ -72,7 +72,7 @@ test("only the selected timesheets are approved", async ({ page, company }) => {
   expect(await readApprovedTimesheets(company)).toMatchObject([{ userId: company.employee.id }]);
 });
 
-test("a timesheet withdrawn meanwhile is reported, and holds up no other", async ({
+test("a timesheet withdrawn meanwhile is reported, and blocks no other", async ({
   page,
   company,
 }) => {

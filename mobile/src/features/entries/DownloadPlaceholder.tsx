@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useIsDamaged, useIsDownloaded, useIsOnline } from "../../store";
 import { EmptyState, Skeleton } from "../../ui";
 
-/** Stands in for records that the local copy does not hold in full yet. */
+/** A placeholder for records that the local copy does not hold in full yet. */
 export function DownloadPlaceholder({ rowCount }: { rowCount?: number }): ReactNode {
   const isOnline = useIsOnline();
   const isDownloaded = useIsDownloaded();

@@ -6,7 +6,7 @@ import { useActions, useMembership } from "../../store";
 import { EmptyState } from "../../ui";
 import { DownloadPlaceholder } from "./DownloadPlaceholder";
 
-/** Stands in for the user's entries in `range`, and offers a retry if storage cannot be read. */
+/** A placeholder for the user's entries in `range`, with a retry if storage cannot be read. */
 export function EntriesPlaceholder({ range }: { range: DateRange }): ReactNode {
   const { companyId } = useMembership();
   const { loadEntries } = useActions();

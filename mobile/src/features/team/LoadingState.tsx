@@ -9,7 +9,7 @@ interface LoadingStateProps {
   rowCount?: number;
 }
 
-/** Takes the place of team data that has not loaded: a skeleton, or `error` with a retry. */
+/** A placeholder for team data that has not loaded: a skeleton, or `error` with a retry. */
 export function LoadingState({
   error,
   errorTitle = "Couldn't load your team",

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { Button, Row, Stack, StatusPill, useIsLargeText } from "../../ui";
 
-/** The status, and the way to the events that led to it. */
+/** The status, with a link to the timesheet's history. */
 export function TimesheetStatus({ timesheet }: { timesheet: Timesheet }): ReactNode {
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();

@@ -12,7 +12,7 @@ import { useToday } from "../../store";
 import { createStyles, Text, useIsLargeText } from "../../ui";
 import { formatHours } from "../entries/formatWorkedTime";
 
-/** The week at a glance. It opens the weekly report. */
+/** A bar chart of the week's hours. It opens the weekly report. */
 export function WeekBars({ days }: { days: readonly DaySummary[] }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();

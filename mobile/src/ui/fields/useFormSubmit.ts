@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 
-/** A local save ends sooner, and is spared a render of the whole form. */
+/** Longer than a local save, which therefore does not re-render the whole form. */
 const SPINNER_DELAY_MILLISECONDS = 100;
 
 interface FormSubmit {

@@ -63,9 +63,9 @@ export function watchAccess(
 ): () => void {
   let isStopped = false;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
-  let unsubscribe = subscribe();
+  let unsubscribe = subscribeToMemberships();
 
-  function subscribe(): () => void {
+  function subscribeToMemberships(): () => void {
     return onSnapshot(
       createMembershipQuery(database, user.uid),
       { includeMetadataChanges: true },
@@ -86,7 +86,10 @@ export function watchAccess(
     unsubscribe();
     clearTimeout(timeoutId);
     if (isStopped) return;
-    timeoutId = setTimeout(() => (unsubscribe = subscribe()), RESUBSCRIBE_DELAY_MILLISECONDS);
+    timeoutId = setTimeout(
+      () => (unsubscribe = subscribeToMemberships()),
+      RESUBSCRIBE_DELAY_MILLISECONDS,
+    );
   }
 
   return () => {

@@ -53,7 +53,7 @@ const hoursReplySchema = z.object({
 
 /**
  * Each request is one transaction and is harmless to repeat. The reply has one outcome for each
- * row, in order, and a refused row holds up no other.
+ * row, in order, and a refused row blocks no other.
  */
 export const importOperations = {
   /** Matches people by address. Sends no mail: call `sendInvitations` afterwards. */

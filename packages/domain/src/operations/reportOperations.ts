@@ -90,7 +90,7 @@ export const reportOperations = {
     request: pageRequestSchema,
     reply: createPageSchema(reportLeaveSchema),
   },
-  /** The back office hands a file over only after this has entered it in the audit log. */
+  /** The back office starts a download only after this has recorded it in the audit log. */
   recordExport: {
     access: "administrator",
     request: companyRequestSchema.extend({

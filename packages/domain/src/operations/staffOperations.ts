@@ -64,7 +64,7 @@ export const staffOperations = {
     }),
     reply: timesheetReplySchema,
   },
-  /** Replies with one result for each target, in order. A refused target holds up no other. */
+  /** Replies with one result for each target, in order. A refused target blocks no other. */
   changeTimesheets: {
     access: "member",
     request: actorRequestSchema.extend({

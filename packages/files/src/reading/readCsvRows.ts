@@ -25,7 +25,7 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(quotedField, "$1$2");
 }
 
-/** Uses the delimiter that reveals the header. Titles and decimal commas mislead a blind guess. */
+/** Uses the delimiter that reveals the header. Titles and decimal commas break auto-detection. */
 export async function readCsvRows(
   file: File,
   fields: readonly ImportField[],

@@ -42,7 +42,7 @@ export function createEntryActions(
     return queue.saveItems(items);
   }
 
-  /** An unconfirmed entry also gets a deletion, because an earlier send may have landed. */
+  /** An unconfirmed entry also gets a deletion, because an earlier send may have been committed. */
   async function deleteEntry(
     companyId: string,
     entry: EntryInput,

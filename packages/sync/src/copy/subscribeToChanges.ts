@@ -67,7 +67,7 @@ export function subscribeToChanges(
       hasFirstSnapshot = true;
     }
 
-    async function subscribe(): Promise<void> {
+    async function openSubscription(): Promise<void> {
       coveredUntil = await collection.getCursor();
       if (!isActive) return;
       const changedSince = Math.max(0, coveredUntil - CURSOR_OVERLAP_MILLISECONDS);
@@ -75,7 +75,7 @@ export function subscribeToChanges(
       unsubscribe = transport.watchChanges(query, handleRecords, handleError);
     }
 
-    subscribe().catch(handleError);
+    openSubscription().catch(handleError);
     return stopAttempt;
   }
 

@@ -79,7 +79,7 @@ export function listQueuedEntries(queue: readonly QueueItem[]): LocalEntry[] {
 }
 
 /**
- * Lays `queuedEntries` over `confirmedEntries`. Pass both for the same people. A pending change
+ * Overlays `queuedEntries` on `confirmedEntries`. Pass both for the same people. A pending change
  * replaces the confirmed version. A refused one does not, since the server still counts that.
  */
 export function overlayEntries(

@@ -9,7 +9,7 @@ export interface LocalHoliday extends PersonalHolidayInput {
 }
 
 /**
- * Lays the queue over `confirmedHolidays`, by date. Refused changes of every company stay visible,
+ * Overlays the queue on `confirmedHolidays`, by date. Refused changes of every company stay visible,
  * deletions too: a holiday is refused when its membership has ended, so its company cannot be opened.
  */
 export function overlayHolidays(

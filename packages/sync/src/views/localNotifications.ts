@@ -1,7 +1,7 @@
 import type { AppNotification } from "@hourtide/domain";
 import { findItem, type QueueItem } from "../queue/queueItems";
 
-/** Lays the queued read marks over `notifications`, newest first. */
+/** Overlays the queued read marks on `notifications`, newest first. */
 export function overlayNotifications(
   notifications: readonly AppNotification[],
   queue: readonly QueueItem[],
