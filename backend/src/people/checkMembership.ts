@@ -1,4 +1,9 @@
-import { RefusalError, type Membership, type PersonDetails } from "@hourtide/domain";
+import {
+  isActiveSupervisor,
+  RefusalError,
+  type Membership,
+  type PersonDetails,
+} from "@hourtide/domain";
 import type { CompanyReader } from "../platform/companyStore";
 import { loadAdministrators, loadTeam } from "./owners";
 
@@ -29,8 +34,7 @@ export async function getActiveSupervisor(
   userId: string,
 ): Promise<Membership> {
   const supervisor = await reader.find("memberships", userId);
-  if (!supervisor?.active || supervisor.role !== "supervisor")
-    throw new RefusalError("invalid-supervisor");
+  if (!supervisor || !isActiveSupervisor(supervisor)) throw new RefusalError("invalid-supervisor");
   return supervisor;
 }
 

@@ -1,4 +1,4 @@
-import type { Membership } from "@hourtide/domain";
+import { isActiveSupervisor, type Membership } from "@hourtide/domain";
 import { applyReply, type ReplyRecords } from "./actions/applyReply";
 import { createEntryActions, type EntryActions } from "./actions/entryActions";
 import { createHolidayActions, type HolidayActions } from "./actions/holidayActions";
@@ -108,7 +108,7 @@ export async function openSyncEngine({ storage, ...options }: SyncOptions): Prom
     const teamSummaries = Object.fromEntries(
       Object.entries(summaries).filter(([companyId]) => {
         const membership = selectMembership(state, companyId);
-        return membership?.active && membership.role === "supervisor";
+        return membership && isActiveSupervisor(membership);
       }),
     );
     if (JSON.stringify(teamSummaries) === JSON.stringify(state.teamSummaries)) return;

@@ -2,29 +2,24 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import {
   addDays,
   countDates,
-  dateSchema,
   getMonthRange,
   getWeekRange,
-  REFUSAL_MESSAGES,
+  orderedRangeSchema,
   type DateRange,
 } from "@hourtide/domain";
 import { useState } from "react";
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
-import { z } from "zod";
 import { useToday } from "../../store";
 
 const MAX_REPORT_DATE_COUNT = 731;
 
-const customRangeSchema = z
-  .object({ startDate: dateSchema, endDate: dateSchema })
-  .refine(({ startDate, endDate }) => startDate <= endDate, {
-    path: ["endDate"],
-    error: REFUSAL_MESSAGES["end-before-start"],
-  })
-  .refine((range) => countDates(range) <= MAX_REPORT_DATE_COUNT, {
+const customRangeSchema = orderedRangeSchema.refine(
+  (range) => countDates(range) <= MAX_REPORT_DATE_COUNT,
+  {
     path: ["endDate"],
     error: "A report covers at most two years.",
-  });
+  },
+);
 
 type RangeKind = "week" | "month" | "custom";
 

@@ -40,6 +40,11 @@ export function getDecisionRefusal(authority: Authority): RefusalCode | null {
   return hasAuthority(authority) ? null : "not-my-team";
 }
 
+/** Whether `member` may have a team. */
+export function isActiveSupervisor(member: Pick<Membership, "active" | "role">): boolean {
+  return member.active && member.role === "supervisor";
+}
+
 /** Returns the owner's active supervisor or, without one, the other active administrators. */
 export function listApprovers<T extends Actor & Pick<Membership, "active">>(
   owner: Owner,

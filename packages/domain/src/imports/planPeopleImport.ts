@@ -1,3 +1,4 @@
+import { isActiveSupervisor } from "../access/authority";
 import {
   formatSchedules,
   getPersonDisplayFields,
@@ -99,7 +100,7 @@ function checkRelations(drafts: readonly Draft[], members: readonly ImportedPers
           "The supervisor is not in the company, and no row that can be imported adds them.",
         );
       }
-      if (!supervisor.active || supervisor.role !== "supervisor") {
+      if (!isActiveSupervisor(supervisor)) {
         return refuseRow("supervisor", REFUSAL_MESSAGES["invalid-supervisor"]);
       }
     }

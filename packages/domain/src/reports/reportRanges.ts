@@ -8,16 +8,20 @@ const MAX_REPORT_YEAR_COUNT = 10;
 const MAX_PERSON_DAY_COUNT = 1_000_000;
 const MAX_LISTED_ENTRY_COUNT = 250_000;
 
-export const reportRangeSchema = z
+export const orderedRangeSchema = z
   .object({ startDate: dateSchema, endDate: dateSchema })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ["endDate"],
     error: REFUSAL_MESSAGES["end-before-start"],
-  })
-  .refine((range) => countDates(range) <= MAX_REPORT_YEAR_COUNT * YEAR_DATE_COUNT, {
+  });
+
+export const reportRangeSchema = orderedRangeSchema.refine(
+  (range) => countDates(range) <= MAX_REPORT_YEAR_COUNT * YEAR_DATE_COUNT,
+  {
     path: ["endDate"],
     error: `A report can cover at most ${MAX_REPORT_YEAR_COUNT} years.`,
-  });
+  },
+);
 
 /**
  * A range of up to a year is always allowed.

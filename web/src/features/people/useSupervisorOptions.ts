@@ -1,3 +1,4 @@
+import { isActiveSupervisor } from "@hourtide/domain";
 import { useMemo } from "react";
 import { useRecords } from "../../hooks/companyData";
 import { compareText } from "../../ui/compareText";
@@ -9,10 +10,7 @@ export function useSupervisorOptions(excludedUserId: string | undefined): Combob
   return useMemo(
     () =>
       members
-        .filter(
-          ({ active, role, userId }) =>
-            active && role === "supervisor" && userId !== excludedUserId,
-        )
+        .filter((member) => isActiveSupervisor(member) && member.userId !== excludedUserId)
         .sort((first, second) => compareText(first.displayName, second.displayName))
         .map(({ userId, displayName, email }) => ({
           value: userId,
