@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { callOperation, createTestCompany } from "../support";
 import { openTestPhone } from "./openTestPhone";
 
-/** Saves an entry that the server stores while the phone never hears the reply. */
+/** Saves an entry that the server stores while the phone never receives the reply. */
 async function saveWithLostReply(company, phone) {
   // The write stream's handshake needs replies, so it is opened first.
   await phone.getEngine().actions.saveHoliday(company.id, { date: company.today, name: "Move" });

@@ -1,7 +1,7 @@
 import {
   EARLIEST_IMPORT_DATE,
   formatDateRange,
-  formatHundredths,
+  formatHours,
   getBatchRange,
   getLaterDate,
   groupBy,
@@ -118,7 +118,7 @@ export function importHours(
     }
     const totals = [...groupBy(added, ({ userId }) => userId)].map(([userId, ownEntries]) => ({
       label: owners.get(userId)?.displayName ?? "",
-      after: `${formatHundredths(sumHundredths(ownEntries))} h, ${formatDateRange(getBatchRange(ownEntries))}`,
+      after: `${formatHours(sumHundredths(ownEntries))}, ${formatDateRange(getBatchRange(ownEntries))}`,
     }));
     recordImport(store, context, `Imported hours from ${sourceName}`, totals);
     return toReply(plan);

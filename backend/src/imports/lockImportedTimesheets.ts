@@ -2,7 +2,7 @@ import {
   createOpenTimesheet,
   findPeriod,
   formatDateRange,
-  formatHundredths,
+  formatHours,
   getAuthority,
   getBatchRange,
   getDateInZone,
@@ -81,7 +81,7 @@ export function lockImportedTimesheets(
       `Locked the timesheets from ${sourceName} as already approved`,
       locked.map(({ owner, timesheet }) => ({
         label: `${owner.displayName}, ${formatDateRange(timesheet)}`,
-        after: `${formatHundredths(timesheet.totalHundredths)} h`,
+        after: formatHours(timesheet.totalHundredths),
       })),
     );
     return { outcomes: plans.map(({ outcome }) => outcome) };

@@ -1,4 +1,4 @@
-// In each test, another administrator's change lands while the dialog is open.
+// In each test, another administrator's change is saved while the dialog is open.
 import { expect, REFUSAL_ERRORS, test } from "../../support/browser";
 import { fillFields, getButton, openDialog, openPage, submitDialog } from "./pageActions";
 

@@ -7,7 +7,7 @@ import { BalanceCard } from "./BalanceCard";
 import { useBalances } from "./useBalances";
 
 /** How much narrower than the screen's content a card is, so that the next one shows. */
-const PEEK_WIDTH = spacing.ms;
+const NEXT_CARD_INSET = spacing.ms;
 
 export function BalanceCarousel(): ReactNode {
   const navigation = useAppNavigation();
@@ -15,7 +15,7 @@ export function BalanceCarousel(): ReactNode {
   const contentWidth = useSafeAreaFrame().width - 2 * spacing.md;
   if (balances.length === 0) return null;
 
-  const width = balances.length > 1 ? contentWidth - PEEK_WIDTH : contentWidth;
+  const width = balances.length > 1 ? contentWidth - NEXT_CARD_INSET : contentWidth;
   return (
     <ScrollView
       horizontal

@@ -1,8 +1,7 @@
-import { formatWeekdayDate, joinDetails } from "@hourtide/domain";
+import { formatHours, formatWeekdayDate, joinDetails } from "@hourtide/domain";
 import type { ReactNode } from "react";
 import { useFailedEntries, useToday } from "../../store";
 import { Banner, ListGroup, ListRow } from "../../ui";
-import { formatHours } from "../entries/formatWorkedTime";
 
 /** The hours that were still queued when the user's last membership ended. */
 export function RefusedEntryList(): ReactNode {

@@ -1,4 +1,5 @@
 import {
+  formatHours,
   formatWeekdayDate,
   joinDetails,
   sumHoursBy,
@@ -12,7 +13,6 @@ import { useState, type ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useActions, useMembership, useRecordsById, useToday } from "../../store";
 import { Banner, Button, Checkbox, Sheet, showToast, Text, useFormSubmit } from "../../ui";
-import { formatHours } from "./formatWorkedTime";
 
 interface CopyHoursProps {
   label: string;

@@ -1,4 +1,4 @@
-import { formatDateRange, RefusalError, type Timesheet } from "@hourtide/domain";
+import { formatDateRange, formatHours, RefusalError, type Timesheet } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
 import Lock from "lucide-react-native/icons/lock";
 import Repeat from "lucide-react-native/icons/repeat";
@@ -8,7 +8,6 @@ import { useMembership, useRecordsById, useTeamSummary, useToday } from "../../s
 import { Banner, Button, Row, Sheet, showToast, TextField, useFormSubmit } from "../../ui";
 import { useTeam } from "../team/useTeam";
 import type { EditorTarget } from "./editorForm";
-import { formatHours } from "./formatWorkedTime";
 import { OverlapWarning } from "./OverlapWarning";
 import { OwnerField } from "./OwnerField";
 import { ProjectFields } from "./ProjectFields";

@@ -1,10 +1,10 @@
-import { formatWeekdayDate, joinDetails } from "@hourtide/domain";
+import { formatHours, formatWeekdayDate, joinDetails } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
 import type { ReactNode } from "react";
 import { useDevice } from "../../device/deviceContext";
 import { useTimeZone, useToday } from "../../store";
 import { ListRow, Text } from "../../ui";
-import { formatHours, formatRecordedZone, formatTimeRange } from "./formatWorkedTime";
+import { formatRecordedZone, formatTimeRange } from "./formatWorkedTime";
 import { useProjectNames } from "./projectHooks";
 import { ProjectMarker } from "./ProjectMarker";
 

@@ -1,8 +1,8 @@
-import type { PayrollFigures } from "@hourtide/domain";
+import { formatHours, type PayrollFigures } from "@hourtide/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card, ProgressBar, Row, Text } from "../../ui";
-import { formatHours, NO_EXPECTED_HOURS_TEXT } from "./formatWorkedTime";
+import { NO_EXPECTED_HOURS_TEXT } from "./formatWorkedTime";
 
 interface HoursSummaryCardProps {
   title?: string;

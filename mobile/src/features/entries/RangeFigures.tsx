@@ -1,8 +1,7 @@
-import { sumHundredths, type DateRange, type PayrollFigures } from "@hourtide/domain";
+import { formatHours, sumHundredths, type DateRange, type PayrollFigures } from "@hourtide/domain";
 import type { ReactNode } from "react";
 import { useToday } from "../../store";
 import { Row, Text } from "../../ui";
-import { formatHours } from "./formatWorkedTime";
 
 interface RangeFiguresProps {
   range: DateRange;

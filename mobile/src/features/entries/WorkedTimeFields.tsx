@@ -1,4 +1,5 @@
 import {
+  formatHours,
   formatWeekdayDate,
   joinDetails,
   resolveWorkedTimes,
@@ -12,7 +13,7 @@ import { Platform } from "react-native";
 import { useTimeZone, useToday } from "../../store";
 import { Banner, DateTimeField, FieldRow, SegmentedControl, Text, TextField } from "../../ui";
 import type { EditorForm } from "./editorForm";
-import { formatHours, formatRecordedZone } from "./formatWorkedTime";
+import { formatRecordedZone } from "./formatWorkedTime";
 
 const MODE_OPTIONS = [
   { value: "hours", label: "Duration" },

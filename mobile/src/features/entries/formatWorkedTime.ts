@@ -1,13 +1,4 @@
-import {
-  formatClockTime,
-  formatHundredths,
-  getClockTimeInZone,
-  type WorkedTime,
-} from "@hourtide/domain";
-
-export function formatHours(hundredths: number): string {
-  return `${formatHundredths(hundredths)} h`;
-}
+import { formatClockTime, getClockTimeInZone, type WorkedTime } from "@hourtide/domain";
 
 export const NO_EXPECTED_HOURS_TEXT = "No hours expected";
 

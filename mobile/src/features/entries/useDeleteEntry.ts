@@ -1,8 +1,7 @@
-import { formatWeekdayDate } from "@hourtide/domain";
+import { formatHours, formatWeekdayDate } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
 import { useActions, useToday } from "../../store";
 import { showErrorToast, showToast, useConfirm } from "../../ui";
-import { formatHours } from "./formatWorkedTime";
 
 interface EntryDeletion {
   label: string;

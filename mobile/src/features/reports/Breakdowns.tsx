@@ -1,11 +1,10 @@
-import { sumHundredths, sumHoursBy, type HoursTotal } from "@hourtide/domain";
+import { formatHours, sumHoursBy, sumHundredths, type HoursTotal } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
 import { spacing } from "@hourtide/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useRecordsById } from "../../store";
 import { Card, ProgressBar, Row, Section, Stack, Text, useIsLargeText } from "../../ui";
-import { formatHours } from "../entries/formatWorkedTime";
 import { useProjectNames } from "../entries/projectHooks";
 import { useProjectColor } from "../entries/useProjectColor";
 

@@ -1,4 +1,4 @@
-import type { DaySummary } from "@hourtide/domain";
+import { formatHours, type DaySummary } from "@hourtide/domain";
 import { spacing } from "@hourtide/tokens";
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactNode } from "react";
@@ -16,7 +16,7 @@ import {
   Text,
   useTheme,
 } from "../../ui";
-import { formatHours, NO_EXPECTED_HOURS_TEXT } from "../entries/formatWorkedTime";
+import { NO_EXPECTED_HOURS_TEXT } from "../entries/formatWorkedTime";
 import { BarChart, EXPECTED_BAR_OPACITY } from "./BarChart";
 import {
   buildBars,

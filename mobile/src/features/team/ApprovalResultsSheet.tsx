@@ -1,4 +1,4 @@
-import { formatDateRange, REFUSAL_MESSAGES } from "@hourtide/domain";
+import { formatDateRange, formatHours, REFUSAL_MESSAGES } from "@hourtide/domain";
 import { spacing } from "@hourtide/tokens";
 import { FlashList } from "@shopify/flash-list";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -7,7 +7,6 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useToday } from "../../store";
 import { Button, Icon, ListRow, Sheet, Text } from "../../ui";
-import { formatHours } from "../entries/formatWorkedTime";
 import { ReadReceipt } from "../notifications/ReadReceipt";
 import type { ApprovalResult } from "./useApproveTimesheets";
 

@@ -1,10 +1,10 @@
+import { formatHours } from "@hourtide/domain";
 import { MIN_TOUCH_TARGET, spacing } from "@hourtide/tokens";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { Avatar, Card, FigureRow, IconButton, Pill, Row, Stack, StatusPill, Text } from "../../ui";
-import { formatHours } from "../entries/formatWorkedTime";
 import type { MemberPeriod } from "./useTeamPeriod";
 
 interface MemberPeriodCardProps {

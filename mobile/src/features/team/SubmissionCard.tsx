@@ -1,9 +1,9 @@
+import { formatHours } from "@hourtide/domain";
 import { spacing } from "@hourtide/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { Avatar, Card, Checkbox, ListRow, Text } from "../../ui";
-import { formatHours } from "../entries/formatWorkedTime";
 import type { Submission } from "./useTimesheetQueue";
 
 interface SubmissionCardProps {

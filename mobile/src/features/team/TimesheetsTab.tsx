@@ -1,4 +1,4 @@
-import { formatDateRange, groupBy, sumBy } from "@hourtide/domain";
+import { formatDateRange, formatHours, groupBy, sumBy } from "@hourtide/domain";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Users from "lucide-react-native/icons/users";
 import { useState, type ReactNode } from "react";
@@ -15,7 +15,6 @@ import {
   useConfirm,
   type ListSection,
 } from "../../ui";
-import { formatHours } from "../entries/formatWorkedTime";
 import { ApprovalResultsSheet } from "./ApprovalResultsSheet";
 import { LoadingState } from "./LoadingState";
 import { RefreshErrorBanner } from "./RefreshErrorBanner";

@@ -1,4 +1,5 @@
 import {
+  formatHours,
   getElapsedHundredths,
   getInstantInZone,
   MILLISECONDS_PER_MINUTE,
@@ -11,7 +12,6 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { useMembership, useTimeZone } from "../../store";
 import { Text, useTheme } from "../../ui";
-import { formatHours } from "../entries/formatWorkedTime";
 import { Counter, CounterText } from "./Counter";
 import { useElapsedMilliseconds } from "./useElapsedMilliseconds";
 

@@ -1,8 +1,7 @@
-import { sumHundredths, type WorkedTime } from "@hourtide/domain";
+import { formatHours, sumHundredths, type WorkedTime } from "@hourtide/domain";
 import { useState, type ReactNode } from "react";
 import { useActions, useMembership, useTimer } from "../../store";
 import { showErrorToast, showToast } from "../../ui";
-import { formatHours } from "../entries/formatWorkedTime";
 import { ProjectPickerSheet } from "../entries/ProjectPickerSheet";
 import { TimerCorrectionSheet, type CorrectionCause } from "./TimerCorrectionSheet";
 import { useDiscardTimer } from "./useDiscardTimer";

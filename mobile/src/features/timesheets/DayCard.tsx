@@ -1,4 +1,4 @@
-import { formatWeekdayDate, type DaySummary, type IsoDate } from "@hourtide/domain";
+import { formatHours, formatWeekdayDate, type DaySummary, type IsoDate } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
 import { spacing } from "@hourtide/tokens";
 import Plus from "lucide-react-native/icons/plus";
@@ -7,7 +7,6 @@ import { useToday } from "../../store";
 import { Card, createStyles, Divider, IconButton, Row, Text } from "../../ui";
 import { AbsencePills } from "../entries/AbsencePills";
 import { EntryRow } from "../entries/EntryRow";
-import { formatHours } from "../entries/formatWorkedTime";
 
 interface DayCardProps {
   day: DaySummary;

@@ -1,4 +1,5 @@
 import {
+  formatHours,
   TIMESHEET_EVENT_LABELS,
   type PayrollFigures,
   type Timesheet,
@@ -7,7 +8,6 @@ import {
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 import { useActions, useCallOperation, useMembership } from "../../store";
 import { showErrorToast, showToast, useConfirm } from "../../ui";
-import { formatHours } from "../entries/formatWorkedTime";
 import { useCacheReply, useRefreshTeam } from "../team/teamCache";
 import { useMemberTimesheetKey, type MemberTimesheet } from "./useTimesheetRecords";
 

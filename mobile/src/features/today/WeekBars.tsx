@@ -1,5 +1,6 @@
 import {
   calculatePayrollFigures,
+  formatHours,
   getWeekday,
   getWeekdayName,
   type DaySummary,
@@ -10,7 +11,6 @@ import { Pressable, View } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { useToday } from "../../store";
 import { createStyles, Text, useIsLargeText } from "../../ui";
-import { formatHours } from "../entries/formatWorkedTime";
 
 /** A bar chart of the week's hours. It opens the weekly report. */
 export function WeekBars({ days }: { days: readonly DaySummary[] }): ReactNode {

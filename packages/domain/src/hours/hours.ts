@@ -32,3 +32,8 @@ export function sumDecimals(values: readonly Decimal[]): Decimal {
 export function formatHundredths(hundredths: number): string {
   return toHours(hundredths).toFixed(2);
 }
+
+/** Returns "7.50 h". */
+export function formatHours(hundredths: number): string {
+  return `${formatHundredths(hundredths)} h`;
+}

@@ -149,8 +149,8 @@ export function readWorkedTimes(
       `The times come to ${formatHundredths(elapsed)} hours, but the file says ${formatHundredths(stated)}. ${advice}`,
     );
   // The end date was assumed, and the hours column contradicts that assumption.
-  const isEndDateDoubtful = isOvernight || (!hasEndDate && stated >= MAX_DAY_HUNDREDTHS);
-  if (isEndDateDoubtful && difference > OVERNIGHT_TOLERANCE_HUNDREDTHS) {
+  const isEndDateAmbiguous = isOvernight || (!hasEndDate && stated >= MAX_DAY_HUNDREDTHS);
+  if (isEndDateAmbiguous && difference > OVERNIGHT_TOLERANCE_HUNDREDTHS) {
     throw createMismatchError("Correct one of them, or add an end date.");
   }
 

@@ -1,10 +1,10 @@
 import {
   formatDateAs,
-  formatHundredths,
+  formatHours,
   formatWeekdayDate,
   listDates,
-  toHours,
   sumHoursBy,
+  toHours,
   type DateRange,
   type HoursRow,
 } from "@hourtide/domain";
@@ -33,7 +33,7 @@ export function DailyHoursChart({
     return {
       weekday: formatDateAs(date, "ddd"),
       hours: toHours(hundredths).toNumber(),
-      description: `${formatWeekdayDate(date, date)}: ${formatHundredths(hundredths)} h`,
+      description: `${formatWeekdayDate(date, date)}: ${formatHours(hundredths)}`,
     };
   });
   return (

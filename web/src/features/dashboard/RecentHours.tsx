@@ -1,4 +1,4 @@
-import { addDays, formatHundredths, sumHundredths, type HoursRow } from "@hourtide/domain";
+import { addDays, formatHours, sumHundredths, type HoursRow } from "@hourtide/domain";
 import { Clock } from "lucide-react";
 import { lazy, Suspense, type ReactElement } from "react";
 import { useToday } from "../../hooks/companyData";
@@ -45,7 +45,7 @@ export function RecentHours(): ReactElement {
         title="Hours by day"
         description={
           totalHundredths > 0
-            ? `${formatHundredths(totalHundredths)} h in the last 7 days`
+            ? `${formatHours(totalHundredths)} in the last 7 days`
             : "The last 7 days"
         }
       >

@@ -1,4 +1,4 @@
-import { formatHundredths, getWeekdayHundredths, type Membership } from "@hourtide/domain";
+import { formatHours, getWeekdayHundredths, type Membership } from "@hourtide/domain";
 import type { ReactElement } from "react";
 import { useParams } from "react-router";
 import { useCompany, usePreload, useRecordsById, useToday } from "../../hooks/companyData";
@@ -27,9 +27,7 @@ function PersonSchedules({ person }: { person: Membership }): ReactElement {
       schedules={person.schedules}
       fallback={{
         label:
-          dailyHundredths === null
-            ? "Company default"
-            : `${formatHundredths(dailyHundredths)} h a day`,
+          dailyHundredths === null ? "Company default" : `${formatHours(dailyHundredths)} a day`,
         weekdayHundredths: getWeekdayHundredths(company, { dailyHundredths, schedules: [] }, today),
       }}
       onSave={(schedules) =>

@@ -1,4 +1,4 @@
-import { formatHundredths, sumHundredths } from "@hourtide/domain";
+import { formatHours, sumHundredths } from "@hourtide/domain";
 import type { ReactElement } from "react";
 import { formatQuantity } from "../../ui/formatCount";
 import type { NamedTotal } from "./hoursTotals";
@@ -23,7 +23,7 @@ export function HoursBars({ label, totals, maxBarCount }: HoursBarsProps): React
               {name} {detail && <span className="ml-1 text-caption text-text-muted">{detail}</span>}
             </p>
             <p className="text-body-strong whitespace-nowrap tabular-nums">
-              {formatHundredths(hundredths)} h
+              {formatHours(hundredths)}
             </p>
           </div>
           <div className="mt-1.5 h-1.5 rounded-full bg-surface-muted">
@@ -37,7 +37,7 @@ export function HoursBars({ label, totals, maxBarCount }: HoursBarsProps): React
       {otherTotals.length > 0 && (
         <li className="flex justify-between gap-4 text-text-muted">
           <p>{formatQuantity(otherTotals.length, "other")}</p>
-          <p className="tabular-nums">{formatHundredths(sumHundredths(otherTotals))} h</p>
+          <p className="tabular-nums">{formatHours(sumHundredths(otherTotals))}</p>
         </li>
       )}
     </ul>

@@ -1,4 +1,4 @@
-import { formatDateRange, formatHundredths, type DateRange, type HoursRow } from "@hourtide/domain";
+import { formatDateRange, formatHours, type DateRange, type HoursRow } from "@hourtide/domain";
 import { Clock } from "lucide-react";
 import { useMemo, useState, type ReactElement } from "react";
 import { Dialog } from "../../ui/Dialog";
@@ -74,7 +74,7 @@ export function HoursReport({ range, dimension, rows }: HoursReportProps): React
       {openTotal && (
         <Dialog
           title={openTotal.name}
-          description={`${formatHundredths(openTotal.hundredths)} h by ${breakdown}, ${formatDateRange(range)}`}
+          description={`${formatHours(openTotal.hundredths)} by ${breakdown}, ${formatDateRange(range)}`}
           onClose={() => setOpenTotal(null)}
         >
           <HoursBars

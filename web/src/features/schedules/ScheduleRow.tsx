@@ -1,4 +1,4 @@
-import { formatHundredths, getWeekdayName } from "@hourtide/domain";
+import { formatHours, formatHundredths, getWeekdayName } from "@hourtide/domain";
 import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
 import { useCompany } from "../../hooks/companyData";
@@ -29,9 +29,7 @@ export function ScheduleRow({
           {label}
           {isCurrent && <StatusPill tone="success" label="Current" />}
         </p>
-        <p className="text-caption text-text-muted">
-          {formatHundredths(weeklyHundredths)} h a week
-        </p>
+        <p className="text-caption text-text-muted">{formatHours(weeklyHundredths)} a week</p>
       </div>
       <dl className="grid grid-cols-[repeat(auto-fit,minmax(2.5rem,1fr))] gap-1 text-center @max-2xl:order-last @max-2xl:col-span-2">
         {listWeekdays(weekStart).map((weekday) => {

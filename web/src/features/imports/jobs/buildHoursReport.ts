@@ -1,6 +1,7 @@
 import {
   formatDate,
   formatDateRange,
+  formatHours,
   formatHundredths,
   formatWeekdayDate,
   getBatchRange,
@@ -48,7 +49,7 @@ function summarizeByPerson(results: readonly EntryResult[], action: "add" | "kee
         count: entries.length,
         title: entries[0]?.ownerName ?? "",
         subtitle: formatDateRange(getBatchRange(entries)),
-        detail: `${formatHundredths(sumHundredths(entries))} h in ${formatQuantity(entries.length, "entry", "entries")}`,
+        detail: `${formatHours(sumHundredths(entries))} in ${formatQuantity(entries.length, "entry", "entries")}`,
       }),
     )
     .sort((first, second) => compareText(first.title, second.title));
@@ -64,7 +65,7 @@ function buildEntryLines(
       createOutcomeLine(outcome, layout, {
         row: item.source.row,
         title: item.ownerName,
-        subtitle: `${formatHundredths(item.hundredths)} h on ${formatWeekdayDate(item.date)}`,
+        subtitle: `${formatHours(item.hundredths)} on ${formatWeekdayDate(item.date)}`,
       }),
     );
   return [

@@ -2,7 +2,7 @@ import {
   containsDate,
   entryFormSchema,
   formatDateRange,
-  formatHundredths,
+  formatHours,
   formatWeekdayDate,
   getErrorMessage,
   listOpenProjects,
@@ -173,7 +173,7 @@ export function EntryDialog({
       </div>
       {overnightPart && (
         <Banner tone="info">
-          This runs overnight: {formatHundredths(overnightPart.hundredths)} h are saved on{" "}
+          This runs overnight: {formatHours(overnightPart.hundredths)} are saved on{" "}
           {formatWeekdayDate(overnightPart.date)}.
         </Banner>
       )}

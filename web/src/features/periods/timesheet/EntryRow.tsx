@@ -1,5 +1,5 @@
 import {
-  formatHundredths,
+  formatHours,
   formatWeekdayDate,
   joinDetails,
   type Membership,
@@ -35,7 +35,7 @@ export function EntryRow({ person, entry, isExcess, onEdit }: EntryRowProps): Re
   const { requiresReason, saveEntry } = useEntryCorrection(person);
   const [isDeleting, setIsDeleting] = useState(false);
   const projectName = project?.name ?? "New project";
-  const summary = `${formatHundredths(entry.hundredths)} h on ${projectName}`;
+  const summary = `${formatHours(entry.hundredths)} on ${projectName}`;
   const details = [
     account?.name,
     formatTimes(entry),
@@ -61,7 +61,7 @@ export function EntryRow({ person, entry, isExcess, onEdit }: EntryRowProps): Re
       </div>
       <div className="flex items-center">
         <p className={clsx("font-medium tabular-nums", isExcess && "text-text-muted line-through")}>
-          {formatHundredths(entry.hundredths)} h
+          {formatHours(entry.hundredths)}
         </p>
         {onEdit && (
           <div className="-mr-2 ml-2 flex">

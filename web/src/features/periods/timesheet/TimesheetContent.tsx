@@ -1,7 +1,7 @@
 import {
   buildPayrollRow,
   createWorkCalendar,
-  formatHundredths,
+  formatHours,
   isEditableStatus,
   sumHundredths,
   summarizeDays,
@@ -66,7 +66,7 @@ export function TimesheetContent({
       )}
       <StatGrid>
         {Object.entries(hundredthsByLabel).map(([label, hundredths]) => (
-          <StatCard key={label} label={label} value={`${formatHundredths(hundredths)} h`} />
+          <StatCard key={label} label={label} value={formatHours(hundredths)} />
         ))}
       </StatGrid>
       <LockDifferences payrollRows={[payrollRow]} isSingleTimesheet />
