@@ -8,7 +8,7 @@ import {
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Plus from "lucide-react-native/icons/plus";
 import TreePalm from "lucide-react-native/icons/tree-palm";
-import { memo, useState, type ReactElement, type ReactNode } from "react";
+import { memo, useCallback, useState, type ReactElement, type ReactNode } from "react";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { useIsDownloaded, useRecords, useToday, useWorkCalendar } from "../../store";
 import {
