@@ -1,4 +1,4 @@
-import { intersectRanges } from "../dates/calendarDates";
+import { intersectRanges, isWithinRange } from "../dates/calendarDates";
 import { sumHundredths } from "../hours/hours";
 import { isApprovedPortion } from "../leave/leaveAllocation";
 import type { DateRange } from "../model/fields";
@@ -11,9 +11,9 @@ import type {
 } from "../reports/reportRows";
 import { isBeforeKnownEmployment, overlapsEmployment } from "../schedules/workCalendar";
 import { summarizeDays, type PersonRecords } from "../timesheets/daySummaries";
-import { isEditableStatus } from "../timesheets/timesheets";
+import { isApprovedStatus, isEditableStatus } from "../timesheets/timesheets";
 import { groupBy, sumBy } from "../utilities/arrays";
-import { calculatePayrollFigures } from "./payrollFigures";
+import { calculatePayrollFigures, sumPayrollFigures } from "./payrollFigures";
 
 type SourceTimesheet = Omit<Timesheet, "changedAt" | "lastEvent">;
 

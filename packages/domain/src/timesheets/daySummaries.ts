@@ -1,7 +1,12 @@
 import { listDates } from "../dates/calendarDates";
 import { applyDailyLimit, type CountableEntry } from "../hours/dailyLimit";
 import { sumHundredths } from "../hours/hours";
-import { allocateLeave, type CountableLeave, type LeavePortion } from "../leave/leaveAllocation";
+import {
+  allocateLeave,
+  isApprovedPortion,
+  type CountableLeave,
+  type LeavePortion,
+} from "../leave/leaveAllocation";
 import type { DayPart } from "../leave/leaveDays";
 import type { DateRange, IsoDate } from "../model/fields";
 import type { WorkCalendar } from "../schedules/workCalendar";
