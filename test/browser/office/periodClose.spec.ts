@@ -11,8 +11,6 @@ import {
 } from "./pageActions";
 import { expectCells } from "./payrollActions";
 
-const STAFF_CALLABLE_URL = /\/staff$/;
-
 /** One more than fits in a batch. */
 const MANY_PEOPLE_COUNT = 101;
 
@@ -21,6 +19,17 @@ async function addManyApprovedTimesheets(company) {
   await Promise.all(
     people.map((person) => company.setTimesheetStatus(person, company.previousPeriod, "approved")),
   );
+}
+
+/** Matches by operation, because the page also reads the server's time from the same callable. */
+function interceptFirstBatch(page, handleRoute) {
+  let isIntercepted = false;
+  return page.route(/\/staff$/, (route) => {
+    const { operation } = route.request().postDataJSON().data;
+    if (isIntercepted || operation !== "changeTimesheets") return route.continue();
+    isIntercepted = true;
+    return handleRoute(route);
+  });
 }
 
 function readLockedTimesheets(company) {
@@ -106,9 +115,7 @@ test("locking can be stopped and finished later", async ({ page, company }) => {
   await addManyApprovedTimesheets(company);
   await openPage(page, company.administrator, "/periods");
   const heldRoutes = [];
-  await page.route(STAFF_CALLABLE_URL, (route) =>
-    heldRoutes.length === 0 ? heldRoutes.push(route) : route.continue(),
-  );
+  await interceptFirstBatch(page, (route) => heldRoutes.push(route));
 
   const dialog = await openDialog(page, "Lock approved");
   await getButton(dialog, "Lock").click();
@@ -133,14 +140,10 @@ test("locking again after a lost reply locks each timesheet once", async ({
   allowErrors(NETWORK_ERRORS);
   await addManyApprovedTimesheets(company);
   await openPage(page, company.administrator, "/periods");
-  await page.route(
-    STAFF_CALLABLE_URL,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await interceptFirstBatch(page, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
 
   const dialog = await openDialog(page, "Lock approved");
   await getButton(dialog, "Lock").click();
