@@ -1,12 +1,11 @@
 import { expect, test } from "vitest";
-import { createPeriod } from "../periods/periods";
 import { indexById } from "../utilities/arrays";
 import { listOverdueTimesheets } from "./overdue";
 import { createOpenTimesheet } from "./timesheets";
 
 const TODAY = "2027-05-16";
-const LAST_WEEK = createPeriod("2027-05-03", "2027-05-09");
-const THIS_WEEK = createPeriod("2027-05-10", TODAY);
+const LAST_WEEK = { id: "last-week", startDate: "2027-05-03", endDate: "2027-05-09" };
+const THIS_WEEK = { id: "this-week", startDate: "2027-05-10", endDate: TODAY };
 const MEMBER = {
   userId: "ana",
   active: true,
