@@ -1,3 +1,4 @@
+import { getInitials } from "@hourtide/domain";
 import { radii, type Tone } from "@hourtide/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,14 +7,6 @@ import { useTheme } from "./theme";
 
 const AVATAR_TONES: readonly Tone[] = ["brand", "info", "success", "warning"];
 const TEXT_VARIANTS = { sm: "micro", md: "bodyStrong", lg: "heading" } as const;
-
-function getInitials(name: string): string {
-  const [first = "", ...rest] = name
-    .trim()
-    .split(/\s+/)
-    .map((word) => Array.from(word)[0]);
-  return `${first}${rest.pop() ?? ""}`.toUpperCase();
-}
 
 function getNameTone(name: string): Tone {
   const hash = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);

@@ -79,5 +79,6 @@ export * from "./timesheets/timesheetTransitions";
 export * from "./utilities/arrays";
 export * from "./utilities/compareKeys";
 export * from "./utilities/joinDetails";
+export * from "./utilities/text";
 export type { PeopleImportState } from "./imports/applyPersonRow";
 export type { BalanceInput, BalanceLine, Lapse } from "./balances/ledger";

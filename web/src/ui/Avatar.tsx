@@ -1,9 +1,5 @@
+import { getInitials } from "@hourtide/domain";
 import type { ReactElement } from "react";
-
-function getInitials(name: string): string {
-  const [firstInitial = "", ...otherInitials] = name.match(/(?<=^|\s)\p{L}/gu) ?? [];
-  return (firstInitial + (otherInitials.at(-1) ?? "")).toUpperCase();
-}
 
 export function Avatar({ name }: { name: string }): ReactElement {
   return (

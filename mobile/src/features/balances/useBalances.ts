@@ -1,4 +1,4 @@
-import { calculateBalance, type Balance, type LeaveType } from "@hourtide/domain";
+import { calculateBalance, compareText, type Balance, type LeaveType } from "@hourtide/domain";
 import type Decimal from "decimal.js";
 import { useMemo } from "react";
 import {
@@ -43,7 +43,7 @@ export function useBalances(): LeaveTypeBalance[] {
       .sort(
         (first, second) =>
           second.entitled.comparedTo(first.entitled) ||
-          first.leaveType.name.localeCompare(second.leaveType.name),
+          compareText(first.leaveType.name, second.leaveType.name),
       );
   }, [company, isDownloaded, member, leaveTypes, leaveRequests, calendar, today]);
 }

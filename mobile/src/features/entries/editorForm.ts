@@ -1,12 +1,4 @@
-import {
-  entryFormSchema,
-  RefusalError,
-  resolveWorkedTimes,
-  toWorkedTimeFields,
-  type IsoDate,
-  type Project,
-  type WorkedTime,
-} from "@hourtide/domain";
+import { entryFormSchema, toWorkedTimeFields, type IsoDate, type Project } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
 import type { UseFormReturn } from "react-hook-form";
 import { z } from "zod";
@@ -56,18 +48,4 @@ export function getInitialValues(
   };
   // On the template's own date, its clock times would overlap it.
   return template?.date === date ? { ...values, mode: "hours" } : values;
-}
-
-/** @throws RefusalError if valid `values` cover no time, as in an hour that a clock change skips. */
-export function requireWorkedTimes(
-  values: EditorValues,
-  timeZone: string,
-  original?: WorkedTime,
-): WorkedTime[] {
-  const workedTimes = resolveWorkedTimes(values, timeZone, original);
-  if (workedTimes.length > 0) return workedTimes;
-  throw new RefusalError(
-    "hours-mismatch",
-    "The clocks went forward, so no time passed between this start and end.",
-  );
 }

@@ -4,6 +4,7 @@ import {
   findPeriod,
   isEditableStatus,
   RefusalError,
+  requireWorkedTimes,
   sumHundredths,
   type Project,
   type Timesheet,
@@ -17,7 +18,6 @@ import { useTimesheetRecords } from "../timesheets/useTimesheetRecords";
 import {
   editorFormSchema,
   getInitialValues,
-  requireWorkedTimes,
   type EditorForm,
   type EditorTarget,
   type EditorValues,

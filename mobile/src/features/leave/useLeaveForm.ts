@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
   addDays,
+  compareText,
   createLeaveFormSchema,
   listDates,
   type IsoDate,
@@ -46,7 +47,7 @@ function findNextWorkingDay({ isWorkingDay }: WorkCalendar, today: IsoDate): Iso
 function compareLeaveTypes(first: LeaveType, second: LeaveType): number {
   return (
     (second.allowance?.daysPerYear ?? 0) - (first.allowance?.daysPerYear ?? 0) ||
-    first.name.localeCompare(second.name)
+    compareText(first.name, second.name)
   );
 }
 

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import {
   getClockTimeInZone,
   getDateInZone,
+  requireWorkedTimes,
   type RunningTimer,
   type WorkedTime,
 } from "@hourtide/domain";
@@ -9,12 +10,7 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useActions, useTimeZone } from "../../store";
 import { Banner, Button, Row, Sheet, TextField, useFormSubmit } from "../../ui";
-import {
-  BLANK_EDITOR_VALUES,
-  editorFormSchema,
-  requireWorkedTimes,
-  type EditorValues,
-} from "../entries/editorForm";
+import { BLANK_EDITOR_VALUES, editorFormSchema, type EditorValues } from "../entries/editorForm";
 import { useWorkedTimes, WorkedTimeFields } from "../entries/WorkedTimeFields";
 import { useDiscardTimer } from "./useDiscardTimer";
 import { useTimerLabels } from "./useTimerLabels";

@@ -1,4 +1,5 @@
 import {
+  compareText,
   createOpenTimesheet,
   getTimesheetId,
   leaveRequestSchema,
@@ -45,7 +46,7 @@ export async function fetchTeam(
       where("supervisorId", "==", supervisorId),
     ),
   );
-  return members.sort((first, second) => first.displayName.localeCompare(second.displayName));
+  return members.sort((first, second) => compareText(first.displayName, second.displayName));
 }
 
 export function fetchSubmittedTimesheets(

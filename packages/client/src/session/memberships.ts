@@ -1,4 +1,5 @@
 import {
+  compareText,
   getAccessRefusal,
   membershipSchema,
   toSessionClaims,
@@ -35,7 +36,7 @@ export async function readClaims(user: User): Promise<SessionClaims> {
 }
 
 async function toAccess(user: User, memberships: Membership[]): Promise<Access> {
-  memberships.sort((first, second) => first.companyName.localeCompare(second.companyName));
+  memberships.sort((first, second) => compareText(first.companyName, second.companyName));
   return { memberships, claims: await readClaims(user) };
 }
 

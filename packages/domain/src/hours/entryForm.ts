@@ -2,6 +2,7 @@ import { z } from "zod";
 import { getClockTimeInZone } from "../dates/timeZones";
 import type { WorkedTime } from "../model/entry";
 import { dateSchema, noteSchema } from "../model/fields";
+import { RefusalError } from "../refusals";
 import { formatHundredths, toHundredths } from "./hours";
 import { resolveInterval, splitInterval } from "./intervals";
 import { HOURS_HINT, parseHours } from "./parseHours";
@@ -81,4 +82,18 @@ export function resolveWorkedTimes(
   }
   const recordedZone = original?.timeZone ?? timeZone;
   return splitInterval(resolveInterval(date, startTime, endTime, recordedZone), recordedZone);
+}
+
+/** @throws RefusalError if valid `fields` cover no time, as in an hour that a clock change skips. */
+export function requireWorkedTimes(
+  fields: WorkedTimeFields,
+  timeZone: string,
+  original?: WorkedTime,
+): [WorkedTime, ...WorkedTime[]] {
+  const [firstPart, ...laterParts] = resolveWorkedTimes(fields, timeZone, original);
+  if (firstPart) return [firstPart, ...laterParts];
+  throw new RefusalError(
+    "hours-mismatch",
+    "The clocks went forward, so no time passed between this start and end.",
+  );
 }

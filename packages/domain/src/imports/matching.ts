@@ -1,5 +1,6 @@
 import type { Membership } from "../model/membership";
 import { groupBy } from "../utilities/arrays";
+import { removeAccents } from "../utilities/text";
 
 /** Returns a key that is equal for names that differ only in letter case or spacing. */
 export function getMatchKey(name: string): string {
@@ -22,9 +23,7 @@ export function getPersonKey({ displayName, email }: PersonReference): string {
 
 /** Ignores accents and word order, so that "Muller, Zoe" equals "Zoë Müller". */
 export function getPersonNameKey(displayName: string): string {
-  const letters = getMatchKey(displayName)
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "");
+  const letters = removeAccents(getMatchKey(displayName));
   return letters.split(/[ ,]+/).sort().join(" ");
 }
 

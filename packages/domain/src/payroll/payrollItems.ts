@@ -2,6 +2,7 @@ import Decimal from "decimal.js";
 import { sumHundredths, toHours } from "../hours/hours";
 import type { LeaveType } from "../model/leave";
 import type { PayrollFigures } from "../model/timesheet";
+import { compareText } from "../utilities/text";
 
 export type PayrollLeaveType = Pick<LeaveType, "id" | "name" | "paid" | "payrollCode">;
 
@@ -38,7 +39,7 @@ export function listPayrollItems(leaveTypes: readonly PayrollLeaveType[]): Payro
     { label: "Expected hours", getValue: (figures) => toHours(figures.expectedHundredths) },
     { label: "Holiday hours", getValue: (figures) => toHours(figures.holidayHundredths) },
     ...[...leaveTypes]
-      .sort((first, second) => first.name.localeCompare(second.name))
+      .sort((first, second) => compareText(first.name, second.name))
       .flatMap(listLeaveItems),
   ];
 }

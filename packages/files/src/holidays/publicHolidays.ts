@@ -1,6 +1,7 @@
 import {
   addDays,
   compareKeys,
+  compareText,
   getYear,
   listDates,
   MILLISECONDS_PER_DAY,
@@ -32,7 +33,7 @@ async function loadCalendar(areaCode?: string): Promise<Holidays> {
 function toAreas(namesByCode: Record<string, string> | undefined): HolidayArea[] {
   return Object.entries(namesByCode ?? {})
     .map(([code, name]) => ({ code, name }))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compareText(first.name, second.name));
 }
 
 export async function listHolidayCountries(): Promise<HolidayArea[]> {

@@ -1,6 +1,7 @@
 import {
   addDays,
   compareKeys,
+  compareText,
   containsDate,
   getClockTimeInZone,
   getInstantInZone,
@@ -111,7 +112,7 @@ export function buildDetailedHoursTable(input: DetailedHoursInput): Table {
   }
 
   const rows = [...groupBy(input.entries, ({ userId }) => userId)]
-    .sort(([firstId], [secondId]) => getPersonName(firstId).localeCompare(getPersonName(secondId)))
+    .sort(([firstId], [secondId]) => compareText(getPersonName(firstId), getPersonName(secondId)))
     .flatMap(([, entries]) =>
       entries.sort(
         (first, second) =>

@@ -1,4 +1,4 @@
-import { sumDecimals, type ReportPerson } from "@hourtide/domain";
+import { compareText, sumDecimals, type ReportPerson } from "@hourtide/domain";
 import type Decimal from "decimal.js";
 import type { Table, TableCell, TableColumn } from "./table";
 
@@ -29,7 +29,7 @@ export function buildPeopleTable<Row extends PersonRow>(
     name,
     columns,
     rows: [...rows]
-      .sort((first, second) => first.person.displayName.localeCompare(second.person.displayName))
+      .sort((first, second) => compareText(first.person.displayName, second.person.displayName))
       .map((row) =>
         columns.map((column) =>
           "getNumber" in column ? column.getNumber(row) : column.getText(row),

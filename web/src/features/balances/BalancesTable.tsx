@@ -1,5 +1,6 @@
 import {
   BALANCE_FIGURES,
+  compareText,
   sumDecimals,
   type BalanceFigures,
   type BalanceRow,
@@ -10,7 +11,6 @@ import Decimal from "decimal.js";
 import { Scale, Users } from "lucide-react";
 import { useMemo, useState, type ReactElement } from "react";
 import { ButtonLink } from "../../ui/Button";
-import { compareText } from "../../ui/compareText";
 import { EmptyState } from "../../ui/EmptyState";
 import { formatCount } from "../../ui/formatCount";
 import { Select } from "../../ui/forms/Select";

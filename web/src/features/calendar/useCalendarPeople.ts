@@ -1,4 +1,5 @@
 import {
+  compareText,
   groupBy,
   isActiveLeave,
   isEmployedDuring,
@@ -8,7 +9,6 @@ import {
 } from "@hourtide/domain";
 import { useMemo } from "react";
 import { useRecords } from "../../hooks/companyData";
-import { compareText } from "../../ui/compareText";
 import type { SelectOption } from "../../ui/forms/Select";
 
 // These contain "_", so neither can equal a supervisor's user id.

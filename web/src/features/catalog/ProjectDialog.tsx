@@ -1,7 +1,6 @@
-import { projectInputSchema, type Project, type Unstamped } from "@hourtide/domain";
+import { compareText, projectInputSchema, type Project, type Unstamped } from "@hourtide/domain";
 import type { ReactElement } from "react";
 import { useRecords } from "../../hooks/companyData";
-import { compareText } from "../../ui/compareText";
 import { ComboboxField } from "../../ui/forms/Combobox";
 import { TextField } from "../../ui/forms/TextField";
 import { useZodForm } from "../../ui/forms/useZodForm";

@@ -1,6 +1,11 @@
-import { allocateLeave, groupBy, isApprovedPortion, type ReportLeave } from "@hourtide/domain";
+import {
+  allocateLeave,
+  compareText,
+  groupBy,
+  isApprovedPortion,
+  type ReportLeave,
+} from "@hourtide/domain";
 import { useToday } from "../../hooks/companyData";
-import { compareText } from "../../ui/compareText";
 import { useLeaveRows } from "../leave/useLeaveRows";
 import type { PersonLink } from "./PersonLinkList";
 

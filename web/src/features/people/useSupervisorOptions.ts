@@ -1,7 +1,6 @@
-import { isActiveSupervisor } from "@hourtide/domain";
+import { compareText, isActiveSupervisor } from "@hourtide/domain";
 import { useMemo } from "react";
 import { useRecords } from "../../hooks/companyData";
-import { compareText } from "../../ui/compareText";
 import type { ComboboxOption } from "../../ui/forms/Combobox";
 
 /** Returns the active supervisors other than `excludedUserId`, by name. */

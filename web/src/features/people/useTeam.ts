@@ -1,6 +1,5 @@
-import type { Membership } from "@hourtide/domain";
+import { compareText, type Membership } from "@hourtide/domain";
 import { useRecords } from "../../hooks/companyData";
-import { compareText } from "../../ui/compareText";
 
 /** Returns the active people who report to `supervisorId`, by name. */
 export function useTeam(supervisorId: string): Membership[] {

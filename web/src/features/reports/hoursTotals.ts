@@ -1,7 +1,6 @@
-import { groupBy, sumBy, sumHundredths, type HoursRow } from "@hourtide/domain";
+import { compareText, groupBy, sumBy, sumHundredths, type HoursRow } from "@hourtide/domain";
 import { useMemo } from "react";
 import { useRecordsById } from "../../hooks/companyData";
-import { compareText } from "../../ui/compareText";
 import { describeReportPerson } from "./reportColumns";
 
 export type Dimension = "person" | "project" | "account";

@@ -1,3 +1,4 @@
+import { compareText } from "@hourtide/domain";
 import {
   functionalUpdate,
   getCoreRowModel,
@@ -8,7 +9,6 @@ import {
   type Table,
 } from "@tanstack/react-table";
 import { useMemo } from "react";
-import { compareText } from "../compareText";
 import type { DataColumn } from "./DataColumn";
 import type { TableViewState } from "./TableView";
 

@@ -1,4 +1,5 @@
 import {
+  compareText,
   formatDate,
   formatDateRange,
   formatHours,
@@ -15,7 +16,6 @@ import {
   type Period,
 } from "@hourtide/domain";
 import type { TableLayout } from "@hourtide/files";
-import { compareText } from "../../../ui/compareText";
 import { formatCount, formatQuantity } from "../../../ui/formatCount";
 import type { PlainHoursResult } from "../reading/fileReader.worker";
 import {

@@ -1,8 +1,7 @@
-import { getPersonKey, groupBy, matchPeople } from "@hourtide/domain";
+import { compareText, getPersonKey, groupBy, matchPeople } from "@hourtide/domain";
 import { proxy } from "comlink";
 import { useMemo, useState, type ReactElement } from "react";
 import { useCompany, useRecords, useRecordsById } from "../../../hooks/companyData";
-import { compareText } from "../../../ui/compareText";
 import type { FilePerson, MatchedPerson } from "../jobs/assignEntries";
 import { createHoursJob } from "../jobs/createHoursJob";
 import type { PlainHoursRow } from "../reading/fileReader.worker";

@@ -1,8 +1,8 @@
+import { compareText } from "@hourtide/domain";
 import { useMemo, useState, type ReactElement } from "react";
 import { useRecords } from "../../../hooks/companyData";
 import { Banner } from "../../../ui/Banner";
 import { Button } from "../../../ui/Button";
-import { compareText } from "../../../ui/compareText";
 import { formatCount, formatQuantity } from "../../../ui/formatCount";
 import { Combobox, type ComboboxOption } from "../../../ui/forms/Combobox";
 import { Section } from "../../../ui/Section";

@@ -1,5 +1,6 @@
 import {
   calculateBalance,
+  compareText,
   createWorkCalendar,
   findLeaveYear,
   formatDateRange,
@@ -8,7 +9,6 @@ import {
 import type { ReactElement } from "react";
 import { Link } from "react-router";
 import { useCompany, useRecords, useToday } from "../../../hooks/companyData";
-import { compareText } from "../../../ui/compareText";
 import { QueryView } from "../../../ui/QueryView";
 import { Section } from "../../../ui/Section";
 import { useMemberLeaveQuery } from "../../leave/leaveQueries";

@@ -1,4 +1,5 @@
 import {
+  compareText,
   containsDate,
   entryFormSchema,
   formatDateRange,
@@ -9,6 +10,7 @@ import {
   noteSchema,
   REFUSAL_MESSAGES,
   RefusalError,
+  requireWorkedTimes,
   resolveWorkedTimes,
   toWorkedTimeFields,
   type EntryFormValues,
@@ -22,7 +24,6 @@ import { toast } from "sonner";
 import type { z } from "zod";
 import { useCompany, useRecords, useRecordsById } from "../../../hooks/companyData";
 import { Banner } from "../../../ui/Banner";
-import { compareText } from "../../../ui/compareText";
 import { FormDialog } from "../../../ui/FormDialog";
 import { ComboboxField, type ComboboxOption } from "../../../ui/forms/Combobox";
 import { FieldRow } from "../../../ui/forms/Field";
@@ -101,10 +102,10 @@ export function EntryDialog({
   });
   const { control } = form;
   const values = form.watch();
-  const [firstPart, overnightPart] = resolveWorkedTimes(values, timeZone, entry);
+  const [, overnightPart] = resolveWorkedTimes(values, timeZone, entry);
 
   async function saveParts({ projectId, note, reason }: CorrectionValues): Promise<void> {
-    if (!firstPart) throw new RefusalError("hours-mismatch");
+    const [firstPart] = requireWorkedTimes(values, timeZone, entry);
     const fields = {
       userId: person.userId,
       projectId,
