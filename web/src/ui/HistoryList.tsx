@@ -16,7 +16,11 @@ export function HistoryList({ events, timeZone }: HistoryListProps): ReactElemen
       <p className="text-caption text-text-muted">
         {actorName} · {formatInstant(at, timeZone)}
       </p>
-      {comment && <p className="mt-2 rounded-control bg-surface-muted px-3 py-2 whitespace-pre-line">{comment}</p>}
+      {comment && (
+        <p className="mt-2 rounded-control bg-surface-muted px-3 py-2 whitespace-pre-line">
+          {comment}
+        </p>
+      )}
     </li>
   ));
   return <ol aria-label="History">{items.reverse()}</ol>;

@@ -12,7 +12,14 @@ export function SearchInput({ label, value, onChange }: SearchInputProps): React
   return (
     <div className="relative flex grow basis-60 items-center sm:mr-auto sm:max-w-sm">
       <Search className="pointer-events-none absolute left-3.5 size-4.5 text-text-muted" />
-      <input type="search" aria-label={label} placeholder={label} value={value} onChange={(event) => onChange(event.target.value)} className="control pl-10" />
+      <input
+        type="search"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChange={(event) => onChange(event.target.value)}
+        className="control pl-10"
+      />
     </div>
   );
 }
