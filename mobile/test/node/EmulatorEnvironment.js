@@ -1,17 +1,10 @@
 const http = require("node:http");
 const { testEnvironment } = require("@react-native/jest-preset");
-const NodeXmlHttpRequest = require("xhr2");
+const { XMLHttpRequest } = require("xmlhttprequest");
 const { importFromRoot } = require("./importFromRoot");
 
 // Babel can block the process for so long that the emulators close its idle sockets unnoticed.
 http.globalAgent = new http.Agent({ keepAlive: false });
-
-class XMLHttpRequest extends NodeXmlHttpRequest {
-  // Firestore passes "" as the body of a GET, about which xhr2 would warn.
-  send(body) {
-    super.send(body || undefined);
-  }
-}
 
 /** React Native's environment, connected to the Firebase emulators. */
 module.exports = class EmulatorEnvironment extends require(testEnvironment) {
@@ -19,7 +12,9 @@ module.exports = class EmulatorEnvironment extends require(testEnvironment) {
 
   async setup() {
     await super.setup();
-    // Firestore's React Native build streams over XMLHttpRequest, which Node lacks.
+    // Firestore's React Native build streams over XMLHttpRequest, which Node lacks. This one exposes
+    // partial responses, as a phone's does. Otherwise the SDK falls back to long polling, in which
+    // the emulator sometimes loses a message between two polls and a listener never fires.
     this.global.XMLHttpRequest = XMLHttpRequest;
     this.global.testSupport = await importFromRoot("test/support/index.ts");
     this.global.setTimeout = (...parameters) => {
