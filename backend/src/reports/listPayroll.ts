@@ -1,5 +1,4 @@
 import {
-  belongsInPayroll,
   buildPayrollRow,
   createWorkCalendar,
   groupBy,
@@ -116,7 +115,7 @@ async function loadPayrollPage(
           leaveRequests: leaveByUserId.get(member.userId) ?? [],
         }),
       )
-      .filter((row) => belongsInPayroll(row, range));
+      .filter((row) => row.timesheets.length > 0);
   });
 }
 

@@ -36,7 +36,7 @@ export function isStoredTotalExact(timesheet: SourceTimesheet, range: DateRange)
 }
 
 /** `range` lies within the timesheet. */
-function calculateFigures(
+export function calculateTimesheetFigures(
   timesheet: SourceTimesheet,
   range: DateRange,
   records: PersonRecords,
@@ -65,35 +65,14 @@ function summarizeTimesheet(
     reopenRequestedAt,
     lockedFigures,
   } = timesheet;
-  const inRange = calculateFigures(timesheet, overlap, records);
-  const whole = isWithinRange(timesheet, overlap)
+  const inRange = calculateTimesheetFigures(timesheet, overlap, records);
+  const inPeriod = isWithinRange(timesheet, overlap)
     ? inRange
-    : calculateFigures(timesheet, timesheet, records);
-  const lock = lockedFigures && { first: lockedFigures, current: whole.figures };
+    : calculateTimesheetFigures(timesheet, timesheet, records);
+  const lock = lockedFigures && { first: lockedFigures, current: inPeriod.figures };
   return {
     ...inRange,
     timesheet: { userId, periodId, startDate, endDate, status, revision, reopenRequestedAt, lock },
-  };
-}
-
-export function buildPayrollRow(
-  person: ReportPerson,
-  range: DateRange,
-  records: PayrollRecords,
-): PayrollRow {
-  const entriesByPeriodId = groupBy(records.entries, ({ periodId }) => periodId);
-  const summaries = records.timesheets.flatMap((timesheet) => {
-    const overlap = intersectRanges(timesheet, range);
-    const entries = entriesByPeriodId.get(timesheet.periodId) ?? [];
-    return overlap ? [summarizeTimesheet(timesheet, overlap, { ...records, entries })] : [];
-  });
-  const unapproved = summaries.filter(({ timesheet }) => !isApprovedStatus(timesheet.status));
-  return {
-    person,
-    figures: sumPayrollFigures(summaries.map(({ figures }) => figures)),
-    unapprovedHundredths: sumBy(unapproved, ({ figures }) => figures.workedHundredths),
-    pendingLeaveHundredths: sumBy(summaries, (summary) => summary.pendingLeaveHundredths),
-    timesheets: summaries.map(({ timesheet }) => timesheet),
   };
 }
 
@@ -106,12 +85,38 @@ export function isEmployedDuring(person: ReportPerson, range: DateRange): boolea
   return (active || wasMember) && overlapsEmployment(person, range);
 }
 
-/** Someone who is not employed in `range` is listed only with something to pay or close. */
-export function belongsInPayroll(row: PayrollRow, range: DateRange): boolean {
+function hasPayrollActivity({ timesheet, figures }: TimesheetSummary): boolean {
   return (
-    isEmployedDuring(row.person, range) ||
-    row.figures.workedHundredths > 0 ||
-    row.figures.leave.length > 0 ||
-    row.timesheets.some(({ status, lock }) => !isEditableStatus(status) || lock !== null)
+    figures.workedHundredths > 0 ||
+    figures.leave.length > 0 ||
+    !isEditableStatus(timesheet.status) ||
+    timesheet.lock !== null
   );
+}
+
+/**
+ * A period in which `person` is not employed counts only with something to pay or close. Each
+ * period is decided alone, so the row of `range` is the sum of the rows of its periods.
+ */
+export function buildPayrollRow(
+  person: ReportPerson,
+  range: DateRange,
+  records: PayrollRecords,
+): PayrollRow {
+  const entriesByPeriodId = groupBy(records.entries, ({ periodId }) => periodId);
+  const summaries = records.timesheets.flatMap((timesheet) => {
+    const overlap = intersectRanges(timesheet, range);
+    if (!overlap) return [];
+    const entries = entriesByPeriodId.get(timesheet.periodId) ?? [];
+    const summary = summarizeTimesheet(timesheet, overlap, { ...records, entries });
+    return hasPayrollActivity(summary) || isEmployedDuring(person, overlap) ? [summary] : [];
+  });
+  const unapproved = summaries.filter(({ timesheet }) => !isApprovedStatus(timesheet.status));
+  return {
+    person,
+    figures: sumPayrollFigures(summaries.map(({ figures }) => figures)),
+    unapprovedHundredths: sumBy(unapproved, ({ figures }) => figures.workedHundredths),
+    pendingLeaveHundredths: sumBy(summaries, (summary) => summary.pendingLeaveHundredths),
+    timesheets: summaries.map(({ timesheet }) => timesheet),
+  };
 }

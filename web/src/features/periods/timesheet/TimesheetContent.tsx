@@ -1,5 +1,6 @@
 import {
   buildPayrollRow,
+  calculateTimesheetFigures,
   createWorkCalendar,
   formatHours,
   isEditableStatus,
@@ -41,7 +42,7 @@ export function TimesheetContent({
   const calendar = createWorkCalendar(company, person, useRecords("companyHolidays"));
   const records = { calendar, entries, leaveRequests, timesheets: [timesheet] };
   const payrollRow = buildPayrollRow(person, period, records);
-  const { figures } = payrollRow;
+  const { figures } = calculateTimesheetFigures(timesheet, period, records);
   const hundredthsByLabel = {
     Worked: figures.workedHundredths,
     Leave: sumHundredths(figures.leave),
