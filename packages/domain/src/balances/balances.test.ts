@@ -10,6 +10,7 @@ const PENDING = { decision: "pending", decidedAt: null };
 
 function buildInput({
   allowance = {},
+  allowanceUntil2026 = allowance,
   member = {},
   leaveRequests = [],
   holidayDates = [],
@@ -25,7 +26,11 @@ function buildInput({
   return {
     company: { leaveYearStart },
     member: buildMember(member),
-    leaveType: { id: "vacation", allowance: { ...defaults, ...allowance } },
+    leaveType: {
+      id: "vacation",
+      allowance: { ...defaults, ...allowance },
+      earlierAllowances: [{ lastYear: 2026, value: { ...defaults, ...allowanceUntil2026 } }],
+    },
     leaveRequests,
     calendar: buildCalendar({ member, holidayDates }),
   };
@@ -134,6 +139,22 @@ describe("carry-over", () => {
       ),
     ).toBe(11);
   });
+
+  test.each([
+    [5, 0, [29, 24]],
+    [0, 5, [24, 29]],
+  ])(
+    "follows a cap that changes from %i to %i only at the end of the year",
+    (oldCap, newCap, expected) => {
+      const options = {
+        allowanceUntil2026: { carryOverCapDays: oldCap },
+        allowance: { carryOverCapDays: newCap },
+      };
+      expect(["2027-11-15", "2028-01-01"].map((today) => getDaysLeft(options, today))).toEqual(
+        expected,
+      );
+    },
+  );
 
   test("takes an overdraft into the next year", () => {
     expect(

@@ -109,6 +109,13 @@ function findPersonalDays({ member, leaveType }: BalanceInput, year: number): nu
   return allowances.find(({ leaveTypeId }) => leaveTypeId === leaveType.id)?.daysPerYear;
 }
 
+/** The cap is that of the year which closes, so a later change of the cap leaves the result. */
+function calculateCarryOver(closing: Ledger | null, member: BalanceInput["member"]): Decimal {
+  if (!closing || isBeforeKnownEmployment(member, closing.leaveYear)) return new Decimal(0);
+  const daysLeft = calculateDaysLeftOn(closing, closing.leaveYear.endDate);
+  return Decimal.min(daysLeft, closing.allowance.carryOverCapDays);
+}
+
 /** Returns the ledger of the leave year that contains `date`, or null if no allowance applies. */
 export function buildLedger(input: BalanceInput, date: IsoDate): Ledger | null {
   const { company, member, leaveType, leaveRequests, calendar } = input;
@@ -120,15 +127,11 @@ export function buildLedger(input: BalanceInput, date: IsoDate): Ledger | null {
     const terms = findEarlierAllowance(leaveType.earlierAllowances, year) ?? leaveType.allowance;
     const allowance = { ...terms, daysPerYear: findPersonalDays(input, year) ?? terms.daysPerYear };
     const leaveYear = getLeaveYear(company.leaveYearStart, year);
-    const closingDays: Decimal =
-      ledger && !isBeforeKnownEmployment(member, ledger.leaveYear)
-        ? calculateDaysLeftOn(ledger, ledger.leaveYear.endDate)
-        : new Decimal(0);
     ledger = {
       leaveYear,
       allowance,
       employments: listEmploymentRanges(member),
-      carriedDays: Decimal.min(closingDays, allowance.carryOverCapDays),
+      carriedDays: calculateCarryOver(ledger, member),
       adjustments: member.adjustments.filter(
         (adjustment) =>
           adjustment.leaveTypeId === leaveType.id && containsDate(leaveYear, adjustment.date),
