@@ -156,6 +156,35 @@ describe("carry-over", () => {
     },
   );
 
+  test.each([
+    ["a removal before the lapse date", [["2027-01-15", -5]], 16],
+    ["a removal after the lapse date", [["2027-04-01", -5]], 11],
+    [
+      "a removal that was undone",
+      [
+        ["2027-01-15", -5],
+        ["2027-01-16", 5],
+      ],
+      16,
+    ],
+    [
+      "a removal and an unrelated addition",
+      [
+        ["2027-01-15", -5],
+        ["2027-01-16", 2],
+      ],
+      18,
+    ],
+  ])("lapses only as far as it is left after %s", (_description, changes, expected) => {
+    const adjustments = changes.map(([date, days]) => ({
+      leaveTypeId: "vacation",
+      date,
+      days,
+      reason: "Correction",
+    }));
+    expect(getDaysLeft({ allowance, member: { adjustments } }, "2027-04-01")).toBe(expected);
+  });
+
   test("takes an overdraft into the next year", () => {
     expect(
       getDaysLeft(

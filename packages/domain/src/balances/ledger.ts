@@ -14,6 +14,7 @@ import {
   type Employment,
   type WorkCalendar,
 } from "../schedules/workCalendar";
+import { groupBy } from "../utilities/arrays";
 import { findEarlierAllowance } from "./earlierAllowances";
 import { calculateGrantedDays } from "./grants";
 import { findDateInLeaveYear, getLeaveYear, getLeaveYearNumber } from "./leaveYears";
@@ -64,11 +65,22 @@ function countDaysUsedBy(ledger: Ledger, date: IsoDate): Decimal {
   return countPortionDays(ledger.portions.filter((portion) => portion.date <= date));
 }
 
-/** Returns the carried days that no request uses in time. Carried days are spent first. */
+/** Returns the days that adjustments remove up to `date`. An adjustment's opposite undoes it. */
+function countDaysRemovedBy(ledger: Ledger, date: IsoDate): Decimal {
+  const adjustments = ledger.adjustments.filter((adjustment) => adjustment.date <= date);
+  const netChanges = [...groupBy(adjustments, ({ days }) => Math.abs(days)).values()].map((group) =>
+    sumDecimals(group.map(({ days }) => new Decimal(days))),
+  );
+  return sumDecimals(netChanges.filter((days) => days.isNegative())).abs();
+}
+
+/** Returns the carried days left on the lapse date. Leave and removals take carried days first. */
 export function findLapse(ledger: Ledger): Lapse | null {
   if (!ledger.allowance.carryOverExpiry) return null;
   const date = findDateInLeaveYear(ledger.leaveYear, ledger.allowance.carryOverExpiry);
-  const days = ledger.carriedDays.minus(countDaysUsedBy(ledger, date));
+  const days = ledger.carriedDays
+    .minus(countDaysUsedBy(ledger, date))
+    .minus(countDaysRemovedBy(ledger, date));
   return days.greaterThan(0) ? { date, days } : null;
 }
 
