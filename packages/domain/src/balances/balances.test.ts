@@ -229,6 +229,31 @@ describe("the preview of a request", () => {
     ]);
   });
 
+  describe("in December, with 30 days booked for next year", () => {
+    const allowance = { daysPerYear: 25, carryOverCapDays: 5 };
+    const summerLeave = buildLeave("2026-06-01", "2026-06-26");
+    const nextYearLeave = buildLeave("2027-02-01", "2027-03-12");
+    const request = buildLeave("2026-12-14", "2026-12-18", PENDING);
+
+    test.each([
+      ["new", [summerLeave, nextYearLeave]],
+      ["stored", [summerLeave, nextYearLeave, request]],
+    ])("shows that a %s request overdraws next year", (_description, leaveRequests) => {
+      expect(previewRequest({ allowance, leaveRequests }, request, "2026-12-01")).toEqual([
+        { requested: 5, left: 0 },
+        { requested: 0, left: -5 },
+      ]);
+    });
+
+    test("omits an overdraft that the request does not increase", () => {
+      const options = {
+        allowance: { ...allowance, carryOverCapDays: 2 },
+        leaveRequests: [nextYearLeave],
+      };
+      expect(previewRequest(options, request, "2026-12-01")).toEqual([{ requested: 5, left: 20 }]);
+    });
+  });
+
   test("counts a stored request once", () => {
     const request = buildLeave("2027-05-03", "2027-05-07", PENDING);
     expect(previewRequest({ leaveRequests: [request] }, request, "2027-01-10")).toEqual([

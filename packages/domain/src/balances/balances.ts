@@ -75,25 +75,50 @@ export interface BalancePreview {
 // Contains "_", so it cannot equal the id of a stored request.
 const CANDIDATE_ID = "_candidate";
 
-function previewLedger(ledger: Ledger, today: IsoDate): BalancePreview | null {
-  const candidatePortions = ledger.portions.filter(({ request }) => request.id === CANDIDATE_ID);
-  const firstDate = candidatePortions[0]?.date;
-  if (!firstDate) return null;
-  // Days accrue and lapse during the year, so the lowest balance from `firstDate` on decides.
+/** Days accrue and lapse during the year, so each day of leave from `firstDate` on is checked. */
+function calculateLowestBalance(ledger: Ledger, firstDate: IsoDate, today: IsoDate): Decimal {
   const earliestCheckDate = getEarlierDate(today, ledger.leaveYear.endDate);
   const balances = ledger.portions
     .filter(({ date }) => date >= firstDate)
     .map(({ date }) => calculateDaysLeftOn(ledger, getLaterDate(date, earliestCheckDate)));
+  return Decimal.min(...balances);
+}
+
+function previewLedger(ledger: Ledger, today: IsoDate): BalancePreview | null {
+  const candidatePortions = ledger.portions.filter(({ request }) => request.id === CANDIDATE_ID);
+  const firstDate = candidatePortions[0]?.date;
+  if (!firstDate) return null;
   return {
     leaveYear: ledger.leaveYear,
     requested: countPortionDays(candidatePortions),
-    left: Decimal.min(...balances),
+    left: calculateLowestBalance(ledger, firstDate, today),
   };
 }
 
+function addRequest(input: BalanceInput, request: CountableLeave): BalanceInput {
+  return { ...input, leaveRequests: [...input.leaveRequests, request] };
+}
+
+/** Returns null unless `ledger` is overdrawn and `candidate` reduces the days carried into it. */
+function previewLaterOverdraft(
+  ledger: Ledger,
+  input: BalanceInput,
+  candidate: CountableLeave,
+  today: IsoDate,
+): BalancePreview | null {
+  const firstDate = ledger.portions[0]?.date;
+  if (!firstDate) return null;
+  const left = calculateLowestBalance(ledger, firstDate, today);
+  if (!left.lessThan(0)) return null;
+  // Without a leave type the candidate costs nothing, and still overrides its own stored request.
+  const baseline = buildLedger(addRequest(input, { ...candidate, leaveTypeId: "" }), firstDate);
+  if (!baseline?.carriedDays.greaterThan(ledger.carriedDays)) return null;
+  return { leaveYear: ledger.leaveYear, requested: new Decimal(0), left };
+}
+
 /**
- * Returns what would be left in each leave year that `range` touches if it were approved now.
- * `range` may be a stored request: each half day counts once.
+ * Returns what would be left in each leave year that `range` touches if it were approved now, and
+ * in each later year that it overdraws. `range` may be a stored request: each half day counts once.
  */
 export function previewBalances(
   input: BalanceInput,
@@ -108,15 +133,20 @@ export function previewBalances(
     decidedAt: Number.MAX_SAFE_INTEGER,
     cancelled: false,
   };
-  const inputWithCandidate = { ...input, leaveRequests: [...input.leaveRequests, candidate] };
   const { leaveYearStart } = input.company;
   const firstYear = getLeaveYearNumber(leaveYearStart, range.startDate);
-  const lastYear = getLeaveYearNumber(leaveYearStart, range.endDate);
+  const lastLeaveDate = input.leaveRequests
+    .map(({ endDate }) => endDate)
+    .reduce(getLaterDate, range.endDate);
+  const lastYear = getLeaveYearNumber(leaveYearStart, lastLeaveDate);
 
   const previews: BalancePreview[] = [];
   for (let year = firstYear; year <= lastYear; year += 1) {
-    const ledger = buildLedger(inputWithCandidate, getLeaveYear(leaveYearStart, year).startDate);
-    const preview = ledger && previewLedger(ledger, today);
+    const { startDate } = getLeaveYear(leaveYearStart, year);
+    const ledger = buildLedger(addRequest(input, candidate), startDate);
+    if (!ledger) continue;
+    const preview =
+      previewLedger(ledger, today) ?? previewLaterOverdraft(ledger, input, candidate, today);
     if (preview) previews.push(preview);
   }
   return previews;
