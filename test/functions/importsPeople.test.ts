@@ -1,4 +1,4 @@
-import { addDays, calculateBalance, createWorkCalendar } from "@hourtide/domain";
+import { addDays, calculateBalance, createWorkCalendar, getYear } from "@hourtide/domain";
 import { beforeEach, describe, expect, test } from "vitest";
 import { createTestCompany, readMails } from "../support";
 import { generateEmail } from "./helpers";
@@ -152,12 +152,13 @@ describe("schedules and balances", () => {
     return calculateBalance(input, company.today).left.toNumber();
   }
 
-  function importBalance(days) {
+  function importBalance(days, fields = {}) {
     const leaveTypeId = company.annualLeave.id;
     return importPeople({
       ...nina,
       allowances: [{ leaveTypeId, daysPerYear: 30 }],
       openingBalances: [{ leaveTypeId, days }],
+      ...fields,
     });
   }
 
@@ -200,6 +201,27 @@ describe("schedules and balances", () => {
     await importBalance(10);
 
     expect(await readDaysLeft(nina)).toBe(10);
+  });
+
+  describe.each([
+    [
+      "allowance",
+      () => ({ allowances: [{ leaveTypeId: company.annualLeave.id, daysPerYear: 35 }] }),
+    ],
+    ["first day", () => ({ employmentStart: `${getYear(company.today)}-07-01` })],
+  ])("a second file that corrects the %s", (_description, getFields) => {
+    beforeEach(async () => {
+      await importBalance(10);
+      await importBalance(10, getFields());
+    });
+
+    test("keeps the opening balance that it states", async () => {
+      expect(await readDaysLeft(nina)).toBe(10);
+    });
+
+    test("changes nothing when it is imported again", async () => {
+      expect(listActions(await importBalance(10, getFields()))).toEqual(["keep"]);
+    });
   });
 
   test("importing the same opening balance again undoes no later change", async () => {

@@ -1,5 +1,5 @@
 import Decimal from "decimal.js";
-import { calculateBalance } from "../balances/balances";
+import { calculateBalance, type Balance } from "../balances/balances";
 import { recordEarlierAllowance } from "../balances/earlierAllowances";
 import { getLeaveYearNumber } from "../balances/leaveYears";
 import { getLaterDate } from "../dates/calendarDates";
@@ -82,36 +82,58 @@ function applySchedule(
   ].sort((first, second) => compareKeys(first.fromDate, second.fromDate));
 }
 
+function calculatePersonBalance(
+  member: ImportedPerson,
+  leaveType: LeaveType,
+  date: IsoDate,
+  { company, holidays = [], leaveRequests = [] }: PeopleImportState,
+): Balance | null {
+  const input = {
+    company,
+    member,
+    leaveType,
+    leaveRequests: leaveRequests.filter(({ userId }) => userId === member.userId),
+    calendar: createWorkCalendar(company, member, holidays),
+  };
+  return calculateBalance(input, date);
+}
+
 /**
  * Adds the adjustments that make the days left equal the file's figures. A figure that was
- * imported before is not applied again, because that would give back the days taken since.
+ * imported before is not applied again, because that would give back the days taken since. Its
+ * adjustment instead offsets whatever the row changes in the entitlement on that adjustment's date.
  */
 function applyOpeningBalances(
-  member: ImportedPerson,
+  stored: ImportedPerson | undefined,
+  person: ImportedPerson,
   { openingBalances }: PersonImport,
-  { company, leaveTypes, today, holidays = [], leaveRequests = [] }: PeopleImportState,
+  state: PeopleImportState,
 ): BalanceAdjustment[] {
-  const adjustments = [...member.adjustments];
-  for (const leaveType of leaveTypes) {
+  const adjustments = [...person.adjustments];
+  for (const leaveType of state.leaveTypes) {
     const days = openingBalances.find(({ leaveTypeId }) => leaveTypeId === leaveType.id)?.days;
     if (days === undefined) continue;
     const reason = `Opening balance of ${days} ${days === 1 ? "day" : "days"}`;
-    if (findOpeningBalance(member, leaveType.id)?.reason === reason) continue;
+    const opening = findOpeningBalance(person, leaveType.id);
 
-    const input = {
-      company,
-      member,
-      leaveType,
-      leaveRequests: leaveRequests.filter(({ userId }) => userId === member.userId),
-      calendar: createWorkCalendar(company, member, holidays),
-    };
-    adjustments.push({
-      id: `${OPENING_BALANCE_ID_PREFIX}${adjustments.length}`,
-      leaveTypeId: leaveType.id,
-      date: today,
-      days: new Decimal(days).minus(calculateBalance(input, today)?.left ?? 0).toNumber(),
-      reason,
-    });
+    if (stored && opening?.reason === reason) {
+      const before = calculatePersonBalance(stored, leaveType, opening.date, state);
+      const after = calculatePersonBalance(person, leaveType, opening.date, state);
+      if (!before || !after) continue;
+      adjustments[adjustments.indexOf(opening)] = {
+        ...opening,
+        days: before.entitled.minus(after.entitled).plus(opening.days).toNumber(),
+      };
+    } else {
+      const balance = calculatePersonBalance(person, leaveType, state.today, state);
+      adjustments.push({
+        id: `${OPENING_BALANCE_ID_PREFIX}${adjustments.length}`,
+        leaveTypeId: leaveType.id,
+        date: state.today,
+        days: new Decimal(days).minus(balance?.left ?? 0).toNumber(),
+        reason,
+      });
+    }
   }
   return adjustments;
 }
@@ -150,6 +172,6 @@ export function applyPersonRow(
   };
   const schedule = row.schedule ?? convertDailyHours(person, row, state);
   person.schedules = applySchedule(person, schedule, isNew, state);
-  person.adjustments = applyOpeningBalances(person, row, state);
+  person.adjustments = applyOpeningBalances(stored, person, row, state);
   return person;
 }
