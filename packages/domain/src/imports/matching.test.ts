@@ -24,6 +24,10 @@ describe("matchPeople", () => {
     ]);
   });
 
+  test("a name does not match a member who has another address", () => {
+    expect(matchPeople([OTHER_ZOE], [ZOE]).size).toBe(0);
+  });
+
   test("a name that two members have matches neither", () => {
     expect(matchPeople([{ displayName: ZOE.displayName, email: "" }], [ZOE, OTHER_ZOE]).size).toBe(
       0,
@@ -31,7 +35,7 @@ describe("matchPeople", () => {
   });
 
   test("two people of one name in the file do not both become one member", () => {
-    expect([...matchPeople([ZOE, OTHER_ZOE], [ZOE]).keys()]).toEqual([ZOE.email]);
+    expect([...matchPeople([ZOE, { ...OTHER_ZOE, email: "" }], [ZOE]).keys()]).toEqual([ZOE.email]);
   });
 });
 

@@ -28,8 +28,8 @@ export function getPersonNameKey(displayName: string): string {
 }
 
 /**
- * Returns user ids by `getPersonKey`. People match by address, or else by a name that only one of
- * `people` and only one of `members` has.
+ * Returns user ids by `getPersonKey`. People match by address. Those without one match by a name
+ * that only one of `people` and only one of `members` has.
  */
 export function matchPeople(
   people: readonly PersonReference[],
@@ -44,7 +44,8 @@ export function matchPeople(
     const nameKey = getPersonNameKey(person.displayName);
     const candidates = membersByName.get(nameKey) ?? [];
     const isUniqueName = candidates.length === 1 && peopleByName.get(nameKey)?.length === 1;
-    const member = membersByEmail.get(person.email) ?? (isUniqueName ? candidates[0] : undefined);
+    const nameMatch = isUniqueName ? candidates[0] : undefined;
+    const member = person.email ? membersByEmail.get(person.email) : nameMatch;
     if (member) userIds.set(getPersonKey(person), member.userId);
   }
   return userIds;

@@ -51,7 +51,7 @@ export function PeopleMatcher({ people, onChange }: PeopleMatcherProps): ReactEl
   return (
     <Section
       title="Whose hours are they?"
-      description="People are matched by email address, then by name. You can choose someone else."
+      description="People are matched by email address, or by name where the file has no address. You can choose someone else."
     >
       {unmatchedPeople.length > 0 && (
         <Banner
