@@ -78,6 +78,38 @@ describe("importHours", () => {
     );
   });
 
+  test.each([
+    ["project", () => ({ projectId: company.otherProject.id, projectKey: "other" })],
+    ["start time", () => ({ ...buildTimes("09:15", "17:00"), hundredths: 775 })],
+  ])(
+    "a row whose %s has changed since its import is not added beside it",
+    async (_description, getFields) => {
+      const times = buildTimes("09:00", "17:00");
+      await importEntries(times);
+
+      expect(await importEntries({ ...times, ...getFields() })).toMatchObject([
+        { action: "refuse", field: "startTime" },
+      ]);
+    },
+  );
+
+  test("an overlapping row is added when the file lists both", async () => {
+    await importEntries(buildTimes("09:00", "17:00"));
+
+    const outcomes = await importEntries(
+      buildTimes("09:00", "17:00"),
+      buildTimes("10:00", "18:00"),
+    );
+
+    expect(listActions(outcomes)).toEqual(["keep", "add"]);
+  });
+
+  test("a row that starts when a stored entry ends is added", async () => {
+    await importEntries(buildTimes("01:00", "09:00"));
+
+    expect(listActions(await importEntries(buildTimes("09:00", "17:00")))).toEqual(["add"]);
+  });
+
   test("a row without times whose hours have changed is not added beside it", async () => {
     await importEntries({ note: "Logo" });
 

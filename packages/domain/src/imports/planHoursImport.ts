@@ -1,6 +1,6 @@
 import { getClockTimeInZone, getDateInZone } from "../dates/timeZones";
 import { exceedsDailyLimit, type CountableEntry } from "../hours/dailyLimit";
-import { hasConsistentTimes } from "../hours/intervals";
+import { findOverlappingEntries, hasConsistentTimes } from "../hours/intervals";
 import type { Period } from "../model/company";
 import type { TimeEntry, WorkedTime } from "../model/entry";
 import { isTimeZone, type Unstamped } from "../model/fields";
@@ -82,12 +82,14 @@ export function planHoursImport(
   const importedFingerprints = new Set(
     entries.map((entry) => getFingerprint(entry, entry.projectId)),
   );
-  // A row with one of these keys is an edited copy of a stored entry, not further work.
-  const unlistedWorkKeys = new Set(
-    [...storedByFingerprint]
-      .flatMap(([fingerprint, stored]) => (importedFingerprints.has(fingerprint) ? [] : stored))
-      .map((entry) => getWorkKey(entry, entry.projectId)),
+  const unlistedEntries = [...storedByFingerprint].flatMap(([fingerprint, stored]) =>
+    importedFingerprints.has(fingerprint) ? [] : stored,
   );
+  // A row that has the key of one of these, or overlaps it, is its edited copy and not further work.
+  const unlistedWorkKeys = new Set(
+    unlistedEntries.map((entry) => getWorkKey(entry, entry.projectId)),
+  );
+  const unlistedByDay = groupBy(unlistedEntries, getDayKey);
   const entriesByDay = groupBy<CountableEntry, string>(liveEntries, getDayKey);
   const timesheetsById = indexById(state.timesheets);
 
@@ -106,6 +108,12 @@ export function planHoursImport(
             "startTime",
             "An entry on this project already starts at this time, with different hours.",
           );
+    }
+    if (findOverlappingEntries(entry, unlistedByDay.get(getDayKey(entry)) ?? []).length > 0) {
+      return refuseRow(
+        "startTime",
+        "These times overlap an entry in Hourtide that is not in this file.",
+      );
     }
 
     const startsOnDate =
