@@ -1,14 +1,10 @@
 import {
-  addDays,
   formatBoolean,
   formatSchedules,
   getDateInZone,
-  getLaterDate,
+  getEmploymentChanges,
   listChanges,
-  listEmploymentRanges,
   type DisplayFields,
-  type Employment,
-  type IsoDate,
   type Membership,
   type OperationReply,
   type ParsedRequest,
@@ -79,24 +75,6 @@ export async function setPersonSchedules(
     context,
   );
   return {};
-}
-
-function getEmploymentChanges(
-  member: Membership,
-  active: boolean,
-  today: IsoDate,
-): Partial<Employment> {
-  const { employmentStart, employmentEnd } = member;
-  if (active === member.active) return {};
-  if (!active)
-    return { employmentEnd: employmentEnd ?? getLaterDate(today, employmentStart ?? today) };
-  if (!employmentEnd || employmentEnd > today) return {};
-  if (employmentEnd >= addDays(today, -1)) return { employmentEnd: null };
-  return {
-    earlierEmployments: listEmploymentRanges(member),
-    employmentStart: today,
-    employmentEnd: null,
-  };
 }
 
 export async function setPersonActive(

@@ -13,6 +13,7 @@ export * from "./dates/formatMonthDay";
 export * from "./dates/listMonthWeeks";
 export * from "./dates/timeUnits";
 export * from "./dates/timeZones";
+export * from "./employment/employment";
 export * from "./hours/copyHours";
 export * from "./hours/dailyLimit";
 export * from "./hours/entryForm";

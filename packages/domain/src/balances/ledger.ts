@@ -1,6 +1,11 @@
 import Decimal from "decimal.js";
 import { containsDate } from "../dates/calendarDates";
 import { formatDate } from "../dates/formatDates";
+import {
+  isBeforeKnownEmployment,
+  listEmploymentRanges,
+  type Employment,
+} from "../employment/employment";
 import { sumDecimals } from "../hours/hours";
 import { allocateLeave, type CountableLeave, type LeavePortion } from "../leave/leaveAllocation";
 import { countDayParts } from "../leave/leaveDays";
@@ -8,12 +13,7 @@ import type { Company } from "../model/company";
 import type { DateRange, IsoDate } from "../model/fields";
 import type { Allowance, LeaveType } from "../model/leave";
 import type { BalanceAdjustment, Membership } from "../model/membership";
-import {
-  isBeforeKnownEmployment,
-  listEmploymentRanges,
-  type Employment,
-  type WorkCalendar,
-} from "../schedules/workCalendar";
+import type { WorkCalendar } from "../schedules/workCalendar";
 import { groupBy } from "../utilities/arrays";
 import { findEarlierAllowance } from "./earlierAllowances";
 import { calculateGrantedDays } from "./grants";

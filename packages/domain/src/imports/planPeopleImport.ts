@@ -7,13 +7,13 @@ import {
   type DisplayFields,
 } from "../audit/displayFields";
 import { getLeaveYearNumber } from "../balances/leaveYears";
+import { getEmploymentRange } from "../employment/employment";
 import type { AuditChange } from "../model/audit";
 import { schedulesSchema } from "../model/company";
 import { dayCountSchema } from "../model/fields";
 import type { LeaveType } from "../model/leave";
 import { MAX_ADJUSTMENT_COUNT } from "../model/membership";
 import { REFUSAL_MESSAGES } from "../refusals";
-import { getEmploymentRange } from "../schedules/workCalendar";
 import { groupBy } from "../utilities/arrays";
 import {
   applyPersonRow,

@@ -1,4 +1,5 @@
 import { intersectRanges, isWithinRange } from "../dates/calendarDates";
+import { isEmployedDuring } from "../employment/employment";
 import { sumHundredths } from "../hours/hours";
 import { isApprovedPortion } from "../leave/leaveAllocation";
 import type { DateRange } from "../model/fields";
@@ -9,7 +10,6 @@ import type {
   ReportEntry,
   ReportPerson,
 } from "../reports/reportRows";
-import { isBeforeKnownEmployment, overlapsEmployment } from "../schedules/workCalendar";
 import { summarizeDays, type PersonRecords } from "../timesheets/daySummaries";
 import { isApprovedStatus, isEditableStatus } from "../timesheets/timesheets";
 import { groupBy, sumBy } from "../utilities/arrays";
@@ -74,15 +74,6 @@ function summarizeTimesheet(
     ...inRange,
     timesheet: { userId, periodId, startDate, endDate, status, revision, reopenRequestedAt, lock },
   };
-}
-
-/** Someone who was added and deactivated on one day, as after a mistyped address, never counts. */
-export function isEmployedDuring(person: ReportPerson, range: DateRange): boolean {
-  if (isBeforeKnownEmployment(person, range)) return false;
-  const { active, addedDate, employmentEnd } = person;
-  const wasMember =
-    employmentEnd !== null && addedDate < employmentEnd && addedDate <= range.endDate;
-  return (active || wasMember) && overlapsEmployment(person, range);
 }
 
 function hasPayrollActivity({ timesheet, figures }: TimesheetSummary): boolean {

@@ -1,22 +1,13 @@
-import {
-  addDays,
-  containsDate,
-  getEarlierDate,
-  getWeekday,
-  intersectRanges,
-} from "../dates/calendarDates";
+import { containsDate, getWeekday } from "../dates/calendarDates";
+import { listEmploymentRanges, type Employment } from "../employment/employment";
 import type { Company, Schedule } from "../model/company";
-import { MAX_DATE, MIN_DATE, type DateRange, type IsoDate } from "../model/fields";
+import type { IsoDate } from "../model/fields";
 import type { CompanyHoliday } from "../model/holiday";
 import type { Membership } from "../model/membership";
 
 /** 8 h from Monday to Friday. Applies until a company sets a schedule. */
 export const DEFAULT_WEEKDAY_HUNDREDTHS: readonly number[] = [0, 800, 800, 800, 800, 800, 0];
 
-export type Employment = Pick<
-  Membership,
-  "employmentStart" | "employmentEnd" | "earlierEmployments"
->;
 type ScheduledCompany = Pick<Company, "schedules">;
 type ScheduledMember = Pick<Membership, "schedules" | "dailyHundredths">;
 
@@ -26,35 +17,6 @@ export interface WorkCalendar {
   getScheduledHundredths: (date: IsoDate) => number;
   getHolidayName: (date: IsoDate) => string | null;
   isWorkingDay: (date: IsoDate) => boolean;
-}
-
-/** Returns the latest employment. */
-export function getEmploymentRange({ employmentStart, employmentEnd }: Employment): DateRange {
-  return { startDate: employmentStart ?? MIN_DATE, endDate: employmentEnd ?? MAX_DATE };
-}
-
-/** Returns disjoint ranges, oldest first. Moving `employmentStart` back overrides earlier ones. */
-export function listEmploymentRanges(member: Employment): DateRange[] {
-  const latest = getEmploymentRange(member);
-  const dayBefore = addDays(latest.startDate, -1);
-  const earlier = (member.earlierEmployments ?? [])
-    .filter(({ startDate }) => startDate <= dayBefore)
-    .map(({ startDate, endDate }) => ({ startDate, endDate: getEarlierDate(endDate, dayBefore) }));
-  return [...earlier, latest];
-}
-
-export function overlapsEmployment(member: Employment, range: DateRange): boolean {
-  return listEmploymentRanges(member).some((employment) => intersectRanges(employment, range));
-}
-
-/** Without a first day, a person is not known to be employed before the day they were added. */
-export function isBeforeKnownEmployment(
-  member: Employment & Pick<Membership, "addedDate">,
-  range: DateRange,
-): boolean {
-  return (
-    range.endDate < member.addedDate && listEmploymentRanges(member)[0]?.startDate === MIN_DATE
-  );
 }
 
 /** Returns the schedule in force on `date`. */

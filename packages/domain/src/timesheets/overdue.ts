@@ -2,7 +2,7 @@ import type { Period } from "../model/company";
 import type { DateRange, IsoDate } from "../model/fields";
 import type { Membership } from "../model/membership";
 import type { Timesheet, TimesheetStatus } from "../model/timesheet";
-import { overlapsEmployment, type Employment } from "../schedules/workCalendar";
+import { overlapsEmployment, type Employment } from "../employment/employment";
 import { isEditableStatus, resolveTimesheet } from "./timesheets";
 
 /** Whether reminders apply. False for a period that ended before `member.addedDate`. */
