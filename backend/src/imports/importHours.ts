@@ -20,10 +20,11 @@ import {
   type Unstamped,
 } from "@hourtide/domain";
 import { FieldValue } from "firebase-admin/firestore";
+import { loadPeriodsInRange } from "../periods/readPeriods";
 import { CompanyReader, runCompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 import { hashText } from "../platform/secrets";
-import { loadBatchEntries, loadBatchPeriods, loadBatchTimesheets } from "./loadBatchRecords";
+import { loadBatchEntries, loadBatchTimesheets } from "./loadBatchRecords";
 import { recordImport } from "./recordImport";
 
 async function planMissingPeriods(
@@ -48,7 +49,7 @@ async function planBatch(
   const range = getBatchRange(batch);
   const entries = identifyEntries(batch, hashText);
   const [storedPeriods, missingPeriods, entriesInRange] = await Promise.all([
-    loadBatchPeriods(reader, range),
+    loadPeriodsInRange(reader, range),
     planMissingPeriods(reader, range.startDate),
     loadBatchEntries(reader, listBatchUserIds(batch), range),
   ]);

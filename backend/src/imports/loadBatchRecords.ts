@@ -1,5 +1,4 @@
 import {
-  addDays,
   findPeriod,
   getTimesheetId,
   type DateRange,
@@ -9,20 +8,6 @@ import {
   type Timesheet,
 } from "@hourtide/domain";
 import type { CompanyReader } from "../platform/companyStore";
-
-const MAX_PERIOD_DAYS = 31;
-
-/** Returns the active periods that cover `range`, oldest first, and a few that follow it. */
-export function loadBatchPeriods(reader: CompanyReader, range: DateRange): Promise<Period[]> {
-  const lastEndDate = addDays(range.endDate, MAX_PERIOD_DAYS);
-  return reader.list("periods", (query) =>
-    query
-      .where("retired", "==", false)
-      .where("endDate", ">=", range.startDate)
-      .where("endDate", "<", lastEndDate)
-      .orderBy("endDate"),
-  );
-}
 
 /** `userIds` has at most `MAX_IMPORT_BATCH_PEOPLE` items, which is Firestore's limit for "in". */
 export function loadBatchEntries(

@@ -14,12 +14,12 @@ import {
   type OperationReply,
   type ParsedRequest,
 } from "@hourtide/domain";
-import { requireActivePeriod } from "../periods/readPeriods";
+import { loadPeriodsInRange, requireActivePeriod } from "../periods/readPeriods";
 import { runCompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 import { saveTimesheetEvent } from "../timesheets/saveTimesheet";
 import { loadPayrollFigures } from "../timesheets/timesheetFigures";
-import { loadBatchEntries, loadBatchPeriods, loadBatchTimesheets } from "./loadBatchRecords";
+import { loadBatchEntries, loadBatchTimesheets } from "./loadBatchRecords";
 import { recordImport } from "./recordImport";
 
 export function lockImportedTimesheets(
@@ -34,7 +34,7 @@ export function lockImportedTimesheets(
     const [company, owners, periods] = await Promise.all([
       store.getCompany(),
       store.findMany("memberships", userIds),
-      loadBatchPeriods(store, range),
+      loadPeriodsInRange(store, range),
     ]);
     const { startDate } = requireActivePeriod(findPeriod(periods, range.startDate));
     const { endDate } = requireActivePeriod(findPeriod(periods, range.endDate));

@@ -1,5 +1,7 @@
-import { RefusalError, type IsoDate, type Period } from "@hourtide/domain";
+import { addDays, RefusalError, type DateRange, type IsoDate, type Period } from "@hourtide/domain";
 import type { CompanyReader } from "../platform/companyStore";
+
+const MAX_PERIOD_DAYS = 31;
 
 export function requireActivePeriod(period: Period | undefined): Period {
   if (!period || period.retired) throw new RefusalError("no-such-period");
@@ -16,4 +18,20 @@ export async function getPeriodOfDate(reader: CompanyReader, date: IsoDate): Pro
   );
   if (!period || period.startDate > date) throw new RefusalError("no-such-period");
   return period;
+}
+
+/** Returns the active periods that overlap `range`, oldest first. */
+export async function loadPeriodsInRange(
+  reader: CompanyReader,
+  range: DateRange,
+): Promise<Period[]> {
+  const lastEndDate = addDays(range.endDate, MAX_PERIOD_DAYS);
+  const periods = await reader.list("periods", (query) =>
+    query
+      .where("retired", "==", false)
+      .where("endDate", ">=", range.startDate)
+      .where("endDate", "<", lastEndDate)
+      .orderBy("endDate"),
+  );
+  return periods.filter(({ startDate }) => startDate <= range.endDate);
 }

@@ -1,5 +1,5 @@
 import { checkReportSize, type DateRange, type Period } from "@hourtide/domain";
-import { loadBatchPeriods } from "../imports/loadBatchRecords";
+import { loadPeriodsInRange } from "../periods/readPeriods";
 import type { CompanyReader } from "../platform/companyStore";
 
 export interface ReportPeriods {
@@ -14,12 +14,11 @@ export async function loadReportPeriods(
   reader: CompanyReader,
   range: DateRange,
 ): Promise<ReportPeriods> {
-  const [nearbyPeriods, memberCount] = await Promise.all([
-    loadBatchPeriods(reader, range),
+  const [periods, memberCount] = await Promise.all([
+    loadPeriodsInRange(reader, range),
     reader.getCollection("memberships").count().get(),
   ]);
   checkReportSize(range, memberCount.data().count);
-  const periods = nearbyPeriods.filter(({ startDate }) => startDate <= range.endDate);
   const { startDate } = periods[0] ?? range;
   const { endDate } = periods.at(-1) ?? range;
   return { periods, periodsRange: { startDate, endDate } };

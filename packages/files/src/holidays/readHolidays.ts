@@ -1,5 +1,6 @@
 import { compareKeys, type HolidayFields } from "@hourtide/domain";
-import { assertFileSize, getProblem } from "../reading/problems";
+import { assertFileSize } from "../reading/fileLimits";
+import { getProblem } from "../reading/problems";
 import { readHolidayTable, type HolidayOptions, type HolidayResult } from "./readHolidayTable";
 
 export function getHolidayKey({ date, name }: HolidayFields): string {

@@ -14,7 +14,8 @@ import {
   type IsoDate,
   type WorkedTime,
 } from "@hourtide/domain";
-import { isDateCell, parseTimeCell } from "../reading/dateCells";
+import { isDateCell } from "../reading/dateCells";
+import { parseTimeCell } from "../reading/timeCells";
 import { quoteValue, type ImportProblem, type ProblemError } from "../reading/problems";
 import type { RowReader } from "../reading/RowReader";
 

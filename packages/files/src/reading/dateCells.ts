@@ -1,9 +1,9 @@
-import { addDays, dateSchema, type ClockTime, type IsoDate } from "@hourtide/domain";
+import { addDays, dateSchema, type IsoDate } from "@hourtide/domain";
 import moment from "moment";
+import { splitDateTime } from "./splitDateTime";
 
 export type DateOrder = "day-first" | "month-first";
 
-const TIME_SUFFIX = /(?:T|,? +)(\d{1,2}:\d\d.*)$/;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 const YEAR_FIRST = /^(\d{4})[-/.年] ?(\d{1,2})[-/.月] ?(\d{1,2})[.日]?$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)$/;
@@ -13,16 +13,6 @@ const SERIAL_EPOCH = "1899-12-30";
 const MONTH_NAME_FORMATS = ["D MMM YYYY", "D MMM YY", "MMM D YYYY", "YYYY MMM D"].flatMap(
   (format) => [format, format.replace("D", "DD")],
 );
-const CLOCK_TIME =
-  /^(\d{1,2})(?::([0-5]\d))?(?::([0-5]\d)(?:\.\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(z|[+-][01]\d:?[0-5]\d)?$/i;
-const MAX_CELL_LENGTH = 60;
-
-/** Splits a cell such as "2024-03-04 10:00". Without a time suffix, both parts are the whole cell. */
-function splitDateTime(cell: string): { dateText: string; timeText: string } {
-  const text = cell.length > MAX_CELL_LENGTH ? "" : cell.normalize("NFKC").replace(/[‐-―]/g, "-");
-  const match = TIME_SUFFIX.exec(text);
-  return { dateText: text.slice(0, match?.index), timeText: match?.[1] ?? text };
-}
 
 function joinDateParts(year = "", month = "", day = ""): string {
   const fullYear = year.length === 2 ? moment.parseTwoDigitYear(year) : year;
@@ -77,23 +67,4 @@ export function findDateOrder(cells: Iterable<string>): DateOrderEvidence {
   }
   const [provenOrder = null] = provenOrders.size === 1 ? provenOrders : [];
   return { provenOrder, dependentCell };
-}
-
-export interface ParsedTime {
-  /** HH:mm:ss, where "24:00:00" is the end of the day. */
-  time: ClockTime;
-  /** "Z" or an offset such as "+01:00", if the cell states one. */
-  utcOffset: string | null;
-}
-
-/** Parses a time of day on the 12- or the 24-hour clock. */
-export function parseTimeCell(cell: string): ParsedTime | null {
-  const [, hourText, minute, second = "00", meridiem, utcOffset] =
-    CLOCK_TIME.exec(splitDateTime(cell).timeText) ?? [];
-  if (!hourText || (!minute && !meridiem)) return null;
-  let hour = Number(hourText);
-  if (meridiem && hour > 12) return null;
-  if (meridiem) hour = (hour % 12) + (meridiem.toLowerCase() === "p" ? 12 : 0);
-  const time = `${String(hour).padStart(2, "0")}:${minute ?? "00"}:${second}`;
-  return time > "24:00:00" ? null : { time, utcOffset: utcOffset?.toUpperCase() ?? null };
 }

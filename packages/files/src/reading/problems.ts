@@ -1,6 +1,3 @@
-const MAX_FILE_BYTES = 20 * 1024 * 1024;
-const MAX_ROW_COUNT = 100_000;
-
 /** A problem with one of these codes stops the whole file from being read. */
 const FILE_PROBLEM_CODES = [
   "unreadable-file",
@@ -65,22 +62,4 @@ export function compareByRow(
 /** Quotes a cell for a message, shortened if it is long. */
 export function quoteValue(text: string): string {
   return text.length > 60 ? `“${text.slice(0, 60)}…”` : `“${text}”`;
-}
-
-export function assertFileSize(file: File): void {
-  if (file.size > MAX_FILE_BYTES) {
-    throw new ProblemError(
-      "limit-exceeded",
-      "This file is over the limit of 20 MB. Split it and import the parts one by one.",
-    );
-  }
-}
-
-export function assertRowCount(rowCount: number): void {
-  if (rowCount > MAX_ROW_COUNT) {
-    throw new ProblemError(
-      "limit-exceeded",
-      "This file is over the limit of 100,000 rows. Split it and import the parts one by one.",
-    );
-  }
 }

@@ -7,7 +7,8 @@ import {
   type ImportField,
   type SourceRow,
 } from "./columns";
-import { assertRowCount, ProblemError } from "./problems";
+import { assertRowCount } from "./fileLimits";
+import { ProblemError } from "./problems";
 import { readText } from "./readText";
 
 const DELIMITERS = [",", ";", "\t", "|"];

@@ -1,12 +1,6 @@
 import type { SourceRow } from "./columns";
-import {
-  assertFileSize,
-  assertRowCount,
-  getProblem,
-  ProblemError,
-  quoteValue,
-  type ImportProblem,
-} from "./problems";
+import { assertFileSize, assertRowCount } from "./fileLimits";
+import { getProblem, ProblemError, quoteValue, type ImportProblem } from "./problems";
 import { readCsvRows } from "./readCsvRows";
 import { RowReader } from "./RowReader";
 import {

@@ -8,7 +8,8 @@ import {
   type ImportField,
   type SourceRow,
 } from "./columns";
-import { assertRowCount, ProblemError } from "./problems";
+import { assertRowCount } from "./fileLimits";
+import { ProblemError } from "./problems";
 
 const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
 const EPOCH_1900 = Date.UTC(1899, 11, 30);

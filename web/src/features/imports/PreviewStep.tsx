@@ -9,7 +9,8 @@ import { ErrorState } from "../../ui/ErrorState";
 import { Checkbox } from "../../ui/forms/Checkbox";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { Section } from "../../ui/Section";
-import { countRecords, type ImportJob, type ImportReport, type Progress } from "./jobs/importJob";
+import type { ImportJob, Progress } from "./jobs/importJob";
+import { countRecords, type ImportReport } from "./jobs/importReport";
 import { ReportView } from "./ReportView";
 import { StepActions } from "./StepActions";
 

@@ -8,7 +8,7 @@ import { formatCount } from "../../ui/formatCount";
 import type { DataColumn } from "../../ui/table/DataColumn";
 import { DataTable } from "../../ui/table/DataTable";
 import { RowTitle } from "../../ui/table/RowTitle";
-import type { ReportLine } from "./jobs/importJob";
+import type { ReportLine } from "./jobs/importReport";
 
 const MAX_SHOWN_LINE_COUNT = 2500;
 

@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { formatCount } from "../../ui/formatCount";
 import { StatCard, StatGrid } from "../../ui/StatCard";
 import { Tabs } from "../../ui/Tabs";
-import { countRecords, type ImportReport, type ReportLine } from "./jobs/importJob";
+import { countRecords, type ImportReport, type ReportLine } from "./jobs/importReport";
 import { ReportTable } from "./ReportTable";
 
 type LineAction = ReportLine["action"];

@@ -3,7 +3,7 @@ import { Banner } from "../../ui/Banner";
 import { Button, ButtonLink } from "../../ui/Button";
 import { formatQuantity } from "../../ui/formatCount";
 import type { ImportKindDetails } from "./importKinds";
-import { countRecords, type ImportReport } from "./jobs/importJob";
+import { countRecords, type ImportReport } from "./jobs/importReport";
 import { ReportView } from "./ReportView";
 import { StepActions } from "./StepActions";
 

@@ -6,7 +6,7 @@ import {
   type ProjectImport,
 } from "@hourtide/domain";
 import type { PlainHoursRow } from "../reading/fileReader.worker";
-import type { ItemResult } from "./importJob";
+import type { ItemResult } from "./sendBatches";
 
 /** Someone whom the file names, with their entries. */
 export interface FilePerson extends PersonReference {

@@ -33,7 +33,7 @@ import {
   createProblemLines,
   type ImportReport,
   type ReportLine,
-} from "./importJob";
+} from "./importReport";
 
 export interface CompanyState extends Catalog {
   company: Company;

@@ -7,16 +7,9 @@ import {
   type HolidayFields,
 } from "@hourtide/domain";
 import type { ReadResult } from "@hourtide/files";
-import {
-  createOutcomeLine,
-  createProblemLines,
-  pairOutcomes,
-  sendBatches,
-  type ImportJob,
-  type ImportReport,
-  type ImportTarget,
-  type ItemResult,
-} from "./importJob";
+import type { ImportJob, ImportTarget } from "./importJob";
+import { createOutcomeLine, createProblemLines, type ImportReport } from "./importReport";
+import { pairOutcomes, sendBatches, type ItemResult } from "./sendBatches";
 
 export function createHolidayJob(
   { client, ...request }: ImportTarget,

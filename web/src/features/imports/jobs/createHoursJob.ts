@@ -18,13 +18,9 @@ import {
 import { buildHoursReport, type CompanyState } from "./buildHoursReport";
 import { sendPeople } from "./createPeopleJob";
 import { previewProjects, sendProjects, type ProjectResult } from "./createProjectJob";
-import {
-  sendBatches,
-  type ImportJob,
-  type ImportReport,
-  type ImportTarget,
-  type ProgressListener,
-} from "./importJob";
+import type { ImportJob, ImportTarget, ProgressListener } from "./importJob";
+import type { ImportReport } from "./importReport";
+import { sendBatches } from "./sendBatches";
 import { lockHistory } from "./lockHistory";
 
 const ENTRY_BATCH_SIZE = 500;

@@ -14,19 +14,15 @@ import {
 } from "@hourtide/domain";
 import type { ReadResult } from "@hourtide/files";
 import { formatCount, formatQuantity } from "../../../ui/formatCount";
+import type { ImportJob, ImportTarget, ProgressListener } from "./importJob";
 import {
   createLine,
   createOutcomeLine,
   createProblemLines,
-  pairOutcomes,
-  sendBatches,
-  type ImportJob,
   type ImportReport,
-  type ImportTarget,
-  type ItemResult,
-  type ProgressListener,
   type ReportLine,
-} from "./importJob";
+} from "./importReport";
+import { pairOutcomes, sendBatches, type ItemResult } from "./sendBatches";
 
 type PersonResult<Item = ResolvedPersonRow> = ItemResult<
   Item,

@@ -7,17 +7,9 @@ import {
   type ProjectImport,
 } from "@hourtide/domain";
 import type { ProjectRow, ReadResult } from "@hourtide/files";
-import {
-  createOutcomeLine,
-  createProblemLines,
-  pairOutcomes,
-  sendBatches,
-  type ImportJob,
-  type ImportReport,
-  type ImportTarget,
-  type ItemResult,
-  type ProgressListener,
-} from "./importJob";
+import type { ImportJob, ImportTarget, ProgressListener } from "./importJob";
+import { createOutcomeLine, createProblemLines, type ImportReport } from "./importReport";
+import { pairOutcomes, sendBatches, type ItemResult } from "./sendBatches";
 
 export type ProjectResult<Item> = ItemResult<
   Item,

@@ -8,13 +8,9 @@ import {
 } from "@hourtide/domain";
 import { formatCount } from "../../../ui/formatCount";
 import type { EntryResult } from "./assignEntries";
-import {
-  createLine,
-  sendBatches,
-  type ImportReport,
-  type ImportTarget,
-  type ProgressListener,
-} from "./importJob";
+import type { ImportTarget, ProgressListener } from "./importJob";
+import { createLine, type ImportReport } from "./importReport";
+import { sendBatches } from "./sendBatches";
 
 /** Locks the timesheets that hold the file's entries, whichever run of the import added them. */
 export async function lockHistory(
