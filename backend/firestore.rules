@@ -139,7 +139,7 @@ service cloud.firestore {
       }
 
       // Lets a member confirm that a refused write of a new record was not committed.
-      function canSeeAbsence() {
+      function canReadMissingDocument() {
         return resource == null
           && hasAccess();
       }
@@ -267,12 +267,12 @@ service cloud.firestore {
       }
 
       match /leaveRequests/{requestId} {
-        allow get: if canSeeAbsence();
+        allow get: if canReadMissingDocument();
         allow read: if canReadRecordsOf(resource.data.userId);
       }
 
       match /timeEntries/{entryId} {
-        allow get: if canSeeAbsence();
+        allow get: if canReadMissingDocument();
         allow read: if canReadRecordsOf(resource.data.userId);
         allow create: if canWriteEntry(entryId, request.resource.data)
           && request.resource.data.createdAt == request.time;
@@ -283,7 +283,7 @@ service cloud.firestore {
       }
 
       match /personalHolidays/{holidayId} {
-        allow get: if canSeeAbsence();
+        allow get: if canReadMissingDocument();
         allow read: if canReadOwnRecord(resource.data.userId);
         allow create: if canWriteHoliday(holidayId, request.resource.data);
         allow update: if canWriteHoliday(holidayId, request.resource.data)

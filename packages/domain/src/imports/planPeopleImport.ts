@@ -159,8 +159,8 @@ export function planPeopleImport(
     return { stored, person, refusal: findRowRefusal(row, person, balanceTypeIds) };
   });
   // Refusing one row can invalidate others, such as those of the refused supervisor's team.
-  let isSettled = false;
-  while (!isSettled) isSettled = checkRelations(drafts, state.members);
+  let areRelationsValid = false;
+  while (!areRelationsValid) areRelationsValid = checkRelations(drafts, state.members);
 
   const peopleById = indexPeople([...drafts.map(({ person }) => person), ...state.members]);
   return drafts.map(({ stored, person, refusal }) => {

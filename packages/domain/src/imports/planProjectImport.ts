@@ -29,7 +29,7 @@ function getKeyInAccount({ accountId, name }: Pick<Project, "accountId" | "name"
   return `${accountId}_${getMatchKey(name)}`;
 }
 
-function compareRecords(stored: { active: boolean } | undefined, active: boolean): ImportOutcome {
+function getImportOutcome(stored: { active: boolean } | undefined, active: boolean): ImportOutcome {
   if (!stored) return acceptRow("add", active ? "" : "Archived");
   if (stored.active === active) return acceptRow("keep");
   return acceptRow("change", active ? "Restored" : "Archived");
@@ -53,7 +53,7 @@ export function planProjectImport(
       name: storedAccount?.name ?? accountName,
       active: (projectName === null ? active : null) ?? storedAccount?.active ?? true,
     };
-    const accountOutcome = compareRecords(storedAccount, account.active);
+    const accountOutcome = getImportOutcome(storedAccount, account.active);
     accountsByKey.set(getMatchKey(accountName), account);
     if (accountOutcome.action !== "keep") writtenAccounts.set(account.id, account);
     if (projectName === null) return { ...accountOutcome, projectId: null };
@@ -66,7 +66,7 @@ export function planProjectImport(
       name: storedProject?.name ?? projectName,
       active: active ?? storedProject?.active ?? true,
     };
-    const projectOutcome = compareRecords(storedProject, project.active);
+    const projectOutcome = getImportOutcome(storedProject, project.active);
     projectsByKey.set(projectKey, project);
     if (projectOutcome.action !== "keep") writtenProjects.set(project.id, project);
     const details = [storedAccount ? "" : "New account", projectOutcome.detail];

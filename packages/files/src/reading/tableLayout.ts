@@ -4,7 +4,8 @@ import { findDateOrder, type DateOrder } from "./dateCells";
 const TOTAL_LABEL =
   /^(?:grand |sub-?)?(?:totals?|sum|summe|gesamt(?:summe)?|totaal|totale|somme|summa|suma|razem|celkem|合計|合计)(?: hours| time)? ?(?:$|[:(])/i;
 /** An empty cell, a formula, or a number with at most a unit or a currency code. */
-const FIGURE = /^(?:|=.*|(?:[A-Z]{3} |[\p{Sc}-] ?)?\d[\d\s.,:']*(?:\p{Sc}|[A-Z]{3}|[a-z]+)?)$/u;
+const NUMERIC_CELL_PATTERN =
+  /^(?:|=.*|(?:[A-Z]{3} |[\p{Sc}-] ?)?\d[\d\s.,:']*(?:\p{Sc}|[A-Z]{3}|[a-z]+)?)$/u;
 const EXAMPLE_ROW_COUNT = 200;
 
 /** What a kind of import expects of a table. */
@@ -43,7 +44,7 @@ export function getHeading(layout: TableLayout, fieldKey: string): string | null
 function isTotalRow(cells: readonly string[], mayLackLabel: boolean): boolean {
   const figures = cells.filter((cell) => !TOTAL_LABEL.test(cell));
   const hasLabel = figures.length < cells.length;
-  return (hasLabel || mayLackLabel) && figures.every((cell) => FIGURE.test(cell));
+  return (hasLabel || mayLackLabel) && figures.every((cell) => NUMERIC_CELL_PATTERN.test(cell));
 }
 
 function resolveDateOrder(
