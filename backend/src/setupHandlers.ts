@@ -1,4 +1,7 @@
-import { saveAccount, saveHoliday, saveLeaveType, saveProject } from "./catalog/catalog";
+import { saveAccount } from "./catalog/saveAccount";
+import { saveHoliday } from "./catalog/saveHoliday";
+import { saveLeaveType } from "./catalog/saveLeaveType";
+import { saveProject } from "./catalog/saveProject";
 import { createCompany } from "./company/createCompany";
 import { disableTwoStep, enableTwoStep, sendTwoStepTestCode } from "./company/twoStepRule";
 import { updateCompany } from "./company/updateCompany";

@@ -95,3 +95,28 @@ test("a project's name is unique within its account only", async ({ company }) =
   expect(await getRefusal(saveProject(company.account))).toBe("name-taken");
   expect(await getRefusal(saveProject(company.otherAccount))).toBeNull();
 });
+
+test("a name that differs only in letter case is in use", async ({ company }) => {
+  const account = { id: randomUUID(), name: company.account.name.toUpperCase(), active: true };
+  expect(await getRefusal(callAs(company.administrator, "saveAccount", { account }))).toBe(
+    "name-taken",
+  );
+});
+
+test.for([
+  ["active", "holiday-date-taken"],
+  ["archived", null],
+])(
+  "a holiday on the date of an %s one is refused with %s",
+  async ([status, expected], { company }) => {
+    await company.addHoliday({
+      date: company.today,
+      name: "Harvest Day",
+      active: status === "active",
+    });
+    const holiday = { id: randomUUID(), date: company.today, name: "Founding Day", active: true };
+    expect(await getRefusal(callAs(company.administrator, "saveHoliday", { holiday }))).toBe(
+      expected,
+    );
+  },
+);

@@ -53,6 +53,7 @@ export const REFUSAL_MESSAGES = {
   "already-member": "Someone with this email address is already in the company.",
   "employee-number-taken": "Someone else has this employee number.",
   "name-taken": "That name is already in use.",
+  "holiday-date-taken": "That date already has a holiday.",
   "no-such-account": "That account does not exist in this company.",
   "own-supervisor": "Nobody can be their own supervisor.",
   "invalid-supervisor": "Choose an active person with the supervisor role.",

@@ -13,7 +13,12 @@ export function HolidayDialog(props: RecordDialogProps<Unstamped<CompanyHoliday>
   const enteredDate = useWatch({ control: form.control, name: "date" });
   const affectedDates = enteredDate === props.record.date ? [] : [props.record.date, enteredDate];
   return (
-    <CatalogDialog {...props} noun="holiday" form={form} fieldsByRefusal={{ "name-taken": "name" }}>
+    <CatalogDialog
+      {...props}
+      noun="holiday"
+      form={form}
+      fieldsByRefusal={{ "holiday-date-taken": "date" }}
+    >
       <TextField control={form.control} name="name" label="Name" />
       <TextField control={form.control} name="date" type="date" label="Date" />
       {affectedDates.some((date) => date !== "" && date < today) && (
