@@ -76,6 +76,19 @@ describe("hours a day", () => {
     expect(await readExpectedHundredths(company, nextPeriod)).toBe(3000);
   });
 
+  test.for([
+    ["hours a day", { dailyHundredths: 600 }],
+    ["a schedule", { schedule: { fromDate: null, weekdayHundredths: [0, 600, 0, 0, 0, 0, 0] } }],
+  ])(
+    "of a locked timesheet survive an import of %s on the day of joining",
+    async ([, fields], { company }) => {
+      await company.updateRecord("memberships", company.employee.id, { addedDate: company.today });
+      await company.setTimesheetStatus(company.employee, company.previousPeriod, "locked");
+      await importEmployee(company, fields);
+      expect(await readExpectedHundredths(company, company.previousPeriod)).toBe(4000);
+    },
+  );
+
   test("that are imported again change nothing", async ({ company }) => {
     await importEmployee(company, { dailyHundredths: 600 });
     expect(listActions(await importEmployee(company, { dailyHundredths: 600 }))).toEqual(["keep"]);

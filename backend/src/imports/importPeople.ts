@@ -4,6 +4,7 @@ import {
   planPeopleImport,
   splitIntoChunks,
   userSchema,
+  type IsoDate,
   type LeaveRequest,
   type Membership,
   type OperationReply,
@@ -18,6 +19,7 @@ import { createMembership } from "../people/createMembership";
 import { parseSnapshot, runCompanyTransaction, type CompanyReader } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 import { MAX_IN_FILTER_VALUES } from "../platform/queryLimits";
+import { hasLockedTimesheet } from "../timesheets/hasLockedTimesheet";
 import { loadRelatedMembers } from "./loadRelatedMembers";
 
 async function findUsersByEmail(
@@ -53,6 +55,23 @@ async function loadLeaveRequests(
   return chunks.flat();
 }
 
+/** Checks only the members whose past `rows` could change: those added `today` and given hours. */
+async function loadLockedUserIds(
+  reader: CompanyReader,
+  rows: readonly PersonImport[],
+  members: readonly Membership[],
+  today: IsoDate,
+): Promise<string[]> {
+  const emails = new Set(
+    rows.filter((row) => row.dailyHundredths !== null || row.schedule).map((row) => row.email),
+  );
+  const userIds = members
+    .filter(({ addedDate, email }) => addedDate === today && emails.has(email))
+    .map(({ userId }) => userId);
+  const lockFlags = await Promise.all(userIds.map((userId) => hasLockedTimesheet(reader, userId)));
+  return userIds.filter((_userId, index) => lockFlags[index]);
+}
+
 export function importPeople(
   { companyId, sourceName, people: rows }: ParsedRequest<"importPeople">,
   context: MemberContext,
@@ -64,13 +83,15 @@ export function importPeople(
       store.list("leaveTypes"),
       store.list("companyHolidays"),
     ]);
+    const today = getDateInZone(context.clock.now(), company.timeZone);
     const plan = planPeopleImport(rows, {
       company,
       members,
       leaveTypes,
       holidays,
       leaveRequests: await loadLeaveRequests(store, rows, members),
-      today: getDateInZone(context.clock.now(), company.timeZone),
+      lockedUserIds: await loadLockedUserIds(store, rows, members, today),
+      today,
     });
     const newPeople = plan
       .filter(({ outcome }) => outcome.action === "add")

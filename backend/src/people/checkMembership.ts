@@ -5,6 +5,7 @@ import {
   type PersonDetails,
 } from "@hourtide/domain";
 import type { CompanyReader } from "../platform/companyStore";
+import { hasLockedTimesheet } from "../timesheets/hasLockedTimesheet";
 import { loadAdministrators, loadTeam } from "./owners";
 
 /** Checks what the request's schema cannot. `before` is undefined for a new person. */
@@ -65,8 +66,5 @@ export async function checkDailyHoursChange(
   after: Membership,
 ): Promise<void> {
   if (after.dailyHundredths === before.dailyHundredths) return;
-  const lockedTimesheets = await reader.list("timesheets", (query) =>
-    query.where("userId", "==", before.userId).where("status", "==", "locked").limit(1),
-  );
-  if (lockedTimesheets.length > 0) throw new RefusalError("daily-hours-locked");
+  if (await hasLockedTimesheet(reader, before.userId)) throw new RefusalError("daily-hours-locked");
 }

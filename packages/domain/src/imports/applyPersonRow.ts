@@ -37,6 +37,8 @@ export interface PeopleImportState {
   /** These two decide only the size of an opening balance's adjustment, so a preview omits them. */
   holidays?: readonly CompanyHoliday[];
   leaveRequests?: readonly LeaveRequest[];
+  /** Members added today who have a locked timesheet. It decides only from when new hours apply. */
+  lockedUserIds?: readonly string[];
 }
 
 export function findOpeningBalance(
@@ -66,12 +68,12 @@ function convertDailyHours(
 function applySchedule(
   person: ImportedPerson,
   schedule: PersonImport["schedule"],
-  isNew: boolean,
+  canChangePastHours: boolean,
   { company, today }: PeopleImportState,
 ): Schedule[] {
   if (!schedule) return person.schedules;
   const { weekdayHundredths } = schedule;
-  const earliestDate = isNew ? EARLIEST_IMPORT_DATE : today;
+  const earliestDate = canChangePastHours ? EARLIEST_IMPORT_DATE : today;
   const fromDate =
     schedule.fromDate ?? getLaterDate(earliestDate, person.employmentStart ?? earliestDate);
   const currentHundredths = getWeekdayHundredths(company, person, fromDate);
@@ -147,6 +149,7 @@ export function applyPersonRow(
 ): ImportedPerson {
   // On the day that someone is added, a second file corrects the first, past dates included.
   const isNew = !stored || stored.addedDate === state.today;
+  const canChangePastHours = !stored || (isNew && !state.lockedUserIds?.includes(stored.userId));
   const currentYear = getLeaveYearNumber(state.company.leaveYearStart, state.today);
   const allowances = [...(stored?.allowances ?? []), ...row.allowances];
   const person: ImportedPerson = {
@@ -159,7 +162,8 @@ export function applyPersonRow(
     employeeNumber: row.employeeNumber ?? stored?.employeeNumber ?? "",
     role: row.role ?? stored?.role ?? "employee",
     supervisorId: supervisorId ?? stored?.supervisorId ?? null,
-    dailyHundredths: (isNew ? row.dailyHundredths : null) ?? stored?.dailyHundredths ?? null,
+    dailyHundredths:
+      (canChangePastHours ? row.dailyHundredths : null) ?? stored?.dailyHundredths ?? null,
     employmentStart: row.employmentStart ?? stored?.employmentStart ?? null,
     employmentEnd: row.employmentEnd ?? stored?.employmentEnd ?? null,
     earlierEmployments: stored?.earlierEmployments ?? [],
@@ -171,7 +175,7 @@ export function applyPersonRow(
     adjustments: stored?.adjustments ?? [],
   };
   const schedule = row.schedule ?? convertDailyHours(person, row, state);
-  person.schedules = applySchedule(person, schedule, isNew, state);
+  person.schedules = applySchedule(person, schedule, canChangePastHours, state);
   person.adjustments = applyOpeningBalances(stored, person, row, state);
   return person;
 }
