@@ -1,4 +1,5 @@
 import {
+  hasValidEmploymentDates,
   isActiveSupervisor,
   RefusalError,
   type Membership,
@@ -12,12 +13,11 @@ import { loadAdministrators, loadTeam } from "./owners";
 export async function checkPersonDetails(
   reader: CompanyReader,
   before: Membership | undefined,
-  { supervisorId, employeeNumber, employmentStart, employmentEnd }: PersonDetails,
+  details: PersonDetails,
 ): Promise<void> {
+  const { supervisorId, employeeNumber } = details;
   // A merged edit can pair dates from two forms, each of which was valid.
-  if (employmentStart && employmentEnd && employmentEnd < employmentStart) {
-    throw new RefusalError("end-before-start");
-  }
+  if (!hasValidEmploymentDates(details)) throw new RefusalError("end-before-start");
   if (supervisorId && supervisorId !== before?.supervisorId) {
     if (supervisorId === before?.userId) throw new RefusalError("own-supervisor");
     await getActiveSupervisor(reader, supervisorId);

@@ -1,6 +1,6 @@
 import {
   applyDailyLimit,
-  calculatePayrollFigures,
+  calculateTimesheetFigures,
   createWorkCalendar,
   formatDate,
   getEarlierDate,
@@ -9,7 +9,6 @@ import {
   indexById,
   RefusalError,
   sumHundredths,
-  summarizeDays,
   type DateRange,
   type LeaveRequest,
   type Membership,
@@ -79,11 +78,8 @@ export async function loadPayrollFigures(
     items.map(({ owner, timesheet }) => {
       const calendar = createWorkCalendar(company, owner, holidays);
       const leaveRequests = leaveByUserId.get(owner.userId) ?? [];
-      const figures = calculatePayrollFigures(
-        summarizeDays(timesheet, { calendar, leaveRequests, entries: [] }),
-      );
-      // The entries cannot have changed since the submission that stored this total.
-      return [timesheet.id, { ...figures, workedHundredths: timesheet.totalHundredths }];
+      const records = { calendar, leaveRequests, entries: [] };
+      return [timesheet.id, calculateTimesheetFigures(timesheet, timesheet, records).figures];
     }),
   );
 }

@@ -12,6 +12,11 @@ export function getEmploymentRange({ employmentStart, employmentEnd }: Employmen
   return { startDate: employmentStart ?? MIN_DATE, endDate: employmentEnd ?? MAX_DATE };
 }
 
+export function hasValidEmploymentDates(member: Employment): boolean {
+  const { startDate, endDate } = getEmploymentRange(member);
+  return startDate <= endDate;
+}
+
 /** Returns disjoint ranges, oldest first. Moving `employmentStart` back overrides earlier ones. */
 export function listEmploymentRanges(member: Employment): DateRange[] {
   const latest = getEmploymentRange(member);

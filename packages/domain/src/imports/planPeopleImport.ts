@@ -7,7 +7,7 @@ import {
   type DisplayFields,
 } from "../audit/displayFields";
 import { getLeaveYearNumber } from "../balances/leaveYears";
-import { getEmploymentRange } from "../employment/employment";
+import { hasValidEmploymentDates } from "../employment/employment";
 import type { AuditChange } from "../model/audit";
 import { schedulesSchema } from "../model/company";
 import { dayCountSchema } from "../model/fields";
@@ -58,8 +58,9 @@ function findRowRefusal(
   if (!person.active)
     return refuseRow("email", "This person is deactivated. Reactivate them first.");
   if (!person.displayName) return refuseRow("name", "A new person needs a name.");
-  const { startDate, endDate } = getEmploymentRange(person);
-  if (endDate < startDate) return refuseRow("employmentEnd", REFUSAL_MESSAGES["end-before-start"]);
+  if (!hasValidEmploymentDates(person)) {
+    return refuseRow("employmentEnd", REFUSAL_MESSAGES["end-before-start"]);
+  }
   if (person.supervisorId === person.userId) {
     return refuseRow("supervisor", REFUSAL_MESSAGES["own-supervisor"]);
   }

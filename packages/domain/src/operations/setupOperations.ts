@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { hasValidEmploymentDates } from "../employment/employment";
+import { EARLIEST_IMPORT_DATE } from "../imports/importRows";
 import {
   accountInputSchema,
   companyDetailsSchema,
@@ -30,17 +32,19 @@ export const newCompanySchema = z.strictObject({
   name: nameSchema,
   timeZone: timeZoneSchema,
   /** The first period is the one that contains this date. */
-  firstDate: dateSchema.refine((date) => date >= "2000-01-01", "Choose a date from 2000 on."),
+  firstDate: dateSchema.refine(
+    (date) => date >= EARLIEST_IMPORT_DATE,
+    "Choose a date from 2000 on.",
+  ),
 });
 export type NewCompany = z.infer<typeof newCompanySchema>;
 
 export const checkedPersonDetailsSchema = personDetailsSchema
   .strict()
-  .refine(
-    ({ employmentStart, employmentEnd }) =>
-      !employmentStart || !employmentEnd || employmentStart <= employmentEnd,
-    { path: ["employmentEnd"], error: REFUSAL_MESSAGES["end-before-start"] },
-  );
+  .refine(hasValidEmploymentDates, {
+    path: ["employmentEnd"],
+    error: REFUSAL_MESSAGES["end-before-start"],
+  });
 
 const periodChangeReplySchema = z.object({ effectiveDate: dateSchema });
 

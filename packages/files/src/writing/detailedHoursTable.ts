@@ -3,6 +3,7 @@ import {
   compareKeys,
   compareText,
   containsDate,
+  formatBoolean,
   getClockTimeInZone,
   getInstantInZone,
   groupBy,
@@ -107,7 +108,7 @@ export function buildDetailedHoursTable(input: DetailedHoursInput): Table {
       entry.note,
       entry.enteredByName ?? getPersonName(entry.userId),
       TIMESHEET_STATUS_LABELS[status],
-      isApprovedStatus(status) ? "Yes" : "No",
+      formatBoolean(isApprovedStatus(status)),
     ];
   }
 
