@@ -151,3 +151,41 @@ test.for([
     expect(await getRefusal(callAs(administrator, "saveLeaveType", { leaveType }))).toBe(expected);
   },
 );
+
+describe("the start of the leave year", () => {
+  function changeLeaveYearStart(company) {
+    const details = { leaveYearStart: "04-01" };
+    return getRefusal(callAs(company.administrator, "updateCompany", { details }));
+  }
+
+  test.for(["pending", "approved"])("is fixed by %s leave", async (status, { company }) => {
+    await company.addLeave(company.employee, {
+      startDate: company.previousPeriod.startDate,
+      status,
+    });
+    expect(await changeLeaveYearStart(company)).toBe("leave-year-in-use");
+  });
+
+  test("is fixed by an opening balance", async ({ company }) => {
+    await importEmployee(company, {
+      openingBalances: [{ leaveTypeId: company.annualLeave.id, days: 10 }],
+    });
+    expect(await changeLeaveYearStart(company)).toBe("leave-year-in-use");
+  });
+
+  test.for(["rejected", "cancelled"])("is not fixed by %s leave", async (status, { company }) => {
+    await company.addLeave(company.employee, {
+      startDate: company.previousPeriod.startDate,
+      status,
+    });
+    expect(await changeLeaveYearStart(company)).toBeNull();
+  });
+
+  test("is not fixed by leave without an allowance", async ({ company }) => {
+    await company.addLeave(company.employee, {
+      startDate: company.previousPeriod.startDate,
+      leaveTypeId: company.unpaidLeave.id,
+    });
+    expect(await changeLeaveYearStart(company)).toBeNull();
+  });
+});

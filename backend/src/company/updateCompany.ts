@@ -15,6 +15,7 @@ import { recordAuditEvent } from "../audit/auditLog";
 import { runCompanyTransaction, type CompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 import { mergeEdit } from "../platform/mergeEdit";
+import { checkLeaveYearEditable } from "./checkLeaveYearEditable";
 
 interface CompanyChange {
   /** Undefined for a new company. */
@@ -55,6 +56,7 @@ export async function updateCompanyFields(
   await runCompanyTransaction(context.actor.companyId, async (store) => {
     const before = await store.getCompany();
     const after = { ...before, ...getFields(before) };
+    if (after.leaveYearStart !== before.leaveYearStart) await checkLeaveYearEditable(store);
     if (after.name !== before.name || after.requireTwoStep !== before.requireTwoStep) {
       for (const { id } of await store.list("memberships")) {
         store.update("memberships", id, {

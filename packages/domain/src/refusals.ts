@@ -62,6 +62,8 @@ export const REFUSAL_MESSAGES = {
     "Locked timesheets rest on these hours. Add a schedule from the day that they change.",
   "leave-pay-locked":
     "Leave of this type has been approved on these terms. Archive it and add a new type.",
+  "leave-year-in-use":
+    "The leave year can't change any more: balances already count leave or adjustments in it.",
   "last-administrator": "A company needs an administrator. Make someone else one first.",
   "too-many-adjustments": "A person can have at most 500 balance adjustments.",
   "report-too-large": "That report is too large. Choose fewer dates.",

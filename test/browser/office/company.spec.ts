@@ -44,6 +44,22 @@ test("the name, time zone and leave year start are saved", async ({ page, compan
   await expect(getButton(page, "Southwind, switch company")).toBeVisible();
 });
 
+test("a new leave year start is refused once leave is booked", async ({
+  page,
+  company,
+  allowErrors,
+}) => {
+  allowErrors(REFUSAL_ERRORS);
+  await company.addLeave(company.employee, { startDate: company.currentPeriod.startDate });
+  await openPage(page, company.administrator, "/company");
+
+  const dialog = await openDialog(page, "Edit");
+  await getField(dialog, "Month").selectOption("April");
+  await getButton(dialog, "Save").click();
+
+  await expect(dialog).toContainText(REFUSAL_MESSAGES["leave-year-in-use"]);
+});
+
 test("a change of periods shows its date and first period before it is saved", async ({
   page,
   company,

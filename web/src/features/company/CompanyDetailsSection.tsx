@@ -32,6 +32,7 @@ function CompanyDetailsDialog({ onClose }: { onClose: () => void }): ReactElemen
       title="Edit company details"
       form={form}
       submitLabel="Save"
+      fieldsByRefusal={{ "leave-year-in-use": "leaveYearStart" }}
       onSubmit={saveDetails}
       onClose={onClose}
     >
@@ -40,7 +41,7 @@ function CompanyDetailsDialog({ onClose }: { onClose: () => void }): ReactElemen
         control={form.control}
         name="leaveYearStart"
         label="Leave year starts on"
-        hint="Allowances renew on this day. Changing it recalculates every balance, past years too."
+        hint="Allowances renew on this day. It is fixed once a balance has leave or an adjustment."
       />
     </FormDialog>
   );
