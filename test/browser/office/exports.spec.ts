@@ -160,6 +160,7 @@ test("a timesheet that was reopened and locked again keeps its first figure and 
   for (const action of ["Submit", "Approve", "Lock"]) await actWithReason(page, action, "Overtime");
   await openNavigationLink(page, "Period close");
 
+  await expect(page.getByText("includes every correction since the first lock")).toBeVisible();
   await expectCells(page, "Timesheets", "Emma Ellis", [
     "Locked",
     /^10\.25\s*\+2\.25 from 8\.00$/,

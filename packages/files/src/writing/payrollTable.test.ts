@@ -56,6 +56,6 @@ test("a changed timesheet that the dates cut is named, and stays out of the diff
   expect(buildRecords([buildRow({ range, timesheets })], { range })[0]).toMatchObject({
     "Worked hours: difference": "",
     "Changes since first lock":
-      "4–10 Jan 2027 (partly outside these dates, so not in the difference columns): Worked hours +2.00 from 8.00.",
+      "4–10 Jan 2027 (partly outside these dates, so not in the difference columns): Worked hours now 10.00, first locked 8.00, all corrections together +2.00.",
   });
 });

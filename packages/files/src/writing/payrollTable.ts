@@ -49,8 +49,8 @@ function describeChanges(
   range: DateRange,
 ): string[] {
   const changes = listLockDifferences(timesheet.lock, items).map(
-    ({ label, first, difference }) =>
-      `${label} ${formatDifference(difference)} from ${first.toFixed(2)}`,
+    ({ label, first, current, difference }) =>
+      `${label} now ${current.toFixed(2)}, first locked ${first.toFixed(2)}, all corrections together ${formatDifference(difference)}`,
   );
   if (changes.length === 0) return [];
   const remark = isWithinRange(timesheet, range)

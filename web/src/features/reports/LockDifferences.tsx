@@ -93,7 +93,8 @@ export function LockDifferences({
           </Button>
         }
       >
-        If the first figure was already paid, pay or recover only the difference.
+        A difference includes every correction since the first lock. What is owed is the current
+        figure less all that you have already paid for that period.
       </Banner>
       {isExpanded && (
         <DataTable
