@@ -71,6 +71,20 @@ test("an overnight correction is split at midnight", async ({ page, company }) =
   });
 });
 
+test("overlapping times get a warning and can be saved", async ({ page, company }) => {
+  const date = company.previousPeriod.startDate;
+  await company.addEntry(company.employee, { date, startTime: "09:00", endTime: "12:00" });
+  await openTimesheet(page, company, company.employee);
+
+  const dialog = await startAddingHours(page, { Reason: "On call" });
+  await getField(dialog, "Enter as").selectOption("Start and end");
+  await fillFields(dialog, { Start: "11:00", End: "13:00" });
+  await expect(dialog).toContainText(/Already logged: 0?9:00–12:00 on Website/);
+  await submitDialog(dialog, "Save");
+
+  expect(await company.readRecords("timeEntries")).toHaveLength(2);
+});
+
 test("a correction that fails offline keeps what was typed", async ({
   page,
   context,

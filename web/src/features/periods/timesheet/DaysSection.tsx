@@ -115,6 +115,7 @@ export function DaysSection({
           {...editorTarget}
           person={person}
           period={period}
+          periodEntries={counted}
           onClose={() => setEditorTarget(null)}
         />
       )}

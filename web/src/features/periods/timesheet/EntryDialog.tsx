@@ -30,6 +30,7 @@ import { FieldRow } from "../../../ui/forms/Field";
 import { SelectField } from "../../../ui/forms/Select";
 import { TextAreaField, TextField } from "../../../ui/forms/TextField";
 import { useZodForm } from "../../../ui/forms/useZodForm";
+import { OverlapWarning } from "./OverlapWarning";
 import { useEntryCorrection } from "./useEntryCorrection";
 
 const MODE_OPTIONS = [
@@ -73,6 +74,7 @@ function useProjectOptions(currentProjectId: string | undefined): ComboboxOption
 interface EntryDialogProps {
   person: Membership;
   period: Period;
+  periodEntries: readonly TimeEntry[];
   date: IsoDate;
   /** The entry to edit. Without it, the dialog adds one on `date`. */
   entry?: TimeEntry;
@@ -82,6 +84,7 @@ interface EntryDialogProps {
 export function EntryDialog({
   person,
   period,
+  periodEntries,
   date,
   entry,
   onClose,
@@ -102,7 +105,9 @@ export function EntryDialog({
   });
   const { control } = form;
   const values = form.watch();
-  const [, overnightPart] = resolveWorkedTimes(values, timeZone, entry);
+  const workedTimes = resolveWorkedTimes(values, timeZone, entry);
+  const [, overnightPart] = workedTimes;
+  const otherEntries = periodEntries.filter(({ id }) => id !== entryId && id !== overnightEntryId);
 
   async function saveParts({ projectId, note, reason }: CorrectionValues): Promise<void> {
     const [firstPart] = requireWorkedTimes(values, timeZone, entry);
@@ -178,6 +183,7 @@ export function EntryDialog({
           {formatWeekdayDate(overnightPart.date)}.
         </Banner>
       )}
+      <OverlapWarning workedTimes={workedTimes} otherEntries={otherEntries} />
       <TextAreaField control={control} name="note" label="Note" isOptional />
       <TextField
         control={control}

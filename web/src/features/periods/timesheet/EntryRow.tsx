@@ -10,9 +10,9 @@ import { Pencil, Trash2 } from "lucide-react";
 import { useState, type ReactElement } from "react";
 import { toast } from "sonner";
 import { useRecordsById } from "../../../hooks/companyData";
-import { formatTime } from "../../../ui/formatInstant";
 import { IconButton } from "../../../ui/IconButton";
 import { ReasonDialog } from "../../../ui/ReasonDialog";
+import { formatEntryTimes } from "./formatEntryTimes";
 import { useEntryCorrection } from "./useEntryCorrection";
 
 interface EntryRowProps {
@@ -24,11 +24,6 @@ interface EntryRowProps {
   onEdit?: () => void;
 }
 
-function formatTimes({ startAt, endAt, timeZone }: TimeEntry): string | null {
-  if (startAt === null || endAt === null) return null;
-  return `${formatTime(startAt, timeZone)}–${formatTime(endAt, timeZone)}`;
-}
-
 export function EntryRow({ person, entry, isExcess, onEdit }: EntryRowProps): ReactElement {
   const project = useRecordsById("projects").get(entry.projectId);
   const account = useRecordsById("accounts").get(project?.accountId ?? "");
@@ -38,7 +33,7 @@ export function EntryRow({ person, entry, isExcess, onEdit }: EntryRowProps): Re
   const summary = `${formatHours(entry.hundredths)} on ${projectName}`;
   const details = [
     account?.name,
-    formatTimes(entry),
+    formatEntryTimes(entry),
     entry.enteredByName && `Entered by ${entry.enteredByName}`,
   ];
 
