@@ -116,6 +116,36 @@ test("an import resumes after its tab was closed, and locks all of its history",
   expect(await company.readRecords("timesheets", { status: "locked" })).toHaveLength(9);
 });
 
+test.describe("locking imported hours", () => {
+  const FIRST_WEEK_ROW = "Emma Ellis,2024-01-02,09:00,17:00";
+  const SECOND_WEEK_ROW = "Emma Ellis,2024-01-09,09:00,17:00";
+
+  async function importAndLock(page, company, rows) {
+    await openImport(page, company, "hours");
+    await chooseFile(page, "hours.csv", ["Name,Date,Start time,End time", ...rows]);
+    await openPreview(page);
+    await page.getByLabel("Lock these hours as already approved").check();
+    await confirmImport(page);
+    return company.readRecords("timesheets", { status: "locked" });
+  }
+
+  test("leaves the period of an unreadable row open", async ({ page, company }) => {
+    const rows = [FIRST_WEEK_ROW, "Emma Ellis,2024-01-04,9.00,17:00", SECOND_WEEK_ROW];
+    expect(await importAndLock(page, company, rows)).toMatchObject([{ startDate: "2024-01-08" }]);
+  });
+
+  test("leaves all periods of a person with an unreadable date open", async ({ page, company }) => {
+    const rows = [
+      FIRST_WEEK_ROW,
+      "Emma Ellis,2024-01-32,09:00,17:00",
+      "Carlos Cruz,2024-01-02,09:00,17:00",
+    ];
+    expect(await importAndLock(page, company, rows)).toMatchObject([
+      { userId: company.colleague.id },
+    ]);
+  });
+});
+
 test("an import resumes after a reply was lost", async ({ page, company, allowErrors }) => {
   allowErrors(NETWORK_ERRORS);
   await openImport(page, company, "hours");

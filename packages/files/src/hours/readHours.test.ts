@@ -148,3 +148,12 @@ describe("entry rules", () => {
     });
   });
 });
+
+test.each([
+  ["unreadable hours", "Ana,2024-10-15,abc", [{ row: 3, personKey: "ana", date: "2024-10-15" }]],
+  ["an impossible date", "Ana,2024-02-30,8", [{ row: 3, personKey: "ana", date: null }]],
+  ["no hours to lose", "Ana,2024-10-15,0:00:05", []],
+])("skippedRows has what is known of a row with %s", async (_description, line, expected) => {
+  const file = createCsvFile("Name,Date,Hours", "Ana,2024-10-14,8", line);
+  expect((await readHours(file)).skippedRows).toEqual(expected);
+});

@@ -1,6 +1,5 @@
 import {
   applyDailyLimit,
-  emailSchema,
   formatDate,
   formatHundredths,
   getPersonKey,
@@ -13,10 +12,12 @@ import type Decimal from "decimal.js";
 import { compareByRow, type ImportProblem } from "../reading/problems";
 import { readTable, type ReadResult } from "../reading/readTable";
 import type { RowReader } from "../reading/RowReader";
-import { DEFAULT_ACCOUNT_NAME, readPersonName } from "../reading/sharedFields";
+import { DEFAULT_ACCOUNT_NAME } from "../reading/sharedFields";
 import { getHeading, type TableOptions } from "../reading/tableLayout";
 import { HOURS_FORMAT } from "./hoursFormat";
+import { readPerson } from "./readPerson";
 import { hasDurationsInSeconds, readWorkedTimes, type TimeSettings } from "./readWorkedTimes";
+import { listSkippedRows, type SkippedRow } from "./skippedRows";
 
 const DEFAULT_PROJECT_NAME = "No project";
 
@@ -38,17 +39,8 @@ export interface HoursOptions extends TableOptions {
 export interface HoursResult extends ReadResult<HoursRow> {
   /** About rows that are kept, but not exactly as they were written. */
   warnings: ImportProblem[];
-}
-
-/** Either column may hold an address or a name. */
-function readPerson(reader: RowReader): PersonReference {
-  const values = [reader.getName("email"), readPersonName(reader)].filter(
-    (value) => value !== null,
-  );
-  const address = values.find((value) => value.includes("@"));
-  const email = address ? emailSchema.safeParse(address).data : undefined;
-  const names = values.filter((value) => !email || value !== address);
-  return { displayName: names.at(-1) ?? "", email: email ?? "" };
+  /** Whose hours the rows in `problems` hold, and on which date. */
+  skippedRows: SkippedRow[];
 }
 
 function shortenNote(note: string): string {
@@ -101,7 +93,9 @@ function findExcessRows(rows: readonly HoursRow[]): Set<HoursRow> {
 /** Reads a detailed list of hours from CSV or XLSX. Every row ends in `rows` or in `problems`. */
 export async function readHours(file: File, options: HoursOptions = {}): Promise<HoursResult> {
   const warnings: ImportProblem[] = [];
+  let rowReaders: readonly RowReader[] = [];
   const { rows, problems, layout } = await readTable(file, HOURS_FORMAT, options, (readers) => {
+    rowReaders = readers;
     const settings = {
       defaultTimeZone: options.timeZone ?? "UTC",
       isDurationInSeconds: hasDurationsInSeconds(readers),
@@ -122,6 +116,7 @@ export async function readHours(file: File, options: HoursOptions = {}): Promise
     rows: rows.filter((row) => !excessRows.has(row)),
     problems: problems.sort(compareByRow),
     warnings,
+    skippedRows: listSkippedRows(rowReaders, problems),
     layout,
   };
 }

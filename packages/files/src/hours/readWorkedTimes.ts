@@ -69,6 +69,15 @@ function readInstant(reader: RowReader, fieldKey: string, date: IsoDate, timeZon
     : getInstantInZone(date, time, timeZone);
 }
 
+export function readRowDate(reader: RowReader): IsoDate {
+  const date = reader.getRequiredDate("date");
+  if (date < EARLIEST_IMPORT_DATE) {
+    const message = `${quoteValue(reader.getText("date"))} is before 2000, the earliest year that can be imported.`;
+    throw reader.createError("date", "invalid-value", message);
+  }
+  return date;
+}
+
 function readEndDate(reader: RowReader): IsoDate | null {
   const endText = reader.getText("endTime");
   const hasOwnDate = endText.length >= MIN_DATE_TIME_LENGTH && isDateCell(endText);
@@ -124,11 +133,7 @@ export function readWorkedTimes(
   reader: RowReader,
   settings: TimeSettings,
 ): { workedTimes: WorkedTime[]; warning: ImportProblem | null } {
-  const date = reader.getRequiredDate("date");
-  if (date < EARLIEST_IMPORT_DATE) {
-    const message = `${quoteValue(reader.getText("date"))} is before 2000, the earliest year that can be imported.`;
-    throw reader.createError("date", "invalid-value", message);
-  }
+  const date = readRowDate(reader);
   const statedTimeZone = reader.getText("timeZone");
   const timeZone = statedTimeZone
     ? reader.validateValue("timeZone", timeZoneSchema, statedTimeZone)

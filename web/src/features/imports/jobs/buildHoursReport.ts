@@ -14,6 +14,7 @@ import {
   type Catalog,
   type Company,
   type Period,
+  type Unstamped,
 } from "@hourtide/domain";
 import type { TableLayout } from "@hourtide/files";
 import { formatCount, formatQuantity } from "../../../ui/formatCount";
@@ -97,17 +98,17 @@ function listNewProjectLines(entries: readonly AssignedEntry[], catalog: Catalog
     );
 }
 
-function describeNewPeriods(
+/** Returns the periods that `entries` need before the company's first one. */
+export function listNewPeriods(
   entries: readonly AssignedEntry[],
   { company, periods }: CompanyState,
-): ImportReport["facts"] {
+): Unstamped<Period>[] {
   const [firstPeriod] = listActivePeriods(periods);
   if (!firstPeriod || entries.length === 0) return [];
-  const newPeriods = planEarlierPeriods(
-    company,
-    getBatchRange(entries).startDate,
-    firstPeriod.startDate,
-  );
+  return planEarlierPeriods(company, getBatchRange(entries).startDate, firstPeriod.startDate);
+}
+
+function describeNewPeriods(newPeriods: readonly Unstamped<Period>[]): ImportReport["facts"] {
   if (!newPeriods[0]) return [];
   const value = `${formatCount(newPeriods.length)}, back to ${formatDate(newPeriods[0].startDate)}`;
   return [{ label: "New periods", value }];
@@ -138,7 +139,7 @@ export function buildHoursReport(
       ...Object.entries(newRecordCounts)
         .filter(([, count]) => count > 0)
         .map(([label, count]) => ({ label, value: formatCount(count) })),
-      ...describeNewPeriods(addedEntries, state),
+      ...describeNewPeriods(listNewPeriods(addedEntries, state)),
     ],
   };
 }

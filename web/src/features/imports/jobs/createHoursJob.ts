@@ -15,13 +15,14 @@ import {
   type KeyedProject,
   type MatchedPerson,
 } from "./assignEntries";
-import { buildHoursReport, type CompanyState } from "./buildHoursReport";
+import { buildHoursReport, listNewPeriods, type CompanyState } from "./buildHoursReport";
 import { sendPeople } from "./createPeopleJob";
 import { previewProjects, sendProjects, type ProjectResult } from "./createProjectJob";
 import type { ImportJob, ImportTarget, ProgressListener } from "./importJob";
 import type { ImportReport } from "./importReport";
-import { sendBatches } from "./sendBatches";
+import { listMissingHours } from "./listMissingHours";
 import { lockHistory } from "./lockHistory";
+import { sendBatches } from "./sendBatches";
 
 const ENTRY_BATCH_SIZE = 500;
 
@@ -94,14 +95,19 @@ export function createHoursJob(
     );
     const report = buildHoursReport(file, people, results, state);
     if (!shouldLock) return report;
-    const { lines, facts } = await lockHistory(target, results, onProgress);
+    const history = {
+      entryResults: results,
+      missingHours: listMissingHours(file, people, results),
+      periods: [...listNewPeriods(previewEntries, state), ...state.periods],
+    };
+    const { lines, facts } = await lockHistory(target, history, onProgress);
     return { lines: [...report.lines, ...lines], facts: [...report.facts, ...facts] };
   }
 
   return {
     option: {
       label: "Lock these hours as already approved",
-      hint: "Locks each past timesheet that holds only this file's hours, except your own. Nobody is notified, and no further file can add to it.",
+      hint: "Locks each past timesheet that holds only this file's hours and has no skipped row, except your own. Nobody is notified, and no further file can add to it.",
     },
     preview: previewImport,
     run: runImport,
