@@ -20,6 +20,8 @@ function writeBundle(platform, bundlePath) {
     `--platform=${platform}`,
     `--bundle-output=${bundlePath}`,
     `--assets-dest=${path.join(OUTPUT_DIRECTORY, `${platform}-assets`)}`,
+    // Metro's cache key omits the Babel configuration and the settings that Babel inlines.
+    "--reset-cache",
   ];
   execFileSync(
     "react-native",
