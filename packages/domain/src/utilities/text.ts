@@ -1,9 +1,11 @@
 const STARTS_WITH_ASCII_PUNCTUATION = /^[!-/:-@[-`{-~]/;
 
-const collator = new Intl.Collator(undefined, { numeric: true });
+/** Created on first use, because loading the collation tables would delay the start. */
+let collator: Intl.Collator | undefined;
 
 /** Orders names as the device's language does, with "Site 2" before "Site 10". */
 export function compareText(first: string, second: string): number {
+  collator ??= new Intl.Collator(undefined, { numeric: true });
   return collator.compare(first, second);
 }
 
