@@ -4,6 +4,8 @@ module.exports = {
   // Given the version, Babel imports its newer helpers instead of copying them into each module.
   presets: [["module:@react-native/babel-preset", { enableBabelRuntime: babelRuntimeVersion }]],
   plugins: [
+    // Memoizes components and hooks. Must be first.
+    "babel-plugin-react-compiler",
     // Inlines the operator's settings from .env or the environment.
     [
       "module:react-native-dotenv",

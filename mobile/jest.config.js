@@ -4,7 +4,6 @@ const UNCOMPILED_PACKAGES = [
   "@react-native",
   "@react-navigation",
   "@gorhom",
-  "@shopify",
   "lucide-react-native",
   "firebase",
   "@firebase",
@@ -23,7 +22,7 @@ function defineProject(platform) {
     globalSetup: "<rootDir>/test/node/globalSetup.js",
     globalTeardown: "<rootDir>/test/node/globalTeardown.js",
     testEnvironment: "<rootDir>/test/node/EmulatorEnvironment.js",
-    setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/flash-list/jestSetup"],
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: [
       "<rootDir>/test/support/installRuntimeGlobals.js",
       "<rootDir>/test/support/mockNativeModules.js",

@@ -21,23 +21,23 @@ export function App({ connection, device, pushGateway }: AppProps): ReactNode {
   useEffect(() => device.subscribeToLinks(openLink), [device]);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <DeviceContext value={device}>
-            <PushGatewayContext value={pushGateway ?? null}>
-              <ThemeProvider>
-                <StoreProvider connection={connection}>
+    <StoreProvider connection={connection}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <DeviceContext value={device}>
+              <PushGatewayContext value={pushGateway ?? null}>
+                <ThemeProvider>
                   <ErrorBoundary>
                     <RootNavigator />
                   </ErrorBoundary>
-                </StoreProvider>
-                <ToastHost />
-              </ThemeProvider>
-            </PushGatewayContext>
-          </DeviceContext>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+                  <ToastHost />
+                </ThemeProvider>
+              </PushGatewayContext>
+            </DeviceContext>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </StoreProvider>
   );
 }

@@ -13,7 +13,7 @@ import { TeamPeriodScreen } from "../features/team/TeamPeriodScreen";
 import { TimerScreen } from "../features/timer/TimerScreen";
 import { TimesheetDetailScreen } from "../features/timesheets/TimesheetDetailScreen";
 import { TimesheetHistoryScreen } from "../features/timesheets/TimesheetHistoryScreen";
-import { renderScreenLayout } from "./renderScreenLayout";
+import { renderCompanyScreenLayout } from "./renderCompanyScreenLayout";
 import type { CompanyStackParams } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 
@@ -22,7 +22,10 @@ const Stack = createNativeStackNavigator<CompanyStackParams>();
 /** With Metro's inline requires, `getComponent` evaluates a screen's modules on its first visit. */
 export function CompanyNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderCompanyScreenLayout}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Timer" getComponent={() => TimerScreen} />
       <Stack.Screen name="TimesheetDetail" getComponent={() => TimesheetDetailScreen} />

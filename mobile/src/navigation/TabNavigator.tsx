@@ -7,26 +7,26 @@ import House from "lucide-react-native/icons/house";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import TreePalm from "lucide-react-native/icons/tree-palm";
 import Users from "lucide-react-native/icons/users";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { TimeOffScreen } from "../features/leave/TimeOffScreen";
 import { MoreScreen } from "../features/more/MoreScreen";
 import { TeamScreen } from "../features/team/TeamScreen";
 import { useReviewCount } from "../features/team/useReviewCount";
 import { TimesheetScreen } from "../features/timesheets/TimesheetScreen";
 import { TodayScreen } from "../features/today/TodayScreen";
-import { useMembership } from "../store";
-import type { IconComponent } from "../ui";
+import { useIsDownloaded, useMembership } from "../store";
+import { Icon, type IconComponent } from "../ui";
 import { FloatingTabBar } from "./FloatingTabBar";
-import { renderScreenLayout } from "./renderScreenLayout";
+import { renderCompanyScreenLayout } from "./renderCompanyScreenLayout";
 import type { TabParams } from "./routes";
 import { TabHeader } from "./TabHeader";
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-function getTabOptions(title: string, Glyph: IconComponent): BottomTabNavigationOptions {
+function getTabOptions(title: string, icon: IconComponent): BottomTabNavigationOptions {
   return {
     title,
-    tabBarIcon: ({ color, size }) => <Glyph aria-hidden color={color} size={size} />,
+    tabBarIcon: ({ focused }) => <Icon icon={icon} color={focused ? "brand" : "muted"} />,
   };
 }
 
@@ -34,14 +34,17 @@ export function TabNavigator(): ReactNode {
   const { role, displayName } = useMembership();
   const reviewCount = useReviewCount();
   const greeting = `Hello, ${displayName.split(/\s/)[0]}`;
+  // The other tabs mount in an interruptible background render, after Today.
+  const isPreloading = useDeferredValue(useIsDownloaded(), false);
 
   return (
     <Tab.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}
-      screenLayout={renderScreenLayout}
+      screenLayout={renderCompanyScreenLayout}
       screenOptions={{
-        header: ({ route, options: { title = route.name } }) => (
-          <TabHeader title={route.name === "Today" ? greeting : title} />
+        lazy: !isPreloading,
+        header: ({ route, options }) => (
+          <TabHeader title={route.name === "Today" ? greeting : (options.title ?? route.name)} />
         ),
       }}
     >
@@ -55,7 +58,8 @@ export function TabNavigator(): ReactNode {
         <Tab.Screen
           name="Team"
           getComponent={() => TeamScreen}
-          options={{ ...getTabOptions("Team", Users), tabBarBadge: reviewCount }}
+          // Mounting it costs server reads, so it is not preloaded.
+          options={{ ...getTabOptions("Team", Users), tabBarBadge: reviewCount, lazy: true }}
         />
       ) : (
         <Tab.Screen

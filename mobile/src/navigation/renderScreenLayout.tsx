@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ErrorBoundary } from "../ui";
 
-interface ScreenLayoutProps {
+export interface ScreenLayoutProps {
   navigation: { canGoBack: () => boolean; goBack: () => void };
   children: ReactElement;
 }

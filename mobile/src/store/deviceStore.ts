@@ -3,6 +3,7 @@ import { systemClock } from "@hourtide/sync";
 import NetInfo from "@react-native-community/netinfo";
 import { AppState } from "react-native";
 import { createStore, useStore } from "zustand";
+import { useDevice } from "../device/deviceContext";
 
 interface DeviceState {
   isOnline: boolean;
@@ -63,6 +64,12 @@ export function useIsOnline(): boolean {
 /** The date on the device's clock, in the device's time zone. */
 export function useToday(): IsoDate {
   return useStore(deviceStore, ({ today }) => today);
+}
+
+/** Reads the system setting again at each update of the store, such as a return to the app. */
+export function useIs24HourClock(): boolean {
+  const { uses24HourClock } = useDevice();
+  return useStore(deviceStore, () => uses24HourClock());
 }
 
 export function useTimeZone(): string {

@@ -1,8 +1,9 @@
 export * from "./companyHooks";
 export { createId } from "./createId";
-export { useIsOnline, useTimeZone, useToday } from "./deviceStore";
+export { useIs24HourClock, useIsOnline, useTimeZone, useToday } from "./deviceStore";
 export * from "./entryHooks";
 export * from "./notificationHooks";
+export { ScreenStoreProvider } from "./ScreenStoreProvider";
 export * from "./sessionHooks";
 export type { AppSession } from "./sessionStore";
 export { StoreProvider } from "./StoreProvider";

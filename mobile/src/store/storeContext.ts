@@ -13,6 +13,9 @@ export interface StoreContextValue {
 
 export const StoreContext = createContext<StoreContextValue | null>(null);
 
+/** Null outside a screen, where hooks read the engine's own store. */
+export const ScreenStoreContext = createContext<SyncEngine["store"] | null>(null);
+
 export function useStoreContext(): StoreContextValue {
   const value = useContext(StoreContext);
   if (!value) throw new Error("Store hooks require a StoreProvider ancestor.");
@@ -28,5 +31,6 @@ export function useEngine(): SyncEngine {
 }
 
 export function useSyncState<T>(selector: (state: SyncState) => T): T {
-  return useStore(useEngine().store, selector);
+  const { store } = useEngine();
+  return useStore(useContext(ScreenStoreContext) ?? store, selector);
 }

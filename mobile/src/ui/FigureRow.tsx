@@ -15,23 +15,29 @@ interface Figure {
 
 /** Labelled figures in equal columns, lighter than `StatTile`s. Large text gets two columns. */
 export function FigureRow({ figures }: { figures: readonly Figure[] }): ReactNode {
-  const style = useIsLargeText() ? styles.halfWidth : styles.equalWidth;
   return (
     <Row wrap gap="xs">
-      {figures.map(({ label, value, color, marker }) => (
-        <View key={label} style={style}>
-          <Row gap="xs">
-            {marker}
-            <Text variant="caption" color="muted">
-              {label}
-            </Text>
-          </Row>
-          <Text variant="bodyStrong" color={color} tabular>
-            {value}
-          </Text>
-        </View>
+      {figures.map((figure) => (
+        <FigureColumn key={figure.label} {...figure} />
       ))}
     </Row>
+  );
+}
+
+function FigureColumn({ label, value, color, marker }: Figure): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={isLargeText ? styles.halfWidth : styles.equalWidth}>
+      <Row gap="xs">
+        {marker}
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+      </Row>
+      <Text variant="bodyStrong" color={color} tabular>
+        {value}
+      </Text>
+    </View>
   );
 }
 

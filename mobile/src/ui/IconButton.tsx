@@ -19,7 +19,7 @@ export function IconButton({
   label,
   onPress,
   variant = "plain",
-  color = variant === "secondary" ? "brand" : "default",
+  color,
   badgeCount = 0,
   disabled,
 }: IconButtonProps): ReactNode {
@@ -37,7 +37,7 @@ export function IconButton({
         disabled && styles.disabled,
       ]}
     >
-      <Icon icon={icon} color={color} />
+      <Icon icon={icon} color={color ?? (variant === "secondary" ? "brand" : "default")} />
       <CountBadge count={badgeCount} style={styles.badge} />
     </Pressable>
   );

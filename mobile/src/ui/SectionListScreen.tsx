@@ -20,6 +20,8 @@ interface SectionListScreenProps<Item> extends ScreenProps {
   renderItem: (item: Item) => ReactElement;
   /** Shown when every section is omitted. */
   empty?: ReactElement | null;
+  /** The headings and items that fill the screen under `children`. The rest follow a frame later. */
+  initialNumToRender?: number;
 }
 
 type ListEntry<Item> =
@@ -46,7 +48,6 @@ export function SectionListScreen<Item>({
       {...screenProps}
       data={entries}
       keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
       renderItem={({ item: entry }) =>
         entry.type === "item" ? renderItem(entry.item) : <SectionHeading {...entry.section} />
       }

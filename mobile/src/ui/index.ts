@@ -62,3 +62,4 @@ export { Text } from "./Text";
 export { createStyles, ThemeProvider, useTheme, type ContentColor } from "./theme";
 export { useBackButton } from "./useBackButton";
 export { useFormatInstant } from "./useFormatInstant";
+export { VirtualList } from "./VirtualList";

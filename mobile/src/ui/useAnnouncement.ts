@@ -1,11 +1,14 @@
-import { useEffect, useRef } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect, useRef } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
-/** Has the screen reader speak `message` whenever it appears or changes. */
+/** Has the screen reader speak `message` whenever it appears or changes, except on a hidden screen. */
 export function useAnnouncement(message: string | undefined): void {
+  const navigation = useContext(NavigationContext);
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    const isHidden = navigation?.isFocused() === false;
+    if (message && !isHidden) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, navigation]);
 }
 
 /** Has VoiceOver speak each change of an `aria-live` region's `text`. iOS ignores that prop. */

@@ -6,8 +6,7 @@ import {
   getDateInZone,
   type IsoDate,
 } from "@hourtide/domain";
-import { useDevice } from "../device/deviceContext";
-import { useTimeZone, useToday } from "../store";
+import { useIs24HourClock, useTimeZone, useToday } from "../store";
 
 function formatDay(date: IsoDate, today: IsoDate): string {
   if (date === today) return "Today";
@@ -18,9 +17,9 @@ function formatDay(date: IsoDate, today: IsoDate): string {
 export function useFormatInstant(): (instant: number) => string {
   const today = useToday();
   const timeZone = useTimeZone();
-  const uses24HourClock = useDevice().uses24HourClock();
+  const is24HourClock = useIs24HourClock();
   return (instant) => {
     const day = formatDay(getDateInZone(instant, timeZone), today);
-    return `${day}, ${formatClockTime(getClockTimeInZone(instant, timeZone), uses24HourClock)}`;
+    return `${day}, ${formatClockTime(getClockTimeInZone(instant, timeZone), is24HourClock)}`;
   };
 }

@@ -48,7 +48,7 @@ function EditorSheet({
   const members = target.member
     ? [target.member]
     : (team.data?.filter(({ active }) => active) ?? storedMembers);
-  const { form, workedTimes, otherEntries, loggedHundredths, closedTimesheet, saveEntry } =
+  const { form, date, workedTimes, otherEntries, loggedHundredths, closedTimesheet, saveEntry } =
     useEntryEditor(target);
   const { isDirty } = form.formState;
 
@@ -64,7 +64,7 @@ function EditorSheet({
   const isClosed = closedTimesheet !== null;
   // A refused change is in no timesheet yet, so it stays editable. A new entry can change its date.
   const areDetailsReadOnly = isClosed && !entry?.canDiscard;
-  const isReadOnly = areDetailsReadOnly && entry?.date === form.getValues("date");
+  const isReadOnly = areDetailsReadOnly && entry?.date === date;
 
   return (
     <Sheet

@@ -1,8 +1,7 @@
 import { formatHours, formatWeekdayDate, joinDetails } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
 import type { ReactNode } from "react";
-import { useDevice } from "../../device/deviceContext";
-import { useTimeZone, useToday } from "../../store";
+import { useIs24HourClock, useTimeZone, useToday } from "../../store";
 import { ListRow, Text } from "../../ui";
 import { formatRecordedZone, formatTimeRange } from "./formatWorkedTime";
 import { useProjectNames } from "./projectHooks";
@@ -18,7 +17,7 @@ interface EntrySummaryRowProps {
 export function EntrySummaryRow({ entry, showContext, onPress }: EntrySummaryRowProps): ReactNode {
   const today = useToday();
   const timeZone = useTimeZone();
-  const { uses24HourClock } = useDevice();
+  const is24HourClock = useIs24HourClock();
   const { projectName, accountName } = useProjectNames(entry.projectId);
   return (
     <ListRow
@@ -34,7 +33,7 @@ export function EntrySummaryRow({ entry, showContext, onPress }: EntrySummaryRow
     >
       <Text variant="caption" color="muted" numberOfLines={1}>
         {joinDetails(
-          formatTimeRange(entry, uses24HourClock()),
+          formatTimeRange(entry, is24HourClock),
           formatRecordedZone(entry, timeZone),
           accountName,
         )}

@@ -1,8 +1,7 @@
 import { findOverlappingEntries, type WorkedTime } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
 import type { ReactNode } from "react";
-import { useDevice } from "../../device/deviceContext";
-import { useRecordsById } from "../../store";
+import { useIs24HourClock, useRecordsById } from "../../store";
 import { Banner } from "../../ui";
 import { formatTimeRange } from "./formatWorkedTime";
 
@@ -13,12 +12,12 @@ interface OverlapWarningProps {
 
 export function OverlapWarning({ workedTimes, otherEntries }: OverlapWarningProps): ReactNode {
   const projectsById = useRecordsById("projects");
-  const { uses24HourClock } = useDevice();
+  const is24HourClock = useIs24HourClock();
   const descriptions = workedTimes
     .flatMap((part) => findOverlappingEntries(part, otherEntries))
     .map((entry) => {
       const projectName = projectsById.get(entry.projectId)?.name ?? "another project";
-      return `${formatTimeRange(entry, uses24HourClock())} on ${projectName}`;
+      return `${formatTimeRange(entry, is24HourClock)} on ${projectName}`;
     });
   if (descriptions.length === 0) return null;
   return (

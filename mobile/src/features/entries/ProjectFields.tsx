@@ -25,7 +25,7 @@ export const ProjectFields = memo(function ProjectFields({
   const { control, setValue } = form;
   const accounts = useRecords("accounts");
   const openProjects = useOpenProjects();
-  const accountId = useWatch({ control, name: "accountId" });
+  const [accountId, projectId] = useWatch({ control, name: ["accountId", "projectId"] });
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   const projects = useMemo(() => {
@@ -84,7 +84,7 @@ export const ProjectFields = memo(function ProjectFields({
       </Stack>
       {isSearchOpen && (
         <ProjectPickerSheet
-          projectId={form.getValues("projectId")}
+          projectId={projectId}
           onSelect={selectProject}
           onClose={() => setIsSearchOpen(false)}
         />

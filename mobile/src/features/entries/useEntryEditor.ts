@@ -6,6 +6,7 @@ import {
   RefusalError,
   requireWorkedTimes,
   sumHundredths,
+  type IsoDate,
   type Project,
   type Timesheet,
   type WorkedTime,
@@ -27,6 +28,7 @@ import { useWorkedTimes } from "./WorkedTimeFields";
 
 interface EntryEditorState {
   form: EditorForm;
+  date: IsoDate;
   workedTimes: WorkedTime[];
   /** The owner's other entries on the dates of `workedTimes`. */
   otherEntries: LocalEntry[];
@@ -94,5 +96,5 @@ export function useEntryEditor(target: EditorTarget): EntryEditorState {
   const closedTimesheet =
     records && !isEditableStatus(records.timesheet.status) ? records.timesheet : null;
   const loggedHundredths = sumHundredths(otherEntries.filter((other) => other.date === date));
-  return { form, workedTimes, otherEntries, loggedHundredths, closedTimesheet, saveEntry };
+  return { form, date, workedTimes, otherEntries, loggedHundredths, closedTimesheet, saveEntry };
 }

@@ -36,6 +36,8 @@ export function HolidaySheet({
     resolver: zodResolver(holidayFieldsSchema),
     defaultValues: { date, name },
   });
+  const { isDirty } = form.formState;
+
   const { submit, isSubmitting, error } = useFormSubmit(form, async (fields) => {
     await saveHoliday(companyId, { ...fields, id });
     showToast("Holiday saved");
@@ -59,7 +61,7 @@ export function HolidaySheet({
   return (
     <Sheet
       title={id ? "Edit holiday" : "Add holiday"}
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       error={error}
       onClose={onClose}
       footer={

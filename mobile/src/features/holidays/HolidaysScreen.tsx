@@ -66,7 +66,7 @@ export function HolidaysScreen(): ReactNode {
       highlight: getLeaveHighlight(leaveItems.map(({ record }) => record)),
       caption: getLeaveCaption(leaveItems.map(({ part }) => part)),
       muted: !isWorkingDay(date),
-      markers: (
+      markers: kinds.some((kind) => kind !== "leave") && (
         <>
           {kinds.includes("company") && <HolidayMarker kind="company" />}
           {kinds.includes("personal") && <HolidayMarker kind="personal" />}
@@ -100,6 +100,7 @@ export function HolidaysScreen(): ReactNode {
           />
         }
         sections={isDownloaded ? listHolidaySections(items, month, selectedDate) : []}
+        initialNumToRender={4}
         keyExtractor={({ record }) => record.id}
         renderItem={renderItem}
         empty={<DownloadPlaceholder />}

@@ -37,6 +37,7 @@ export function LeaveFormSheet({ forTeamMember = false, onClose }: LeaveFormShee
   const { form, requestId, people, leaveTypes, owner, preview } = useLeaveForm(forTeamMember);
   const { data: warnings, error: warningsError } = preview.warnings;
   const isOwnRequest = owner?.userId === viewerId;
+  const { isDirty } = form.formState;
 
   const { submit, isSubmitting, error } = useFormSubmit(form, async (values) => {
     if (warnings?.length) {
@@ -55,7 +56,7 @@ export function LeaveFormSheet({ forTeamMember = false, onClose }: LeaveFormShee
   return (
     <Sheet
       title={forTeamMember ? "Add time off" : "New request"}
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       error={error}
       onClose={onClose}
       footer={

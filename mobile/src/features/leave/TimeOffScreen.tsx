@@ -88,6 +88,7 @@ const RequestList = memo(function RequestList({ title, onOpenForm }: RequestList
         { title: "Coming up", items: requests.filter(({ endDate }) => endDate >= today) },
         { title: "Past", items: requests.filter(({ endDate }) => endDate < today).reverse() },
       ]}
+      initialNumToRender={6}
       keyExtractor={({ id }) => id}
       renderItem={(request) => (
         <LeaveCard request={request} days={countLeaveDays(request, isWorkingDay)} />

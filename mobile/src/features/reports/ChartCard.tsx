@@ -1,6 +1,5 @@
 import { formatHours, type DaySummary } from "@hourtide/domain";
 import { spacing } from "@hourtide/tokens";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useToday } from "../../store";
@@ -15,6 +14,7 @@ import {
   Sheet,
   Text,
   useTheme,
+  VirtualList,
 } from "../../ui";
 import { NO_EXPECTED_HOURS_TEXT } from "../entries/formatWorkedTime";
 import { BarChart, EXPECTED_BAR_OPACITY } from "./BarChart";
@@ -93,7 +93,7 @@ export function ChartCard({ days, weekStart }: ChartCardProps): ReactNode {
       </Card>
       {isListOpen && (
         <Sheet title={title} fullHeight onClose={() => setIsListOpen(false)}>
-          <FlashList
+          <VirtualList
             tabIndex={0}
             data={bars}
             keyExtractor={(bar) => bar.startDate}

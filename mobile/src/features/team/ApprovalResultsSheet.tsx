@@ -1,12 +1,11 @@
 import { formatDateRange, formatHours, REFUSAL_MESSAGES } from "@hourtide/domain";
 import { spacing } from "@hourtide/tokens";
-import { FlashList } from "@shopify/flash-list";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useToday } from "../../store";
-import { Button, Icon, ListRow, Sheet, Text } from "../../ui";
+import { Button, Icon, ListRow, Sheet, Text, VirtualList } from "../../ui";
 import { ReadReceipt } from "../notifications/ReadReceipt";
 import type { ApprovalResult } from "./useApproveTimesheets";
 
@@ -30,7 +29,7 @@ export function ApprovalResultsSheet({ results, onClose }: ApprovalResultsSheetP
     >
       <ReadReceipt targetIds={approvedResults.map(({ timesheet }) => timesheet.id)} />
       {isVirtualized ? (
-        <FlashList
+        <VirtualList
           tabIndex={0}
           data={orderedResults}
           keyExtractor={({ key }) => key}

@@ -79,6 +79,7 @@ export function TeamCalendarScreen(): ReactNode {
       title="Team calendar"
       onRefresh={refreshTeam}
       sections={absences.data ? [section] : []}
+      initialNumToRender={4}
       keyExtractor={({ request }) => request.id}
       renderItem={({ person, request }) => <AbsenceCard owner={person} request={request} />}
       empty={<LoadingState error={absences.error} />}

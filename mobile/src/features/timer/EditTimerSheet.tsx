@@ -35,6 +35,7 @@ export function EditTimerSheet({ timer, onClose }: EditTimerSheetProps): ReactNo
     resolver: zodResolver(timerFormSchema),
     defaultValues: { date: savedDate, time: savedTime, note: timer.note },
   });
+  const { isDirty } = form.formState;
 
   const { submit, isSubmitting, error } = useFormSubmit(form, async ({ date, time, note }) => {
     // An unchanged start keeps its seconds.
@@ -51,7 +52,7 @@ export function EditTimerSheet({ timer, onClose }: EditTimerSheetProps): ReactNo
   return (
     <Sheet
       title="Edit timer"
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       error={error}
       onClose={onClose}
       footer={<Button label="Save" loading={isSubmitting} onPress={submit} />}

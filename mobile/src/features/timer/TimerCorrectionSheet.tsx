@@ -51,6 +51,7 @@ export function TimerCorrectionSheet({
     },
   });
   const workedTimes = useWorkedTimes(form);
+  const { isDirty } = form.formState;
 
   const { submit, isSubmitting, error } = useFormSubmit(form, async (values) => {
     const { projectId, note } = values;
@@ -72,7 +73,7 @@ export function TimerCorrectionSheet({
     <Sheet
       title="Correct the times"
       subtitle={projectName}
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       error={error}
       onClose={onClose}
       footer={

@@ -5,9 +5,9 @@ import {
   getDateInZone,
   type RunningTimer,
 } from "@hourtide/domain";
-import { useDevice } from "../../device/deviceContext";
 import {
   useCompanyProject,
+  useIs24HourClock,
   useMembership,
   useMemberships,
   useTimeZone,
@@ -27,11 +27,11 @@ export function useTimerLabels({ companyId, projectId, startedAt }: RunningTimer
   const membership = useMemberships()?.find((other) => other.companyId === companyId);
   const project = useCompanyProject(companyId, projectId);
   const { accountName } = useProjectNames(projectId);
-  const { uses24HourClock } = useDevice();
+  const is24HourClock = useIs24HourClock();
   const today = useToday();
   const timeZone = useTimeZone();
   const startDate = getDateInZone(startedAt, timeZone);
-  const startTime = formatClockTime(getClockTimeInZone(startedAt, timeZone), uses24HourClock());
+  const startTime = formatClockTime(getClockTimeInZone(startedAt, timeZone), is24HourClock);
   return {
     projectName: project?.name ?? "Unknown project",
     parentName: companyId === activeCompanyId ? accountName : membership?.companyName,

@@ -11,6 +11,7 @@ import {
   type DaySummary,
   type Period,
 } from "@hourtide/domain";
+import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState, type ReactNode } from "react";
 import { useCompany, useMembership, usePeriods, useRecords, useToday } from "../../store";
 import { PeriodStepper, Screen } from "../../ui";
@@ -54,6 +55,7 @@ export function TimesheetView({
   isDetail,
   onChangePeriod,
 }: TimesheetViewProps): ReactNode {
+  const isFocused = useIsFocused();
   const viewer = useMembership();
   const today = useToday();
   const periods = usePeriods();
@@ -110,7 +112,7 @@ export function TimesheetView({
       footer={isDetail && actionButtons}
     >
       {stepper}
-      <ReadReceipt key={timesheet.id} targetIds={[timesheet.id]} />
+      {isFocused && <ReadReceipt key={timesheet.id} targetIds={[timesheet.id]} />}
       <RefreshErrorBanner data={records} error={error} />
       <StatusBanners timesheet={timesheet} owner={owner} />
       <HoursSummaryCard figures={figures} accessory={<TimesheetStatus timesheet={timesheet} />}>

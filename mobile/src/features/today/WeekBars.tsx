@@ -4,9 +4,10 @@ import {
   getWeekday,
   getWeekdayName,
   type DaySummary,
+  type IsoDate,
 } from "@hourtide/domain";
 import { opacities, radii, spacing } from "@hourtide/tokens";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { useToday } from "../../store";
@@ -40,29 +41,37 @@ export function WeekBars({ days }: { days: readonly DaySummary[] }): ReactNode {
       </Text>
       <View aria-hidden style={styles.days}>
         {days.map(({ date, workedHundredths }) => (
-          <View key={date} style={styles.day}>
-            <View style={styles.track}>
-              <View
-                style={[
-                  styles.bar,
-                  date !== today && styles.otherDayBar,
-                  { height: `${(workedHundredths / maxHundredths) * 100}%` },
-                ]}
-              />
-            </View>
-            <Text
-              variant="micro"
-              color={date === today ? "primary" : "muted"}
-              maxFontSizeMultiplier={1.2}
-            >
-              {getWeekdayName(getWeekday(date)).charAt(0)}
-            </Text>
-          </View>
+          <DayBar
+            key={date}
+            date={date}
+            percent={(workedHundredths / maxHundredths) * 100}
+            isToday={date === today}
+          />
         ))}
       </View>
     </Pressable>
   );
 }
+
+interface DayBarProps {
+  date: IsoDate;
+  percent: number;
+  isToday: boolean;
+}
+
+const DayBar = memo(function DayBar({ date, percent, isToday }: DayBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.day}>
+      <View style={styles.track}>
+        <View style={[styles.bar, !isToday && styles.otherDayBar, { height: `${percent}%` }]} />
+      </View>
+      <Text variant="micro" color={isToday ? "primary" : "muted"} maxFontSizeMultiplier={1.2}>
+        {getWeekdayName(getWeekday(date)).charAt(0)}
+      </Text>
+    </View>
+  );
+});
 
 const useStyles = createStyles(({ colors, tones }) => ({
   besideTotal: { flexGrow: 1, minWidth: 105, maxWidth: 154 },

@@ -8,6 +8,9 @@ import { createStyles, useTheme, type ContentColor, type Theme } from "../theme"
 /** Seven columns must fit the narrowest phone. */
 export const MAX_CALENDAR_FONT_SCALE = 1.3;
 
+const VERTICAL_PADDING = 5.5;
+const MARKER_ROW_HEIGHT = 14;
+
 export interface DayHighlight {
   tone: Tone;
   /** A dashed outline replaces the fill, for something that is not yet decided. */
@@ -60,22 +63,25 @@ export function CalendarDay(props: CalendarDayProps): ReactNode {
       onPress={onPress}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
-      <View
-        style={[
-          styles.cell,
-          highlight && getHighlightStyle(theme, highlight),
-          isSelected && styles.selected,
-        ]}
+      {(highlight || isSelected) && (
+        <View
+          style={[
+            styles.background,
+            highlight && getHighlightStyle(theme, highlight),
+            isSelected && styles.selected,
+          ]}
+        />
+      )}
+      <Text
+        variant={muted && !isToday && !highlight ? "body" : "bodyStrong"}
+        color={getNumberColor(props)}
+        maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+        centered
+        style={[styles.number, isToday && styles.today]}
       >
-        <Text
-          variant={muted && !isToday && !highlight ? "body" : "bodyStrong"}
-          color={getNumberColor(props)}
-          maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
-          centered
-          style={[styles.number, isToday && styles.today]}
-        >
-          {Number(date.slice(-2))}
-        </Text>
+        {Number(date.slice(-2))}
+      </Text>
+      {markers || caption ? (
         <View style={styles.markers}>
           {markers}
           {caption ? (
@@ -89,24 +95,38 @@ export function CalendarDay(props: CalendarDayProps): ReactNode {
             </Text>
           ) : null}
         </View>
-      </View>
+      ) : null}
     </Pressable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { flex: 1, padding: spacing.xxs },
-  cell: {
-    flexGrow: 1,
+  target: {
+    flex: 1,
     alignItems: "center",
-    paddingVertical: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
+    paddingTop: VERTICAL_PADDING,
+    paddingBottom: VERTICAL_PADDING + MARKER_ROW_HEIGHT,
+  },
+  background: {
+    position: "absolute",
+    inset: spacing.xxs,
     borderRadius: radii.md,
     borderWidth: 1.5,
-    borderColor: "transparent",
   },
   number: { minWidth: 25, paddingVertical: spacing.xxs },
   today: { overflow: "hidden", borderRadius: radii.full, backgroundColor: colors.primary },
-  markers: { minHeight: 14, flexDirection: "row", alignItems: "center", gap: spacing.xxs },
+  markers: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: VERTICAL_PADDING,
+    height: MARKER_ROW_HEIGHT,
+    justifyContent: "center",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xxs,
+  },
   selected: { borderStyle: "solid", borderColor: colors.text },
   pressed: { opacity: opacities.pressed },
 }));

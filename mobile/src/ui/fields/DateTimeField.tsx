@@ -4,7 +4,7 @@ import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { useDevice } from "../../device/deviceContext";
-import { useToday } from "../../store";
+import { useIs24HourClock, useToday } from "../../store";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
@@ -34,14 +34,15 @@ export function DateTimeField<Values extends FieldValues, Output>({
 }: DateTimeFieldProps<Values, Output>): ReactNode {
   const styles = useControlStyles();
   const today = useToday();
-  const { DateTimeInput, uses24HourClock } = useDevice();
+  const { DateTimeInput } = useDevice();
+  const is24HourClock = useIs24HourClock();
   const { field, fieldState } = useController({ control, name });
   const value: string = field.value ?? "";
 
   function formatValue(): string {
     if (!value) return "Choose";
     if (mode === "date") return formatWeekdayDate(value, today);
-    return formatClockTime(value, uses24HourClock());
+    return formatClockTime(value, is24HourClock);
   }
   const valueText = formatValue();
 

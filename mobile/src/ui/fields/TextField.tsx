@@ -17,6 +17,7 @@ export function TextField<Values extends FieldValues, Output>({
   ...boxProps
 }: TextFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
   return (
     <FieldFrame
       label={label}
@@ -28,12 +29,12 @@ export function TextField<Values extends FieldValues, Output>({
       <TextBox
         aria-label={label}
         {...boxProps}
-        ref={field.ref}
-        value={field.value}
+        ref={ref}
+        value={value}
         invalid={fieldState.invalid}
-        onBlur={field.onBlur}
+        onBlur={onBlur}
         onChangeText={(text) => {
-          field.onChange(text);
+          onChange(text);
           onChangeText?.(text);
         }}
       />

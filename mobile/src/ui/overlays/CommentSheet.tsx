@@ -38,6 +38,8 @@ export function CommentSheet({
     resolver: zodResolver(required ? requiredCommentSchema : optionalCommentSchema),
     defaultValues: { comment: "" },
   });
+  const { isDirty } = form.formState;
+
   const { submit, isSubmitting, error } = useFormSubmit(form, async ({ comment }) => {
     await onSubmit(comment);
     onClose();
@@ -46,7 +48,7 @@ export function CommentSheet({
   return (
     <Sheet
       title={title}
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       error={error}
       onClose={onClose}
       footer={

@@ -1,5 +1,4 @@
 import { spacing } from "@hourtide/tokens";
-import { FlashList } from "@shopify/flash-list";
 import Check from "lucide-react-native/icons/check";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
@@ -10,6 +9,7 @@ import { EmptyState } from "../EmptyState";
 import { SearchInput } from "../fields/SearchInput";
 import { Icon } from "../Icon";
 import { ListRow } from "../ListRow";
+import { VirtualList } from "../VirtualList";
 import { Sheet } from "./Sheet";
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 7;
@@ -30,11 +30,12 @@ export function SelectSheet<Value extends string>({
   title,
   options,
   value,
-  searchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH,
+  searchable,
   renderLeading,
   onSelect,
   onClose,
 }: SelectSheetProps<Value>): ReactNode {
+  const hasSearch = searchable ?? options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const [query, setQuery] = useState("");
   const matches = useMemo(() => filterOptions(options, query), [options, query]);
 
@@ -58,7 +59,7 @@ export function SelectSheet<Value extends string>({
     );
   }
 
-  if (!searchable) {
+  if (!hasSearch) {
     return (
       <Sheet title={title} onClose={onClose}>
         <View style={styles.shortList}>
@@ -73,13 +74,11 @@ export function SelectSheet<Value extends string>({
       <View style={styles.search}>
         <SearchInput onChangeText={setQuery} />
       </View>
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => renderOption(item)}
         ItemSeparatorComponent={RowSeparator}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState icon={SearchX} title="No matches" message="Try fewer or different words." />
         }

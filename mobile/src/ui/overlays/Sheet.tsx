@@ -3,7 +3,8 @@ import { useId, useLayoutEffect } from "react";
 import { Keyboard } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useOverlayStore } from "./overlayStore";
-import { SheetPanel, type SheetContentProps } from "./SheetPanel";
+import type { SheetContentProps } from "./sheetContext";
+import { SheetPanel } from "./SheetPanel";
 import { useConfirm } from "./useConfirm";
 
 interface SheetProps extends SheetContentProps {

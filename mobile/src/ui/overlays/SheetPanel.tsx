@@ -7,60 +7,37 @@ import { motion, radii } from "@hourtide/tokens";
 import { useContext, useEffect, useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle } from "react-native-reanimated";
-import { ErrorBanner } from "../ErrorBanner";
-import { Footer } from "../Footer";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import useLatestCallback from "use-latest-callback";
 import { createStyles } from "../theme";
 import { useAnnouncement } from "../useAnnouncement";
 import { Backdrop } from "./Backdrop";
 import { IsClosingContext } from "./overlayStore";
-import { SheetContext } from "./sheetContext";
+import { SheetBody } from "./SheetBody";
+import { SheetContext, type SheetContextValue } from "./sheetContext";
 import { SheetHeader } from "./SheetHeader";
-import { SheetScrollView } from "./SheetScrollView";
-import { useSheetLayout } from "./useSheetLayout";
 
 const ANIMATION = { duration: motion.durations.normal, easing: Easing.out(Easing.cubic) };
 
-export interface SheetContentProps {
-  title: string;
-  subtitle?: string;
-  /** Asks before closing by the back button, the close button, a swipe or the backdrop. */
-  isDirty?: boolean;
-  /** Pinned under the content and above the keyboard. */
-  footer?: ReactNode;
-  /** A failed submission, shown above `footer`. */
-  error?: unknown;
-  /** Takes the full height and leaves scrolling and padding to `children`, such as a FlashList. */
-  fullHeight?: boolean;
-  children: ReactNode;
-}
-
-export function SheetPanel({
-  title,
-  subtitle,
-  isDirty,
-  footer,
-  error,
-  fullHeight,
-  onRequestClose,
-  children,
-}: SheetContentProps & { onRequestClose: () => void }): ReactNode {
+export function SheetPanel(sheet: SheetContextValue): ReactNode {
+  const { title, isDirty, onRequestClose } = sheet;
   const sheetRef = useRef<BottomSheet>(null);
   const isClosing = useContext(IsClosingContext);
-  const { topInset, maxHeight, paddingBottom, isKeyboardOpen } = useSheetLayout();
+  const insets = useSafeAreaInsets();
   useAnnouncement(title);
 
   useEffect(() => {
     if (isClosing) sheetRef.current?.forceClose();
   }, [isClosing]);
 
-  function handleSwipeClose(): void {
+  const handleSwipeClose = useLatestCallback(() => {
     if (isClosing) return;
     if (isDirty) sheetRef.current?.expand();
     onRequestClose();
-  }
+  });
 
   return (
-    <SheetContext value={{ title, subtitle, onRequestClose }}>
+    <SheetContext value={sheet}>
       <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
         <BottomSheet
           ref={sheetRef}
@@ -68,7 +45,7 @@ export function SheetPanel({
           accessibilityRole={null}
           accessibilityLabel={null}
           animationConfigs={ANIMATION}
-          topInset={topInset}
+          topInset={insets.top}
           enablePanDownToClose
           enableContentPanningGesture={false}
           enableBlurKeyboardOnGesture
@@ -79,19 +56,7 @@ export function SheetPanel({
           onClose={handleSwipeClose}
         >
           <BottomSheetView>
-            <View style={[{ paddingBottom }, fullHeight ? { height: maxHeight } : { maxHeight }]}>
-              {fullHeight ? (
-                children
-              ) : (
-                <SheetScrollView isKeyboardOpen={isKeyboardOpen}>{children}</SheetScrollView>
-              )}
-              {footer ? (
-                <Footer>
-                  <ErrorBanner error={error} />
-                  {footer}
-                </Footer>
-              ) : null}
-            </View>
+            <SheetBody />
           </BottomSheetView>
         </BottomSheet>
       </View>

@@ -7,7 +7,6 @@ import { useBottomMargin } from "../layout";
 const HEADER_ALLOWANCE = 84;
 
 interface SheetLayout {
-  topInset: number;
   /** The height available to the content and footer, between the header and the keyboard. */
   maxHeight: number;
   paddingBottom: number;
@@ -21,7 +20,6 @@ export function useSheetLayout(): SheetLayout {
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const isKeyboardOpen = keyboardHeight > 0;
   return {
-    topInset: insets.top,
     maxHeight: frame.height - insets.top - HEADER_ALLOWANCE - keyboardHeight,
     paddingBottom: isKeyboardOpen ? spacing.ms : bottomMargin,
     isKeyboardOpen,
