@@ -1,12 +1,4 @@
-import {
-  createBottomTabNavigator,
-  type BottomTabNavigationOptions,
-} from "@react-navigation/bottom-tabs";
-import ClipboardList from "lucide-react-native/icons/clipboard-list";
-import House from "lucide-react-native/icons/house";
-import LayoutGrid from "lucide-react-native/icons/layout-grid";
-import TreePalm from "lucide-react-native/icons/tree-palm";
-import Users from "lucide-react-native/icons/users";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useDeferredValue, type ReactNode } from "react";
 import { TimeOffScreen } from "../features/leave/TimeOffScreen";
 import { MoreScreen } from "../features/more/MoreScreen";
@@ -15,20 +7,12 @@ import { useReviewCount } from "../features/team/useReviewCount";
 import { TimesheetScreen } from "../features/timesheets/TimesheetScreen";
 import { TodayScreen } from "../features/today/TodayScreen";
 import { useIsDownloaded, useMembership } from "../store";
-import { Icon, type IconComponent } from "../ui";
 import { FloatingTabBar } from "./FloatingTabBar";
 import { renderCompanyScreenLayout } from "./renderCompanyScreenLayout";
 import type { TabParams } from "./routes";
 import { TabHeader } from "./TabHeader";
 
 const Tab = createBottomTabNavigator<TabParams>();
-
-function getTabOptions(title: string, icon: IconComponent): BottomTabNavigationOptions {
-  return {
-    title,
-    tabBarIcon: ({ focused }) => <Icon icon={icon} color={focused ? "brand" : "muted"} />,
-  };
-}
 
 export function TabNavigator(): ReactNode {
   const { role, displayName } = useMembership();
@@ -48,31 +32,27 @@ export function TabNavigator(): ReactNode {
         ),
       }}
     >
-      <Tab.Screen name="Today" component={TodayScreen} options={getTabOptions("Today", House)} />
+      <Tab.Screen name="Today" component={TodayScreen} options={{ title: "Today" }} />
       <Tab.Screen
         name="Timesheet"
         getComponent={() => TimesheetScreen}
-        options={getTabOptions("Timesheet", ClipboardList)}
+        options={{ title: "Timesheet" }}
       />
       {role === "supervisor" ? (
         <Tab.Screen
           name="Team"
           getComponent={() => TeamScreen}
           // Mounting it costs server reads, so it is not preloaded.
-          options={{ ...getTabOptions("Team", Users), tabBarBadge: reviewCount, lazy: true }}
+          options={{ title: "Team", tabBarBadge: reviewCount, lazy: true }}
         />
       ) : (
         <Tab.Screen
           name="TimeOff"
           getComponent={() => TimeOffScreen}
-          options={getTabOptions("Time off", TreePalm)}
+          options={{ title: "Time off" }}
         />
       )}
-      <Tab.Screen
-        name="More"
-        getComponent={() => MoreScreen}
-        options={getTabOptions("More", LayoutGrid)}
-      />
+      <Tab.Screen name="More" getComponent={() => MoreScreen} options={{ title: "More" }} />
     </Tab.Navigator>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { ScreenStoreProvider } from "../store";
 import { renderScreenLayout, type ScreenLayoutProps } from "./renderScreenLayout";
+import { ScreenStoreProvider } from "./ScreenStoreProvider";
 
 /** The layout of the screens that read the sync state. */
 export function renderCompanyScreenLayout(props: ScreenLayoutProps): ReactElement {

@@ -3,7 +3,6 @@ export { createId } from "./createId";
 export { useIs24HourClock, useIsOnline, useTimeZone, useToday } from "./deviceStore";
 export * from "./entryHooks";
 export * from "./notificationHooks";
-export { ScreenStoreProvider } from "./ScreenStoreProvider";
 export * from "./sessionHooks";
 export type { AppSession } from "./sessionStore";
 export { StoreProvider } from "./StoreProvider";

@@ -54,7 +54,7 @@ export function useQueueSummary(): QueueSummary {
   return useSyncState(useShallow(selectQueueSummary));
 }
 
-/** Like `client.callOperation`, but the local copy shows the reply before the call resolves. */
+/** Like `client.callOperation`, but also applies the reply to the local copy. */
 export function useCallOperation(): CallOperation {
   const client = useClient();
   const engine = useEngine();
@@ -62,7 +62,8 @@ export function useCallOperation(): CallOperation {
     async (name, request) => {
       const reply = await client.callOperation(name, request);
       if ("companyId" in request) {
-        await engine.applyReply(request.companyId, replyRecordsSchema.parse(reply));
+        // The server has stored the change, so the confirmation does not wait for the device's disk.
+        void engine.applyReply(request.companyId, replyRecordsSchema.parse(reply));
       }
       return reply;
     },

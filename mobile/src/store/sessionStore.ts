@@ -77,18 +77,19 @@ export function createSessionStore(client: Client, storage: KeyValueStorage): St
     setTimeout(userEngine.start);
   }
 
-  function handleSession(session: SessionState): void {
-    runExclusive(() => applySession(session)).catch(() => {
-      const retry = (): void => handleSession(client.session.store.getState());
+  function handleSession(session: SessionState): Promise<void> {
+    return runExclusive(() => applySession(session)).catch(() => {
+      const retry = (): void => void handleSession(client.session.store.getState());
       store.setState({ status: "storage-failed", retry }, true);
     });
   }
 
-  handleSession(client.session.store.getState());
+  // The stored user's first screen draws before Firestore is set up.
+  void handleSession(client.session.store.getState()).then(() => setTimeout(client.session.start));
   client.session.store.subscribe((session, previous) => {
     // The sign-in was revoked while the app was closed, and its user is already on screen.
     const wasRevoked = engine && previous.status === "starting" && session.status === "signed-out";
-    handleSession(wasRevoked ? { ...session, notice: "session-expired" } : session);
+    void handleSession(wasRevoked ? { ...session, notice: "session-expired" } : session);
   });
   return store;
 }

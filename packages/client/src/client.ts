@@ -9,7 +9,7 @@ export interface Client {
   database: Database;
 }
 
-/** Call once for each connection. The client observes Firebase Auth for the life of the process. */
+/** Call once for each connection. The session stays "starting" until `session.start`. */
 export function createClient(connection: FirebaseConnection): Client {
   const database = createDatabase(connection.createFirestore);
   const callOperation = createCallOperation(connection);

@@ -72,6 +72,23 @@ test("opening a timesheet marks only its own notifications read", async ({ page,
     .toMatchObject([{ id }]);
 });
 
+test("the current timesheet's notification stays unread until its tab is opened", async ({
+  page,
+  company,
+}) => {
+  const { employee, currentPeriod } = company;
+  const timesheet = await company.setTimesheetStatus(employee, currentPeriod, "rejected");
+  await company.addNotification(employee, timesheet, { kind: "timesheet_rejected" });
+  await signIn(page, employee);
+  await expect(page.getByRole("button", { name: "History", includeHidden: true })).toBeAttached();
+  await openTab(page, "More");
+  await expect(getButton(page, "Notifications, 1 unread")).toBeVisible();
+
+  await openTab(page, "Timesheet");
+
+  await expect(getButton(page, "Notifications")).toBeVisible();
+});
+
 test("approving from the queue marks the request for approval read", async ({ page, company }) => {
   const { employee, supervisor, previousPeriod } = company;
   const timesheet = await company.setTimesheetStatus(employee, previousPeriod, "submitted");

@@ -14,13 +14,14 @@ export function TimesheetScreen({
   const { userId } = useMembership();
   const today = useToday();
   const isDownloaded = useIsDownloaded();
-  const period = findPeriod(usePeriods(), route.params?.date ?? today);
+  const selectedDate = route.params?.date;
+  const period = findPeriod(usePeriods(), selectedDate ?? today);
 
   // The tab always opens on the current period.
-  useEffect(
-    () => navigation.addListener("tabPress", () => navigation.setParams({ date: undefined })),
-    [navigation],
-  );
+  useEffect(() => {
+    if (!selectedDate) return;
+    return navigation.addListener("tabPress", () => navigation.setParams({ date: undefined }));
+  }, [navigation, selectedDate]);
 
   if (!period || !isDownloaded) {
     return (

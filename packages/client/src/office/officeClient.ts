@@ -15,5 +15,7 @@ export function createOfficeConnection(connection: FirebaseConnection): OfficeCo
 }
 
 export function createOfficeClient(connection: OfficeConnection): OfficeClient {
-  return { ...createClient(connection), liteFirestore: connection.liteFirestore };
+  const client = createClient(connection);
+  client.session.start();
+  return { ...client, liteFirestore: connection.liteFirestore };
 }

@@ -38,6 +38,8 @@ export type SessionState =
 /** Every action rejects with a RefusalError. */
 export interface Session {
   store: StoreApi<SessionState>;
+  /** Begins to observe Firebase Auth, for the life of the process. Call it once. */
+  start: () => void;
   signIn: (credentials: Credentials) => Promise<void>;
   verifyCode: (code: string) => Promise<void>;
   resendCode: () => Promise<void>;
@@ -142,8 +144,8 @@ export function createSession(
     }
   }
 
-  // Handles a restored sign-in, a revoked one, and a change in another browser tab.
-  onAuthStateChanged(auth, (user) => {
+  /** Handles a restored sign-in, a revoked one, and a change in another browser tab. */
+  function handleAuthChange(user: User | null): void {
     const state = store.getState();
     if (runningTransitionCount > 0 && state.status !== "starting") return;
     const wasSignedIn = state.status === "signed-in";
@@ -155,10 +157,11 @@ export function createSession(
     }
     if (user) beginSession(user, null);
     else if (state.status === "starting") store.setState({ status: "signed-out", notice: null });
-  });
+  }
 
   return {
     store,
+    start: () => void onAuthStateChanged(auth, handleAuthChange),
     signIn: (credentials) => runTransition(() => signIn(credentials)),
     verifyCode: (code) => runTransition(() => verifyCode(code)),
     resendCode,
