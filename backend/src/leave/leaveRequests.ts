@@ -3,7 +3,9 @@ import {
   createLeaveRequest,
   createWorkCalendar,
   isAdministratorOverride,
+  listApprovers,
   RefusalError,
+  type Authority,
   type DateRange,
   type HistoryEvent,
   type LeaveInput,
@@ -39,29 +41,42 @@ function isCreatedFrom(stored: LeaveRequest, leave: LeaveInput): boolean {
   return isDeepStrictEqual({ ...history[0]?.range, userId, leaveTypeId, note }, leave);
 }
 
-export async function requestLeave(
+/** Reuses `actor` where it is the owner or the owner's supervisor, which saves a round trip. */
+async function loadRequestOwner(
+  reader: CompanyReader,
+  actor: Membership,
+  userId: string,
+  asAdministrator: boolean,
+): Promise<{ owner: Membership; authority: Authority; approvers: Membership[] }> {
+  const member = userId === actor.userId ? actor : await reader.find("memberships", userId);
+  const { owner, authority } = authorizeOwner(actor, member, asAdministrator);
+  const approvers = authority.isSupervisor
+    ? listApprovers(owner, [actor])
+    : await loadApprovers(reader, owner);
+  return { owner, authority, approvers };
+}
+
+export function requestLeave(
   { companyId, requestId, leave, approve, comment, asAdministrator }: ParsedRequest<"requestLeave">,
   context: MemberContext,
 ): Promise<OperationReply<"requestLeave">> {
-  const { actor } = context;
   const reader = new CompanyReader(companyId);
-  const member =
-    leave.userId === actor.userId ? actor : await reader.find("memberships", leave.userId);
-  const { owner, authority } = authorizeOwner(actor, member, asAdministrator);
-  if (!comment && isAdministratorOverride(authority)) throw new RefusalError("reason-required");
-
   return runCompanyTransaction(companyId, async (store) => {
     // Only the request needs a lock. The other reads run beside the one that starts the transaction.
-    const [stored, leaveType, { isWorkingDay }, approvers] = await Promise.all([
-      store.find("leaveRequests", requestId),
-      reader.find("leaveTypes", leave.leaveTypeId),
-      loadWorkCalendar(reader, owner, leave),
-      loadApprovers(reader, owner),
-    ]);
+    const [stored, { owner, authority, approvers }, leaveType, company, holidays] =
+      await Promise.all([
+        store.find("leaveRequests", requestId),
+        loadRequestOwner(reader, context.actor, leave.userId, asAdministrator),
+        reader.find("leaveTypes", leave.leaveTypeId),
+        reader.getCompany(),
+        loadHolidays(reader, leave),
+      ]);
+    if (!comment && isAdministratorOverride(authority)) throw new RefusalError("reason-required");
     if (stored && isCreatedFrom(stored, leave)) return { leaveRequest: stored };
     if (stored) throw new RefusalError("already-requested");
     if (!leaveType?.active) throw new RefusalError("no-such-leave-type");
 
+    const { isWorkingDay } = createWorkCalendar(company, owner, holidays);
     const event = createHistoryEvent(context, comment);
     const pending = createLeaveRequest(requestId, leave, event, isWorkingDay);
     const approval = {

@@ -1,6 +1,7 @@
 import {
   collectionSchemas,
   companySchema,
+  groupBy,
   indexById,
   parseDocument,
   RefusalError,
@@ -28,8 +29,20 @@ type StoredFields<Name extends SyncedCollectionName> = WithFieldValue<
   Omit<CollectionRecords[Name], "id" | "changedAt">
 >;
 
+/** For each collection, its records by id. */
+export type RecordsByCollection<Names extends CollectionName> = {
+  [Name in Names]: Map<string, CollectionRecords[Name]>;
+};
+
 export function parseSnapshot<T>(schema: z.ZodType<T>, snapshot: DocumentSnapshot): T {
   return parseDocument(schema, snapshot.id, snapshot.data() ?? {});
+}
+
+function parseRecords<Name extends CollectionName>(
+  name: Name,
+  snapshots: readonly DocumentSnapshot[],
+): Map<string, CollectionRecords[Name]> {
+  return indexById(snapshots.map((snapshot) => parseSnapshot(collectionSchemas[name], snapshot)));
 }
 
 function toStampedFields({ id, ...fields }: { id: string }): DocumentData {
@@ -52,8 +65,8 @@ export class CompanyReader {
   }
 
   async findCompany(): Promise<Company | undefined> {
-    const [company] = await this.readDocuments(companySchema, [this.companyReference]);
-    return company;
+    const [snapshot] = await this.readExistingDocuments([this.companyReference]);
+    return snapshot && parseSnapshot(companySchema, snapshot);
   }
 
   async getCompany(): Promise<Company> {
@@ -62,13 +75,29 @@ export class CompanyReader {
     return company;
   }
 
+  /**
+   * Reads from several collections in one round trip. Parallel `findMany` calls take two at the
+   * start of a transaction, because the SDK holds back every other read until the first returns.
+   */
+  async findInCollections<Names extends CollectionName>(
+    idsByCollection: Record<Names, readonly string[]>,
+  ): Promise<RecordsByCollection<Names>> {
+    const names = Object.keys(idsByCollection) as Names[];
+    const snapshots = await this.readExistingDocuments(
+      names.flatMap((name) => this.getReferences(name, idsByCollection[name])),
+    );
+    const snapshotsByName = groupBy(snapshots, ({ ref }) => ref.parent.id);
+    return Object.fromEntries(
+      names.map((name) => [name, parseRecords(name, snapshotsByName.get(name) ?? [])]),
+    ) as RecordsByCollection<Names>;
+  }
+
   /** Returns the records that exist, by id. */
   async findMany<Name extends CollectionName>(
     name: Name,
     ids: readonly string[],
   ): Promise<Map<string, CollectionRecords[Name]>> {
-    const references = [...new Set(ids)].map((id) => this.getCollection(name).doc(id));
-    return indexById(await this.readDocuments(collectionSchemas[name], references));
+    return parseRecords(name, await this.readExistingDocuments(this.getReferences(name, ids)));
   }
 
   async find<Name extends CollectionName>(
@@ -98,15 +127,16 @@ export class CompanyReader {
     return snapshot.docs.map((document) => parseSnapshot(collectionSchemas[name], document));
   }
 
-  private async readDocuments<T>(
-    schema: z.ZodType<T>,
+  private getReferences(name: CollectionName, ids: readonly string[]): DocumentReference[] {
+    return [...new Set(ids)].map((id) => this.getCollection(name).doc(id));
+  }
+
+  private async readExistingDocuments(
     references: DocumentReference[],
-  ): Promise<T[]> {
+  ): Promise<DocumentSnapshot[]> {
     if (references.length === 0) return [];
     const snapshots = await (this.readTransaction ?? getFirestore()).getAll(...references);
-    return snapshots
-      .filter(({ exists }) => exists)
-      .map((snapshot) => parseSnapshot(schema, snapshot));
+    return snapshots.filter(({ exists }) => exists);
   }
 }
 

@@ -1,7 +1,6 @@
 import {
   applyTimesheetChange,
   formatDateRange,
-  getTimesheetId,
   indexById,
   RefusalError,
   resolveTimesheet,
@@ -24,6 +23,7 @@ import {
 } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 import { commitTimesheets } from "./commitTimesheets";
+import { loadTargetRecords } from "./loadTargetRecords";
 import type { OwnedTimesheet } from "./timesheetFigures";
 
 type BatchRequest = Omit<ParsedRequest<"changeTimesheets">, "action"> & { action: TimesheetAction };
@@ -39,20 +39,7 @@ async function planTransitions(
   { action, comment, targets, asAdministrator }: BatchRequest,
   { actor, clock }: MemberContext,
 ): Promise<(Transition | RefusalError)[]> {
-  const [timesheets, members, periods] = await Promise.all([
-    reader.findMany(
-      "timesheets",
-      targets.map(({ userId, periodId }) => getTimesheetId(userId, periodId)),
-    ),
-    reader.findMany(
-      "memberships",
-      targets.map(({ userId }) => userId),
-    ),
-    reader.findMany(
-      "periods",
-      targets.map(({ periodId }) => periodId),
-    ),
-  ]);
+  const { timesheets, memberships, periods } = await loadTargetRecords(reader, targets);
   const event = {
     action,
     comment,
@@ -67,7 +54,7 @@ async function planTransitions(
     seenRevision,
   }: TimesheetTarget): Transition | RefusalError {
     try {
-      const { owner, authority } = authorizeOwner(actor, members.get(userId), asAdministrator);
+      const { owner, authority } = authorizeOwner(actor, memberships.get(userId), asAdministrator);
       const period = requireActivePeriod(periods.get(periodId));
       const stored = resolveTimesheet(timesheets, userId, period);
       const timesheet = applyTimesheetChange(stored, { ...event, seenRevision }, authority);
