@@ -23,7 +23,7 @@ const REFUSALS_BY_CALLER_KIND = {
   "password-only administrator": ["two-step-required"],
   "administrator with an ended session": ["session-expired"],
   "signed-out caller": ["session-expired"],
-  administrator: [],
+  administrator: ["not-my-team"],
 };
 
 let company;

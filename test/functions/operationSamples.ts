@@ -12,6 +12,7 @@ const UNKNOWN_TOKEN = "x".repeat(43);
 
 export const ANYONE = "anyone";
 const MEMBERS = ["owner", "colleague", "supervisor", "other supervisor", "administrator"];
+const SUPERVISORS = ["supervisor", "other supervisor"];
 const REVIEWERS = ["supervisor", "administrator"];
 const ADMINISTRATORS = ["administrator"];
 
@@ -60,6 +61,21 @@ export const OPERATION_SAMPLES = {
   },
 
   getServerTime: { callers: MEMBERS, buildRequest: () => ({}) },
+  getTeamQueue: {
+    callers: SUPERVISORS,
+    buildRequest: ({ today }) => ({ leaveStartDate: today }),
+  },
+  getTeamPeriod: {
+    callers: SUPERVISORS,
+    buildRequest: ({ currentPeriod }) => ({ periodId: currentPeriod.id }),
+  },
+  getMemberTimesheet: {
+    callers: ["owner", ...REVIEWERS],
+    buildRequest: ({ employee, currentPeriod }) => ({
+      userId: employee.userId,
+      periodId: currentPeriod.id,
+    }),
+  },
   saveMemberEntry: {
     callers: ["owner", ...REVIEWERS],
     buildRequest: (company, callerKind) => ({

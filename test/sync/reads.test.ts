@@ -3,10 +3,9 @@ import {
   fetchEntriesInRange,
   fetchLeaveInRange,
   fetchMemberLeave,
-  fetchPendingLeave,
-  fetchPeriodTimesheets,
-  fetchSubmittedTimesheets,
   fetchTeam,
+  fetchTeamPeriod,
+  fetchTeamQueue,
   fetchTimesheet,
   fetchTimesheetEvents,
   fetchTimesheetsInRange,
@@ -65,16 +64,31 @@ test("each team read covers a team that needs several queries", async () => {
   }
 
   for (const records of await Promise.all([
-    fetchSubmittedTimesheets(client, id, userIds),
-    fetchPeriodTimesheets(client, id, userIds, period.id),
     fetchTimesheetsInRange(client, id, userIds, period),
     fetchEntriesInRange(client, id, userIds, period),
     fetchLeaveInRange(client, id, userIds, period),
-    fetchPendingLeave(client, id, userIds),
   ])) {
     expect(records.map(({ userId }) => userId).sort()).toEqual(userIds);
   }
   expect(await fetchMemberLeave(client, id, userIds[0])).toHaveLength(1);
+});
+
+test("the queue and the period list the team by name", async () => {
+  const { company, client } = await openCompanyAs("supervisor");
+  const { id: companyId, today, currentPeriod } = company;
+  await company.addPeople([{ displayName: "Zoë Zane" }, { displayName: "Álvaro Alba" }]);
+
+  for (const { members } of [
+    await fetchTeamQueue(client, { companyId, leaveStartDate: today }),
+    await fetchTeamPeriod(client, { companyId, periodId: currentPeriod.id }),
+  ]) {
+    expect(members.map(({ displayName }) => displayName)).toEqual([
+      "Álvaro Alba",
+      "Carlos Cruz",
+      "Emma Ellis",
+      "Zoë Zane",
+    ]);
+  }
 });
 
 test("a timesheet's events are read oldest first", async () => {

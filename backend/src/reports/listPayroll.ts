@@ -26,8 +26,8 @@ import { getPageSize, loadPeoplePage } from "./peoplePages";
 import {
   loadEntries,
   loadLeave,
+  loadMembersEntries,
   loadTimesheets,
-  selectRecords,
   type PageScope,
 } from "./reportReads";
 
@@ -54,11 +54,7 @@ async function loadPeriodEntries(
     );
     return [...entriesByUserId.values()].flat();
   }
-  const query = reader
-    .getCollection("timeEntries")
-    .where("userId", "in", userIds)
-    .where("periodId", "==", period.id);
-  return selectRecords(reportEntrySchema, query);
+  return loadMembersEntries(reader, userIds, period.id);
 }
 
 /** Returns the timesheets of `scope`, and the entries that their totals in `range` need. */

@@ -1,8 +1,10 @@
 import {
   groupBy,
+  reportEntrySchema,
   reportLeaveSchema,
   type DateRange,
   type Period,
+  type ReportEntry,
   type ReportLeave,
 } from "@hourtide/domain";
 import type { Query } from "firebase-admin/firestore";
@@ -10,6 +12,7 @@ import type { z } from "zod";
 import { createLeaveRangeQuery } from "../leave/createLeaveRangeQuery";
 import { parseSnapshot, type CompanyReader } from "../platform/companyStore";
 import { getUserIdBounds } from "../platform/getUserIdBounds";
+import { queryInChunks } from "../platform/queryLimits";
 
 type ObjectSchema<T> = z.ZodType<T> & { shape: z.ZodRawShape };
 
@@ -59,6 +62,23 @@ export function loadEntries<T extends OwnedRecord>(
       .orderBy("date"),
   );
   return selectByUserId(schema, queries);
+}
+
+/** Returns the entries of `userIds` alone in one period, deleted and excess ones included. */
+export function loadMembersEntries(
+  reader: CompanyReader,
+  userIds: readonly string[],
+  periodId: string,
+): Promise<ReportEntry[]> {
+  return queryInChunks(userIds, (chunk) =>
+    selectRecords(
+      reportEntrySchema,
+      reader
+        .getCollection("timeEntries")
+        .where("userId", "in", chunk)
+        .where("periodId", "==", periodId),
+    ),
+  );
 }
 
 /** Returns the stored timesheets by user id. */

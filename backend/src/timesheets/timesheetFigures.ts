@@ -13,10 +13,12 @@ import {
   type LeaveRequest,
   type Membership,
   type PayrollFigures,
+  type TimeEntry,
   type Timesheet,
 } from "@hourtide/domain";
 import { loadHolidays } from "../catalog/loadHolidays";
 import { createLeaveRangeQuery } from "../leave/createLeaveRangeQuery";
+import { loadMembersLeave } from "../leave/loadMembersLeave";
 import type { CompanyReader } from "../platform/companyStore";
 import { MAX_IN_FILTER_VALUES } from "../platform/queryLimits";
 
@@ -25,15 +27,22 @@ export interface OwnedTimesheet {
   timesheet: Timesheet;
 }
 
+/** Includes deleted and excess entries. */
+export function loadTimesheetEntries(
+  reader: CompanyReader,
+  { userId, periodId }: Timesheet,
+): Promise<TimeEntry[]> {
+  return reader.list("timeEntries", (query) =>
+    query.where("userId", "==", userId).where("periodId", "==", periodId),
+  );
+}
+
 /** @throws RefusalError "day-full" if the entries of a day add up to more than 24 h. */
 export async function loadTotalHundredths(
   reader: CompanyReader,
-  { userId, periodId }: Timesheet,
+  timesheet: Timesheet,
 ): Promise<number> {
-  const entries = await reader.list("timeEntries", (query) =>
-    query.where("userId", "==", userId).where("periodId", "==", periodId),
-  );
-  const { counted, excess } = applyDailyLimit(entries);
+  const { counted, excess } = applyDailyLimit(await loadTimesheetEntries(reader, timesheet));
   if (excess[0]) {
     throw new RefusalError(
       "day-full",
@@ -53,9 +62,7 @@ function loadOwnersLeave(
   if (owners.length > MAX_IN_FILTER_VALUES)
     return reader.list("leaveRequests", () => createLeaveRangeQuery(reader, owners, range));
   const userIds = owners.map(({ userId }) => userId);
-  return reader.list("leaveRequests", (query) =>
-    query.where("userId", "in", userIds).where("endDate", ">=", range.startDate),
-  );
+  return loadMembersLeave(reader, userIds, range);
 }
 
 /** Returns the current payroll figures of submitted, approved or locked timesheets, by id. */

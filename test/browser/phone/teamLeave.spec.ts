@@ -1,3 +1,4 @@
+import { addMonths, getMonthRange } from "@hourtide/domain";
 import {
   callOperation,
   expect,
@@ -64,6 +65,9 @@ test("an approval updates the detail, the queue and the tab's count from its rep
   allowErrors(NETWORK_ERRORS);
   const request = await openEmployeeRequest(page, company);
   await page.route(/google\.firestore/, (route) => route.abort());
+  await page.route("**/staff", (route) =>
+    route.request().postData()?.includes("getTeamQueue") ? route.abort() : route.continue(),
+  );
 
   await getButton(page, "Approve").click();
 
@@ -266,4 +270,22 @@ test("the team calendar counts who is away on each working day and lists them", 
 
   await getDay(10).click();
   await expect(getButton(page, /Annual leave$/)).toHaveText([/Emma Ellis/]);
+});
+
+test("the team calendar loads leave from before last month", async ({ page, company }) => {
+  const { startDate } = company.periods[0];
+  await company.addLeave(company.employee, { startDate, status: "approved" });
+  await signIn(page, company.supervisor);
+  await openTeamLeave(page);
+  await getButton(page, "Team calendar").click();
+
+  for (
+    let date = company.today;
+    getMonthRange(date).startDate > startDate;
+    date = addMonths(date, -1)
+  ) {
+    await getButton(page, "Previous month").click();
+  }
+
+  await expect(getCalendarDay(page, startDate)).toHaveAccessibleName(/, 1 away$/);
 });

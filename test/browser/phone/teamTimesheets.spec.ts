@@ -18,6 +18,14 @@ async function openQueue(page, company) {
   await openTab(page, "Team, 2 to review");
 }
 
+/** Leaves the app on Today, with a queue of 1 that the badge read a minute ago. */
+async function loadStaleQueue(page, company) {
+  await submitPreviousPeriod(company, [company.employee]);
+  await signIn(page, company.supervisor);
+  await expect(page.getByRole("tab", { name: "Team, 1 to review" })).toBeVisible();
+  await page.clock.setSystemTime(Date.now() + 60_000);
+}
+
 async function openPreviousPeriod(page, company) {
   await signIn(page, company.supervisor);
   await openTab(page, "Team");
@@ -58,6 +66,35 @@ test("the queue compares each total with the expected hours less approved leave"
 
   await expect(getButton(page, /^Emma Ellis/)).toHaveAccessibleName(/8\.00 h, As expected$/);
   await expect(getButton(page, /^Carlos Cruz/)).toHaveAccessibleName(/32\.00 h under expected$/);
+});
+
+test("opening Team with a stale queue makes one call", async ({ page, company }) => {
+  await loadStaleQueue(page, company);
+  await submitPreviousPeriod(company, [company.colleague]);
+  let callCount = 0;
+  page.on("request", (request) => {
+    if (request.postData()?.includes("getTeamQueue")) callCount += 1;
+  });
+
+  await openTab(page, "Team, 1 to review");
+
+  await expect(getButton(page, "Approve all 2")).toBeVisible();
+  expect(callCount).toBe(1);
+});
+
+test("a failed refresh keeps the queue and warns that it may be out of date", async ({
+  page,
+  company,
+  allowErrors,
+}) => {
+  allowErrors(NETWORK_ERRORS);
+  await loadStaleQueue(page, company);
+  await page.route("**/staff", (route) => route.abort());
+
+  await openTab(page, "Team, 1 to review");
+
+  await expect(getVisibleText(page, "This may be out of date")).toBeVisible();
+  await expect(getButton(page, "Approve 1 timesheet")).toBeVisible();
 });
 
 test("only the selected timesheets are approved", async ({ page, company }) => {

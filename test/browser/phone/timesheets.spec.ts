@@ -234,7 +234,12 @@ test("an administrator reads a timesheet and is pointed to the back office", asy
   await expect(getVisibleText(page, "in the back office")).toBeVisible();
 });
 
-test("a link to a colleague's timesheet shows none of it", async ({ page, company }) => {
+test("a link to a colleague's timesheet shows none of it", async ({
+  page,
+  company,
+  allowErrors,
+}) => {
+  allowErrors(REFUSAL_ERRORS);
   await company.addEntry(company.colleague);
   await signIn(page, company.employee);
   await openTimesheetLink(page, company.colleague, company.currentPeriod);

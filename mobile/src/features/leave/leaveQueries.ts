@@ -1,8 +1,14 @@
 import { fetchMemberLeave, fetchRecord, fetchTimesheetsInRange } from "@hourtide/client";
-import { RefusalError, type IsoDate, type LeaveRequest, type Timesheet } from "@hourtide/domain";
+import {
+  RefusalError,
+  type IsoDate,
+  type LeaveRequest,
+  type TeamRecords,
+  type Timesheet,
+} from "@hourtide/domain";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useClient, useMembership, useRecords, useRecordsById } from "../../store";
-import { useTeamQueryKey, type Loadable } from "../team/teamCache";
+import { useTeamQueryKey, useTeamRecordsKey, type Loadable } from "../team/teamCache";
 import { useQueryRange } from "../team/teamQueries";
 
 // Each hook reads the user's own records from the local copy, and anyone else's from the server.
@@ -12,12 +18,18 @@ export function useLeaveRequest(requestId: string): Loadable<LeaveRequest> {
   const queryClient = useQueryClient();
   const { companyId } = useMembership();
   const collectionKey = useTeamQueryKey("leaveRequests");
+  const teamRecordsKey = useTeamRecordsKey();
   const ownRequest = useRecordsById("leaveRequests").get(requestId);
 
   function findCachedRequest(): LeaveRequest[] | undefined {
-    const [latestVersion] = queryClient
+    const personRequests = queryClient
       .getQueriesData<LeaveRequest[]>({ queryKey: collectionKey })
-      .flatMap(([, requests = []]) => requests.filter(({ id }) => id === requestId))
+      .flatMap(([, requests]) => requests ?? []);
+    const teamRequests = queryClient
+      .getQueriesData<TeamRecords>({ queryKey: teamRecordsKey })
+      .flatMap(([, teamRecords]) => teamRecords?.leaveRequests ?? []);
+    const [latestVersion] = [...personRequests, ...teamRequests]
+      .filter(({ id }) => id === requestId)
       .sort((first, second) => second.revision - first.revision);
     return latestVersion && [latestVersion];
   }

@@ -10,15 +10,13 @@ import { LoadingState } from "./LoadingState";
 import { RefreshErrorBanner } from "./RefreshErrorBanner";
 import { useRefreshTeam } from "./teamCache";
 import { useLeaveQueue } from "./useLeaveQueue";
-import { useActiveMembers } from "./useMember";
 
 export function LeaveTab(): ReactNode {
   const navigation = useAppNavigation();
   const refreshTeam = useRefreshTeam();
   const queue = useLeaveQueue();
-  const hasMembers = Boolean(useActiveMembers()?.length);
   const [isFormOpen, setIsFormOpen] = useState(false);
-  const { pending = [], upcoming = [] } = queue.data ?? {};
+  const { pending = [], upcoming = [], hasActiveMembers = false } = queue.data ?? {};
 
   return (
     <>
@@ -64,7 +62,7 @@ export function LeaveTab(): ReactNode {
             variant="secondary"
             compact
             fill
-            disabled={!hasMembers}
+            disabled={!hasActiveMembers}
             onPress={() => setIsFormOpen(true)}
           />
         </Row>

@@ -28,11 +28,8 @@ export function SubmissionCard({
   const navigation = useAppNavigation();
   const { id: timesheetId, totalHundredths } = timesheet;
   const hours = formatHours(totalHundredths);
-  const isAsExpected = expectedHundredths === undefined || expectedHundredths === totalHundredths;
-  const comparison =
-    expectedHundredths === undefined
-      ? "Submitted"
-      : describeDifference(totalHundredths - expectedHundredths);
+  const isAsExpected = expectedHundredths === totalHundredths;
+  const comparison = describeDifference(totalHundredths - expectedHundredths);
   return (
     <Card flush style={styles.card}>
       <Checkbox

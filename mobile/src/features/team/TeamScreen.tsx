@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { createStyles, SegmentedControl } from "../../ui";
 import { LeaveTab } from "./LeaveTab";
 import { useRefreshTeam } from "./teamCache";
-import { usePendingLeave, useSubmittedTimesheets } from "./teamQueries";
+import { useTeamQueue } from "./teamQueries";
 import { TimesheetsTab } from "./TimesheetsTab";
 
 function formatTabLabel(name: string, reviewCount = 0): string {
@@ -15,8 +15,9 @@ function formatTabLabel(name: string, reviewCount = 0): string {
 export function TeamScreen(): ReactNode {
   const styles = useStyles();
   const refreshTeam = useRefreshTeam();
-  const timesheetCount = useSubmittedTimesheets().data?.length;
-  const requestCount = usePendingLeave().data?.length;
+  const { data: queue } = useTeamQueue();
+  const timesheetCount = queue?.submittedTimesheets.length;
+  const requestCount = queue?.pendingLeave.length;
   const [tab, setTab] = useState<"timesheets" | "leave">("timesheets");
 
   // A tab screen stays mounted, so its queries do not refetch on a later visit by themselves.

@@ -26,8 +26,7 @@ import { useTimesheetQueue, type Submission } from "./useTimesheetQueue";
 function describeSubmissions(submissions: readonly Submission[]): string {
   const totalHundredths = sumBy(submissions, ({ timesheet }) => timesheet.totalHundredths);
   const differingCount = submissions.filter(
-    ({ timesheet, expectedHundredths }) =>
-      expectedHundredths !== undefined && expectedHundredths !== timesheet.totalHundredths,
+    ({ timesheet, expectedHundredths }) => expectedHundredths !== timesheet.totalHundredths,
   ).length;
   const total = `${formatHours(totalHundredths)} in total.`;
   if (differingCount === 0) return total;

@@ -1,5 +1,10 @@
-import { indexById, type CollectionName, type CollectionRecords } from "@hourtide/domain";
-import { useQueryClient, type QueryKey } from "@tanstack/react-query";
+import {
+  indexById,
+  type CollectionName,
+  type CollectionRecords,
+  type TeamRecords,
+} from "@hourtide/domain";
+import { useQueryClient, type QueryClient, type QueryKey } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { useMembership } from "../../store";
 
@@ -11,29 +16,39 @@ export interface Loadable<T> {
   error: unknown;
 }
 
-export interface FetchPolicy {
-  /** When false, the query only reports what its other readers have fetched. */
-  enabled?: boolean;
-}
-
 /** Queries of timesheets and leave requests must hold arrays, which `useCacheReply` updates. */
 export function useTeamQueryKey(collectionName: CollectionName, ...filters: unknown[]): QueryKey {
   return [...TEAM_QUERY_KEY, useMembership().companyId, collectionName, ...filters];
+}
+
+/** The key of a query that holds `TeamRecords`, which `useCacheReply` also updates. */
+export function useTeamRecordsKey(...filters: unknown[]): QueryKey {
+  return [...TEAM_QUERY_KEY, useMembership().companyId, "teamRecords", ...filters];
 }
 
 /** Returns a function that refetches the mounted team queries, or only the stale ones. */
 export function useRefreshTeam(): (filter?: { stale: true }) => Promise<void> {
   const queryClient = useQueryClient();
   return useCallback(
-    (filter) => queryClient.invalidateQueries({ queryKey: TEAM_QUERY_KEY, stale: filter?.stale }),
+    (filter) =>
+      queryClient.invalidateQueries(
+        { queryKey: TEAM_QUERY_KEY, stale: filter?.stale },
+        // A stale query that is already refetching needs no second call.
+        { cancelRefetch: !filter?.stale },
+      ),
     [queryClient],
   );
 }
 
-function mergeByRevision<T extends { id: string; revision: number }>(
-  cachedRecords: readonly T[],
-  records: readonly T[],
-): T[] {
+interface RevisedRecord {
+  id: string;
+  revision: number;
+}
+
+function mergeByRevision(
+  cachedRecords: readonly RevisedRecord[],
+  records: readonly RevisedRecord[],
+): RevisedRecord[] {
   const recordsById = indexById(cachedRecords);
   for (const record of records) {
     const cachedRevision = recordsById.get(record.id)?.revision ?? 0;
@@ -42,23 +57,38 @@ function mergeByRevision<T extends { id: string; revision: number }>(
   return [...recordsById.values()];
 }
 
+/** Applies `update` to the loaded queries under `queryKey`, and marks them stale. */
+async function updateQueries<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (data: Data) => Data,
+): Promise<void> {
+  // A read that began before the operation would overwrite the reply, so it is restarted.
+  const wasFetching = queryClient.isFetching({ queryKey }) > 0;
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueriesData<Data>({ queryKey }, (data) => data && update(data));
+  void queryClient.invalidateQueries({ queryKey, refetchType: wasFetching ? "active" : "none" });
+}
+
 /**
- * Returns a function that merges an operation's reply into every cached query of `collectionName`.
+ * Returns a function that merges an operation's reply into every query that holds such records.
  * A query can then hold records outside its filter, so its readers apply that filter again.
  */
 export function useCacheReply<Name extends "timesheets" | "leaveRequests">(
   collectionName: Name,
 ): (records: readonly CollectionRecords[Name][]) => Promise<void> {
   const queryClient = useQueryClient();
-  const queryKey = useTeamQueryKey(collectionName);
+  const collectionKey = useTeamQueryKey(collectionName);
+  const teamRecordsKey = useTeamRecordsKey();
   return async (records) => {
-    // A read that began before the operation would overwrite the reply, so it is restarted.
-    const wasFetching = queryClient.isFetching({ queryKey }) > 0;
-    await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueriesData<CollectionRecords[Name][]>(
-      { queryKey },
-      (cachedRecords) => cachedRecords && mergeByRevision(cachedRecords, records),
-    );
-    void queryClient.invalidateQueries({ queryKey, refetchType: wasFetching ? "active" : "none" });
+    await Promise.all([
+      updateQueries<RevisedRecord[]>(queryClient, collectionKey, (cachedRecords) =>
+        mergeByRevision(cachedRecords, records),
+      ),
+      updateQueries<TeamRecords>(queryClient, teamRecordsKey, (teamRecords) => ({
+        ...teamRecords,
+        [collectionName]: mergeByRevision(teamRecords[collectionName], records),
+      })),
+    ]);
   };
 }

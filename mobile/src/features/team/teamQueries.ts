@@ -1,82 +1,35 @@
-import {
-  fetchLeaveInRange,
-  fetchPendingLeave,
-  fetchSubmittedTimesheets,
-  type Client,
-} from "@hourtide/client";
+import { fetchTeamQueue } from "@hourtide/client";
 import {
   addMonths,
   getEarlierDate,
   getMonthRange,
   isAwaitingDecision,
   MAX_DATE,
-  type CollectionName,
   type DateRange,
   type IsoDate,
   type LeaveRequest,
   type Membership,
+  type TeamRecords,
   type Timesheet,
 } from "@hourtide/domain";
-import { skipToken, useQuery } from "@tanstack/react-query";
+import { useQuery, type QueryKey, type UseQueryResult } from "@tanstack/react-query";
 import { useClient, useMembership, useToday } from "../../store";
-import { useTeamQueryKey, type FetchPolicy, type Loadable } from "./teamCache";
-import { useTeam } from "./useTeam";
+import { useTeamRecordsKey } from "./teamCache";
 
-interface MemberRecordsOptions<T> extends FetchPolicy {
-  /** The query is idle while `members.data` is undefined. */
-  members: Loadable<readonly Pick<Membership, "userId">[]>;
-  collectionName: CollectionName;
-  /** Identifies what `fetchRecords` reads, within the collection. */
-  filterKey: unknown;
-  fetchRecords: (client: Client, companyId: string, userIds: string[]) => Promise<T[]>;
-  select?: (records: T[]) => T[];
+interface TeamQueue {
+  /** By name, deactivated members included. */
+  members: Membership[];
+  submittedTimesheets: Timesheet[];
+  pendingLeave: LeaveRequest[];
+  /** Of every status, including all that overlap a submitted timesheet or a pending request. */
+  leaveRequests: LeaveRequest[];
 }
 
-interface MemberRecords<T> extends Loadable<T[]> {
-  isFetching: boolean;
-}
-
-export function useMemberRecords<T>(options: MemberRecordsOptions<T>): MemberRecords<T> {
-  const { members, collectionName, filterKey, fetchRecords, ...queryOptions } = options;
-  const client = useClient();
-  const { companyId } = useMembership();
-  const userIds = members.data?.map(({ userId }) => userId);
-  const { data, error, isFetching } = useQuery({
-    queryKey: useTeamQueryKey(collectionName, filterKey, userIds),
-    queryFn: userIds ? () => fetchRecords(client, companyId, userIds) : skipToken,
-    ...queryOptions,
-  });
-  return { data, error: members.error ?? error, isFetching };
-}
-
-function selectSubmitted(timesheets: Timesheet[]): Timesheet[] {
-  return timesheets.filter(({ status }) => status === "submitted");
-}
-
-export function useSubmittedTimesheets(policy?: FetchPolicy): MemberRecords<Timesheet> {
-  return useMemberRecords({
-    ...policy,
-    members: useTeam(policy),
-    collectionName: "timesheets",
-    filterKey: "submitted",
-    fetchRecords: fetchSubmittedTimesheets,
-    select: selectSubmitted,
-  });
-}
-
-function selectPending(requests: LeaveRequest[]): LeaveRequest[] {
-  return requests.filter(isAwaitingDecision);
-}
-
-export function usePendingLeave(policy?: FetchPolicy): MemberRecords<LeaveRequest> {
-  return useMemberRecords({
-    ...policy,
-    members: useTeam(policy),
-    collectionName: "leaveRequests",
-    filterKey: "pending",
-    fetchRecords: fetchPendingLeave,
-    select: selectPending,
-  });
+interface TeamQueueOptions {
+  /** `leaveRequests` includes all that end on or after this date, or the start of last month. */
+  leaveStartDate?: IsoDate;
+  /** When false, the query only reports what its other readers have fetched. */
+  enabled?: boolean;
 }
 
 /**
@@ -88,18 +41,32 @@ export function useQueryRange(startDate: IsoDate): DateRange {
   return { startDate: getMonthRange(earliestDate).startDate, endDate: MAX_DATE };
 }
 
-/** The team's requests of every status, including all that end on or after `startDate`. */
-export function useTeamLeave(startDate: IsoDate): Loadable<LeaveRequest[]> {
-  const range = useQueryRange(startDate);
-  return useMemberRecords({
-    members: useTeam(),
-    collectionName: "leaveRequests",
-    filterKey: range,
-    fetchRecords: (...scope) => fetchLeaveInRange(...scope, range),
-  });
+/** Has no date, so that the queue stays cached when the month changes. */
+export function useTeamQueueKey(): QueryKey {
+  return useTeamRecordsKey("queue");
 }
 
-/** Returns `MAX_DATE` if there are no ranges. */
-export function getEarliestStartDate(ranges: readonly DateRange[] = []): IsoDate {
-  return ranges.map(({ startDate }) => startDate).reduce(getEarlierDate, MAX_DATE);
+function selectQueue({ members, timesheets, leaveRequests }: TeamRecords): TeamQueue {
+  return {
+    members,
+    submittedTimesheets: timesheets.filter(({ status }) => status === "submitted"),
+    pendingLeave: leaveRequests.filter(isAwaitingDecision),
+    leaveRequests,
+  };
+}
+
+/** One call serves the badge, both review lists, overlaps and the calendar. Idle for employees. */
+export function useTeamQueue(options: TeamQueueOptions = {}): UseQueryResult<TeamQueue> {
+  const { leaveStartDate = MAX_DATE, enabled = true } = options;
+  const client = useClient();
+  const { companyId, role } = useMembership();
+  const queueKey = useTeamQueueKey();
+  const defaultRange = useQueryRange(MAX_DATE);
+  const { startDate } = useQueryRange(leaveStartDate);
+  return useQuery({
+    queryKey: startDate === defaultRange.startDate ? queueKey : [...queueKey, startDate],
+    queryFn: () => fetchTeamQueue(client, { companyId, leaveStartDate: startDate }),
+    select: selectQueue,
+    enabled: enabled && role === "supervisor",
+  });
 }

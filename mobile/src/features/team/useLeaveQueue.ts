@@ -7,8 +7,8 @@ import {
 } from "@hourtide/domain";
 import { useToday } from "../../store";
 import type { Loadable } from "./teamCache";
-import { getEarliestStartDate, usePendingLeave, useTeamLeave } from "./teamQueries";
-import { useTeamMembers, type Member } from "./useMember";
+import { useTeamQueue } from "./teamQueries";
+import { useMembers, type Member } from "./useMember";
 
 interface OwnedRequest {
   owner: Member;
@@ -19,6 +19,7 @@ interface LeaveQueue {
   pending: OwnedRequest[];
   /** Approved requests that have not ended. */
   upcoming: OwnedRequest[];
+  hasActiveMembers: boolean;
   /** Computes on demand, because a virtualised list needs the names of only a few rows. */
   listOverlapNames: (item: OwnedRequest) => string[];
 }
@@ -26,13 +27,11 @@ interface LeaveQueue {
 /** The team's current requests, by start date. */
 export function useLeaveQueue(): Loadable<LeaveQueue> {
   const today = useToday();
-  const members = useTeamMembers().data;
-  const pendingLeave = usePendingLeave();
-  const teamLeave = useTeamLeave(getEarliestStartDate(pendingLeave.data));
-  const error = pendingLeave.error ?? teamLeave.error;
-  if (!members || !pendingLeave.data) return { data: undefined, error };
+  const { data: queue, error } = useTeamQueue();
+  const members = useMembers(queue?.members);
+  if (!queue || !members) return { data: undefined, error };
 
-  const teamRequests = teamLeave.data ?? [];
+  const teamRequests = queue.leaveRequests;
   const activeMembers = members.filter(({ active }) => active);
   const membersById = indexById(members);
 
@@ -54,9 +53,10 @@ export function useLeaveQueue(): Loadable<LeaveQueue> {
     return [...new Set(overlaps.map(({ person }) => person))].map(({ displayName }) => displayName);
   }
 
-  const pending = attachOwners(pendingLeave.data);
+  const pending = attachOwners(queue.pendingLeave);
   const upcoming = attachOwners(teamRequests.filter(isUpcoming)).filter(
     ({ owner }) => owner.active,
   );
-  return { data: { pending, upcoming, listOverlapNames }, error };
+  const hasActiveMembers = activeMembers.length > 0;
+  return { data: { pending, upcoming, hasActiveMembers, listOverlapNames }, error };
 }

@@ -40,18 +40,25 @@ export function useOwnMember(): Member {
   return useMemo(() => ({ ...membership, calendar }), [membership, calendar]);
 }
 
-/** `useTeam` with work calendars. Waits for the first download, on which the calendars depend. */
-export function useTeamMembers(): Loadable<Member[]> {
-  const { data: team, error } = useTeam();
+/** Adds work calendars. Waits for the first download, on which the calendars depend. */
+export function useMembers(memberships: readonly Membership[] | undefined): Member[] | undefined {
   const isDownloaded = useIsDownloaded();
   const createMember = useCreateMember();
-  const members = useMemo(() => team?.map(createMember), [team, createMember]);
-  return { data: isDownloaded ? members : undefined, error };
+  const members = useMemo(() => memberships?.map(createMember), [memberships, createMember]);
+  return isDownloaded ? members : undefined;
 }
 
-export function useActiveMembers(): Member[] | undefined {
-  const members = useTeamMembers().data;
+/** `useMembers` without those who are deactivated. */
+export function useActiveMembersOf(
+  memberships: readonly Membership[] | undefined,
+): Member[] | undefined {
+  const members = useMembers(memberships);
   return useMemo(() => members?.filter(({ active }) => active), [members]);
+}
+
+/** The active members of `useTeam`. */
+export function useActiveMembers(): Member[] | undefined {
+  return useActiveMembersOf(useTeam().data);
 }
 
 /** The user, one of their team, or anyone whose membership they may read as an administrator. */

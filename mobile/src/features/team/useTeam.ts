@@ -1,16 +1,24 @@
 import { fetchTeam } from "@hourtide/client";
-import type { Membership } from "@hourtide/domain";
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { Membership, TeamRecords } from "@hourtide/domain";
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useClient, useMembership } from "../../store";
-import { useTeamQueryKey, type FetchPolicy } from "./teamCache";
+import { useTeamQueryKey } from "./teamCache";
+import { useTeamQueueKey } from "./teamQueries";
 
-/** The people whom the user supervises, by name, deactivated ones included. Idle for employees. */
-export function useTeam({ enabled = true }: FetchPolicy = {}): UseQueryResult<Membership[]> {
+/**
+ * The people whom the user supervises, by name, deactivated ones included. Idle for employees.
+ * Starts from the members of the cached queue, and reads only memberships itself.
+ */
+export function useTeam(): UseQueryResult<Membership[]> {
   const client = useClient();
+  const queryClient = useQueryClient();
   const { companyId, userId, role } = useMembership();
+  const queueKey = useTeamQueueKey();
   return useQuery({
     queryKey: useTeamQueryKey("memberships"),
     queryFn: () => fetchTeam(client, companyId, userId),
-    enabled: enabled && role === "supervisor",
+    enabled: role === "supervisor",
+    initialData: () => queryClient.getQueryData<TeamRecords>(queueKey)?.members,
+    initialDataUpdatedAt: () => queryClient.getQueryState(queueKey)?.dataUpdatedAt,
   });
 }

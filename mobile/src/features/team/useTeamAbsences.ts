@@ -7,12 +7,13 @@ import {
 } from "@hourtide/domain";
 import { useMemo } from "react";
 import type { Loadable } from "./teamCache";
-import { useTeamLeave } from "./teamQueries";
-import { useActiveMembers, type Member } from "./useMember";
+import { useTeamQueue } from "./teamQueries";
+import { useActiveMembersOf, type Member } from "./useMember";
 
 export function useTeamAbsences(range: DateRange): Loadable<Absence<Member>[]> {
-  const members = useActiveMembers();
-  const { data: requests, error } = useTeamLeave(range.startDate);
+  const { data: queue, error } = useTeamQueue({ leaveStartDate: range.startDate });
+  const members = useActiveMembersOf(queue?.members);
+  const requests = queue?.leaveRequests;
   const data = useMemo(
     () => members && requests && listAbsences(members, requests, range),
     [members, requests, range],
@@ -22,8 +23,9 @@ export function useTeamAbsences(range: DateRange): Loadable<Absence<Member>[]> {
 
 /** The rest of the team's absences during `owner`'s `request`. */
 export function useTeamOverlaps(owner: Member, request: LeaveRequest): Loadable<Absence<Member>[]> {
-  const members = useActiveMembers();
-  const { data: requests, error } = useTeamLeave(request.startDate);
+  const { data: queue, error } = useTeamQueue({ leaveStartDate: request.startDate });
+  const members = useActiveMembersOf(queue?.members);
+  const requests = queue?.leaveRequests;
   const data = useMemo(
     () => members && requests && findTeamOverlaps(owner, request, members, requests),
     [owner, request, members, requests],

@@ -7,44 +7,42 @@ import {
 } from "@hourtide/domain";
 import { useMemo } from "react";
 import type { Loadable } from "./teamCache";
-import { getEarliestStartDate, useSubmittedTimesheets, useTeamLeave } from "./teamQueries";
-import { useTeamMembers } from "./useMember";
+import { useTeamQueue } from "./teamQueries";
+import { useMembers } from "./useMember";
 
 export interface Submission {
   /** Includes the revision, so that a selection does not carry over to a resubmission. */
   key: string;
   ownerName: string;
   timesheet: Timesheet;
-  /** Undefined until the team's leave has loaded. */
-  expectedHundredths: number | undefined;
+  expectedHundredths: number;
 }
 
 /** The team's submitted timesheets, oldest period first, then by name. */
 export function useTimesheetQueue(): Loadable<Submission[]> {
-  const members = useTeamMembers().data;
-  const timesheets = useSubmittedTimesheets();
-  const leave = useTeamLeave(getEarliestStartDate(timesheets.data));
+  const { data: queue, error } = useTeamQueue();
+  const members = useMembers(queue?.members);
 
   const data = useMemo(() => {
-    if (!members || !timesheets.data) return undefined;
-    const timesheetsByUserId = groupBy(timesheets.data, ({ userId }) => userId);
+    if (!queue || !members) return undefined;
+    const timesheetsByUserId = groupBy(queue.submittedTimesheets, ({ userId }) => userId);
+    const leaveByUserId = groupBy(queue.leaveRequests, ({ userId }) => userId);
     const submissions = members.flatMap(({ userId, displayName, calendar }) => {
-      const leaveRequests = leave.data?.filter((request) => request.userId === userId);
+      const leaveRequests = leaveByUserId.get(userId) ?? [];
       return (timesheetsByUserId.get(userId) ?? []).map((timesheet) => {
-        const days =
-          leaveRequests && summarizeDays(timesheet, { calendar, entries: [], leaveRequests });
+        const days = summarizeDays(timesheet, { calendar, entries: [], leaveRequests });
         return {
           key: `${timesheet.id}/${timesheet.revision}`,
           ownerName: displayName,
           timesheet,
-          expectedHundredths: days && calculatePayrollFigures(days).expectedHundredths,
+          expectedHundredths: calculatePayrollFigures(days).expectedHundredths,
         };
       });
     });
     return submissions.sort((first, second) =>
       compareKeys(first.timesheet.startDate, second.timesheet.startDate),
     );
-  }, [members, timesheets.data, leave.data]);
+  }, [queue, members]);
 
-  return { data, error: timesheets.error ?? leave.error };
+  return { data, error };
 }

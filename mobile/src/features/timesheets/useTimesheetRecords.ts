@@ -1,17 +1,9 @@
 import {
-  fetchEntriesInRange,
-  fetchLeaveInRange,
-  fetchRecord,
-  fetchTimesheet,
-  type Client,
-} from "@hourtide/client";
-import {
-  RefusalError,
   resolveTimesheet,
   type LeaveRequest,
   type Membership,
+  type OperationReply,
   type Period,
-  type TimeEntry,
   type Timesheet,
 } from "@hourtide/domain";
 import { overlayEntries, type EntryView } from "@hourtide/sync";
@@ -35,9 +27,7 @@ export interface TimesheetRecords extends EntryView {
   leaveRequests: readonly LeaveRequest[];
 }
 
-export interface MemberTimesheet extends Omit<TimesheetRecords, keyof EntryView> {
-  confirmedEntries: TimeEntry[];
-}
+export type MemberTimesheet = OperationReply<"getMemberTimesheet">;
 
 interface TimesheetRecordsResult {
   /** Null until every record is loaded. */
@@ -51,22 +41,6 @@ interface TimesheetRecordsResult {
 export function useMemberTimesheetKey(): (userId: string, periodId?: string) => QueryKey {
   const keyPrefix = useTeamQueryKey("timeEntries", "timesheet");
   return (userId, periodId) => [...keyPrefix, userId, periodId];
-}
-
-async function fetchMemberTimesheet(
-  client: Client,
-  companyId: string,
-  userId: string,
-  period: Period,
-): Promise<MemberTimesheet> {
-  const [timesheet, owner, confirmedEntries, leaveRequests] = await Promise.all([
-    fetchTimesheet(client, companyId, userId, period),
-    fetchRecord(client, companyId, "memberships", userId),
-    fetchEntriesInRange(client, companyId, [userId], period),
-    fetchLeaveInRange(client, companyId, [userId], period),
-  ]);
-  if (!owner) throw new RefusalError("not-found");
-  return { owner, timesheet, confirmedEntries, leaveRequests };
 }
 
 function useOwnRecords(period: Period | undefined): TimesheetRecords | null {
@@ -88,7 +62,9 @@ function useMemberRecords(userId: string, period: Period | undefined): Timesheet
   const getQueryKey = useMemberTimesheetKey();
   const { data, error, refetch } = useQuery({
     queryKey: getQueryKey(userId, period?.id),
-    queryFn: period ? () => fetchMemberTimesheet(client, companyId, userId, period) : skipToken,
+    queryFn: period
+      ? () => client.callOperation("getMemberTimesheet", { companyId, userId, periodId: period.id })
+      : skipToken,
     staleTime: 0,
   });
   const records = useMemo(() => {
@@ -96,7 +72,7 @@ function useMemberRecords(userId: string, period: Period | undefined): Timesheet
     const memberEntries = queuedEntries.filter((entry) => entry.userId === userId);
     return {
       ...data,
-      ...overlayEntries(companyId, data.timesheet, data.confirmedEntries, memberEntries),
+      ...overlayEntries(companyId, data.timesheet, data.entries, memberEntries),
     };
   }, [data, queuedEntries, companyId, userId]);
   return { records, error, refetch };

@@ -11,6 +11,8 @@ import {
   type DateRange,
   type LeaveRequest,
   type Membership,
+  type OperationReply,
+  type OperationRequest,
   type Period,
   type TimeEntry,
   type Timesheet,
@@ -33,6 +35,11 @@ async function fetchInChunks<T>(
   return (await Promise.all(chunks.map((chunk) => fetchQuery(schema, createQuery(chunk))))).flat();
 }
 
+/** Names are sorted on the device, because their order depends on its language. */
+function sortByName(members: readonly Membership[]): Membership[] {
+  return [...members].sort((first, second) => compareText(first.displayName, second.displayName));
+}
+
 /** Sorted by name. Includes deactivated members. */
 export async function fetchTeam(
   client: Client,
@@ -46,37 +53,25 @@ export async function fetchTeam(
       where("supervisorId", "==", supervisorId),
     ),
   );
-  return members.sort((first, second) => compareText(first.displayName, second.displayName));
+  return sortByName(members);
 }
 
-export function fetchSubmittedTimesheets(
+/** Calls `getTeamQueue`, and sorts the members by name. */
+export async function fetchTeamQueue(
   client: Client,
-  companyId: string,
-  userIds: readonly string[],
-): Promise<Timesheet[]> {
-  return fetchInChunks(timesheetSchema, userIds, (chunk) =>
-    query(
-      getCollection(client, companyId, "timesheets"),
-      where("userId", "in", chunk),
-      where("status", "==", "submitted"),
-    ),
-  );
+  request: OperationRequest<"getTeamQueue">,
+): Promise<OperationReply<"getTeamQueue">> {
+  const reply = await client.callOperation("getTeamQueue", request);
+  return { ...reply, members: sortByName(reply.members) };
 }
 
-/** Returns stored timesheets only. A person without one has an open timesheet. */
-export function fetchPeriodTimesheets(
+/** Calls `getTeamPeriod`, and sorts the members by name. */
+export async function fetchTeamPeriod(
   client: Client,
-  companyId: string,
-  userIds: readonly string[],
-  periodId: string,
-): Promise<Timesheet[]> {
-  return fetchInChunks(timesheetSchema, userIds, (chunk) =>
-    query(
-      getCollection(client, companyId, "timesheets"),
-      where("userId", "in", chunk),
-      where("periodId", "==", periodId),
-    ),
-  );
+  request: OperationRequest<"getTeamPeriod">,
+): Promise<OperationReply<"getTeamPeriod">> {
+  const reply = await client.callOperation("getTeamPeriod", request);
+  return { ...reply, members: sortByName(reply.members) };
 }
 
 /** Returns the stored timesheets that overlap `range`. */
@@ -129,21 +124,6 @@ export async function fetchLeaveInRange(
     ),
   );
   return requests.filter(({ startDate }) => startDate <= range.endDate);
-}
-
-export function fetchPendingLeave(
-  client: Client,
-  companyId: string,
-  userIds: readonly string[],
-): Promise<LeaveRequest[]> {
-  return fetchInChunks(leaveRequestSchema, userIds, (chunk) =>
-    query(
-      getCollection(client, companyId, "leaveRequests"),
-      where("userId", "in", chunk),
-      where("decision", "==", "pending"),
-      where("cancelled", "==", false),
-    ),
-  );
 }
 
 /** Returns all of one person's requests, as a balance needs them. */

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { entryInputSchema, timeEntrySchema } from "../model/entry";
 import { dateSchema, idSchema, instantSchema, noteSchema } from "../model/fields";
 import { leaveDecisionActionSchema, leaveInputSchema, leaveRequestSchema } from "../model/leave";
+import { membershipSchema } from "../model/membership";
 import { timesheetActionSchema, timesheetSchema } from "../model/timesheet";
 import { refusalCodeSchema } from "../refusals";
 import { getTimesheetId } from "../timesheets/timesheets";
@@ -36,6 +37,14 @@ export type TimesheetResult = z.infer<typeof timesheetResultSchema>;
 const timesheetReplySchema = z.object({ timesheet: timesheetSchema });
 const leaveReplySchema = z.object({ leaveRequest: leaveRequestSchema });
 
+const teamRecordsSchema = z.object({
+  /** Everyone whom the caller supervises, deactivated members included. */
+  members: z.array(membershipSchema),
+  timesheets: z.array(timesheetSchema),
+  leaveRequests: z.array(leaveRequestSchema),
+});
+export type TeamRecords = z.infer<typeof teamRecordsSchema>;
+
 /**
  * A timesheet or leave request in a reply is committed, but its `changedAt` may be older than the
  * stored one. Compare those records by `revision`.
@@ -45,6 +54,35 @@ export const staffOperations = {
     access: "member",
     request: companyRequestSchema,
     reply: z.object({ now: instantSchema }),
+  },
+  /**
+   * Replies with the submitted timesheets and pending requests of the caller's team, and with its
+   * requests of every status that end on or after `leaveStartDate` or the start of any of those.
+   */
+  getTeamQueue: {
+    access: "member",
+    request: companyRequestSchema.extend({ leaveStartDate: dateSchema }),
+    reply: teamRecordsSchema,
+  },
+  /** Replies with the stored timesheets and the requests of the caller's team in one period. */
+  getTeamPeriod: {
+    access: "member",
+    request: companyRequestSchema.extend({ periodId: idSchema }),
+    reply: teamRecordsSchema.extend({
+      /** The total of the entries of each editable timesheet. Any other stores its total. */
+      entryHundredthsByUserId: z.record(idSchema, z.int()),
+    }),
+  },
+  /** Replies with one person's timesheet, and the entries and requests of its period. */
+  getMemberTimesheet: {
+    access: "member",
+    request: companyRequestSchema.extend({ userId: idSchema, periodId: idSchema }),
+    reply: timesheetReplySchema.extend({
+      owner: membershipSchema,
+      /** Omits deleted entries. Pass them through `applyDailyLimit` before adding them up. */
+      entries: z.array(timeEntrySchema),
+      leaveRequests: z.array(leaveRequestSchema),
+    }),
   },
   /** Adds, edits or deletes another person's entry. Replies with the version that the server holds. */
   saveMemberEntry: {
