@@ -1,6 +1,6 @@
 import { spacing } from "@hourtide/tokens";
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState, type ReactNode } from "react";
+import { useCallback, useDeferredValue, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { createStyles, SegmentedControl } from "../../ui";
 import { LeaveTab } from "./LeaveTab";
@@ -19,6 +19,8 @@ export function TeamScreen(): ReactNode {
   const timesheetCount = queue?.submittedTimesheets.length;
   const requestCount = queue?.pendingLeave.length;
   const [tab, setTab] = useState<"timesheets" | "leave">("timesheets");
+  // The request is sent after the first render, so the empty list mounts while it is in flight.
+  const isListMounted = useDeferredValue(true, queue !== undefined);
 
   // A tab screen stays mounted, so its queries do not refetch on a later visit by themselves.
   useFocusEffect(useCallback(() => void refreshTeam({ stale: true }), [refreshTeam]));
@@ -36,7 +38,7 @@ export function TeamScreen(): ReactNode {
           onChange={setTab}
         />
       </View>
-      {tab === "timesheets" ? <TimesheetsTab /> : <LeaveTab />}
+      {isListMounted && (tab === "timesheets" ? <TimesheetsTab /> : <LeaveTab />)}
     </View>
   );
 }
