@@ -5,8 +5,8 @@ rules_version = '2';
 // A path without a match here (twoStepChallenges, passwordTokens, rateLimits, reminderRuns) is
 // closed to all clients.
 //
-// Production allows 10 distinct document look-ups a request. The most that a rule here makes is 9,
-// for a supervisor's query with 8 values of `userId`.
+// Production allows 10 distinct document look-ups a request. The most that a rule here makes is 5,
+// for an entry that moves to another period.
 service cloud.firestore {
   match /databases/{database}/documents {
     // Evaluates to an error, which denies the request, for a signed-out caller.

@@ -76,7 +76,7 @@ export function usePersonTimesheets(
   const isOwn = userId === viewer.userId;
   const { data, error } = useQuery({
     queryKey: useTeamQueryKey("timesheets", { userId, range }),
-    queryFn: () => fetchTimesheetsInRange(client, viewer.companyId, [userId], range),
+    queryFn: () => fetchTimesheetsInRange(client, viewer.companyId, userId, range),
     select: (timesheets) => timesheets.filter((timesheet) => timesheet.userId === userId),
     enabled: !isOwn,
   });

@@ -4,7 +4,6 @@ import {
   getTimesheetId,
   leaveRequestSchema,
   membershipSchema,
-  splitIntoChunks,
   timeEntrySchema,
   timesheetEventSchema,
   timesheetSchema,
@@ -18,22 +17,9 @@ import {
   type Timesheet,
   type TimesheetEvent,
 } from "@hourtide/domain";
-import { collection, orderBy, query, where, type Query } from "firebase/firestore";
-import type { z } from "zod";
+import { collection, orderBy, query, where } from "firebase/firestore";
 import type { Client } from "../client";
 import { fetchQuery, fetchRecord, getCollection } from "./documents";
-
-/** Rules look up one membership for each id, and production allows 10 look-ups a request. */
-export const MAX_USER_IDS_PER_QUERY = 8;
-
-async function fetchInChunks<T>(
-  schema: z.ZodType<T>,
-  userIds: readonly string[],
-  createQuery: (chunk: string[]) => Query,
-): Promise<T[]> {
-  const chunks = splitIntoChunks(userIds, MAX_USER_IDS_PER_QUERY);
-  return (await Promise.all(chunks.map((chunk) => fetchQuery(schema, createQuery(chunk))))).flat();
-}
 
 /** Names are sorted on the device, because their order depends on its language. */
 function sortByName(members: readonly Membership[]): Membership[] {
@@ -78,13 +64,14 @@ export async function fetchTeamPeriod(
 export async function fetchTimesheetsInRange(
   client: Client,
   companyId: string,
-  userIds: readonly string[],
+  userId: string,
   range: DateRange,
 ): Promise<Timesheet[]> {
-  const timesheets = await fetchInChunks(timesheetSchema, userIds, (chunk) =>
+  const timesheets = await fetchQuery(
+    timesheetSchema,
     query(
       getCollection(client, companyId, "timesheets"),
-      where("userId", "in", chunk),
+      where("userId", "==", userId),
       where("endDate", ">=", range.startDate),
     ),
   );
@@ -95,13 +82,14 @@ export async function fetchTimesheetsInRange(
 export async function fetchEntriesInRange(
   client: Client,
   companyId: string,
-  userIds: readonly string[],
+  userId: string,
   range: DateRange,
 ): Promise<TimeEntry[]> {
-  const entries = await fetchInChunks(timeEntrySchema, userIds, (chunk) =>
+  const entries = await fetchQuery(
+    timeEntrySchema,
     query(
       getCollection(client, companyId, "timeEntries"),
-      where("userId", "in", chunk),
+      where("userId", "==", userId),
       where("date", ">=", range.startDate),
       where("date", "<=", range.endDate),
     ),
@@ -113,13 +101,14 @@ export async function fetchEntriesInRange(
 export async function fetchLeaveInRange(
   client: Client,
   companyId: string,
-  userIds: readonly string[],
+  userId: string,
   range: DateRange,
 ): Promise<LeaveRequest[]> {
-  const requests = await fetchInChunks(leaveRequestSchema, userIds, (chunk) =>
+  const requests = await fetchQuery(
+    leaveRequestSchema,
     query(
       getCollection(client, companyId, "leaveRequests"),
-      where("userId", "in", chunk),
+      where("userId", "==", userId),
       where("endDate", ">=", range.startDate),
     ),
   );

@@ -31,7 +31,7 @@ function DecisionNotices({ row }: { row: LeaveRow }): ReactElement {
   const { data: requests = [] } = useMemberLeaveQuery(person.userId);
   const { data: timesheets = [] } = useActivityQuery(
     ["leaveTimesheets", request.id],
-    (client, companyId) => fetchTimesheetsInRange(client, companyId, [person.userId], request),
+    (client, companyId) => fetchTimesheetsInRange(client, companyId, person.userId, request),
   );
   const conflicts = findLeaveConflicts(
     request,

@@ -24,8 +24,8 @@ export function useTimesheetQuery(
     const timesheet = await fetchTimesheet(client, companyId, userId, period);
     const [events, entries, leaveRequests] = await Promise.all([
       fetchTimesheetEvents(client, companyId, timesheet.id),
-      fetchEntriesInRange(client, companyId, [userId], period),
-      fetchLeaveInRange(client, companyId, [userId], period),
+      fetchEntriesInRange(client, companyId, userId, period),
+      fetchLeaveInRange(client, companyId, userId, period),
     ]);
     return { timesheet, events, entries, leaveRequests };
   });
