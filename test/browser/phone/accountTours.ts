@@ -130,13 +130,13 @@ function injectStorageFault(databaseName: string) {
 async function tourFailures(page: Page, inspectView: InspectView, allowErrors: AllowErrors) {
   allowErrors(/Injected fault/);
   const company = await createTestCompany();
+  await page.addInitScript(injectAvatarFault, "EE");
   await signIn(page, company.employee);
   await page.goto(`/#hourtide://company/${company.id}/leave/${crypto.randomUUID()}`);
   await expect(getButton(page, "Back")).toBeVisible();
   await inspectView("request-missing");
   await getButton(page, "Back").click();
 
-  await page.evaluate(injectAvatarFault, "EE");
   await openTab(page, "More");
   await waitForText(page, "This screen ran into a problem");
   await inspectView("screen-crashed");

@@ -39,12 +39,12 @@ test("acceptance 2: switching company in Settings changes projects, entries and 
   });
   await signIn(page, company.employee);
   await chooseCompany(page, company);
-  await expect(page.getByText("First company's work")).toBeVisible();
+  await expect(getVisibleText(page, "First company's work")).toBeVisible();
 
   await openCompanyPicker(page);
   await chooseCompany(page, second.company);
 
-  await expect(page.getByText("Second company's work")).toBeVisible();
+  await expect(getVisibleText(page, "Second company's work")).toBeVisible();
   await expect(page.getByText("First company's work")).toHaveCount(0);
 
   await page.getByRole("button", { name: "Start timer", exact: true }).click();

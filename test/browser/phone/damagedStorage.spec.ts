@@ -1,4 +1,5 @@
 import { expect, NETWORK_ERRORS, signIn, test } from "../../support/browser";
+import { damageCollection } from "./deviceStorage";
 import {
   addHours,
   blockBackend,
@@ -20,22 +21,9 @@ test.beforeEach(async ({ page, company, allowErrors }) => {
   await expectTotal(page, "3.00");
 });
 
-/** Runs in the page. Resolves to the number of stored shards that it made unreadable. */
-async function overwriteShards(collectionName) {
-  const awaitResult = (request) =>
-    new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-  const database = await awaitResult(indexedDB.open("hourtide"));
-  const [storeName] = database.objectStoreNames;
-  const store = database.transaction(storeName, "readwrite").objectStore(storeName);
-  const keys = await awaitResult(store.getAllKeys());
-  const shardKeys = keys.filter((key) => new RegExp(`/${collectionName}/\\d`).test(key));
-  await Promise.all(shardKeys.map((key) => awaitResult(store.put("{", key))));
-  return shardKeys.length;
-}
-
 async function restartWithDamage(page, collectionName) {
   await blockBackend(page);
-  await expect.poll(() => page.evaluate(overwriteShards, collectionName)).toBeGreaterThan(0);
+  await damageCollection(page, collectionName);
   await page.reload();
   await expect(getVisibleText(page, "Totals are hidden for now")).toBeVisible();
 }

@@ -1,4 +1,5 @@
 import { expect, NETWORK_ERRORS, REFUSAL_ERRORS, signIn, test } from "../../support/browser";
+import { waitForStoredDownload } from "./deviceStorage";
 import {
   addHours,
   blockBackend,
@@ -97,6 +98,7 @@ test("a restart with the backend unreachable keeps Today, the timer and the queu
   await company.addEntry(company.employee, { projectId: company.otherProject.id, hundredths: 300 });
   await signIn(page, company.employee);
   await getButton(page, "Start Warehouse, Globex").click();
+  await waitForStoredDownload(page);
   await blockBackend(page);
   await addHours(page, { Hours: "2" });
 

@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import { getVisibleText } from "./screenActions";
 
 /** From Today, cuts the connection and saves `hoursText` on the Website project. */
 export async function queueHoursOffline(page: Page, hoursText: string) {
@@ -8,5 +9,5 @@ export async function queueHoursOffline(page: Page, hoursText: string) {
   await page.getByRole("button", { name: /^Account:/ }).click();
   await page.getByRole("radio", { name: "Acme" }).click();
   await page.getByRole("button", { name: "Save" }).click();
-  await expect(page.getByText("Waiting to send")).toBeVisible();
+  await expect(getVisibleText(page, "Waiting to send")).toBeVisible();
 }

@@ -1,6 +1,7 @@
 import { addDays, addMonths, getMonthRange, listDates } from "@hourtide/domain";
 import { readFile } from "node:fs/promises";
 import { createTestCompany, expect, NETWORK_ERRORS, signIn, test } from "../../support/browser";
+import { waitForStoredDownload } from "./deviceStorage";
 import { addHours, blockBackend, expectTotal, getTotal, goOffline } from "./hoursActions";
 import { getButton, getVisibleText, openFromMore } from "./screenActions";
 
@@ -17,6 +18,7 @@ async function openReports(page, company) {
 async function restartWithoutBackend(page, company, todayTotal: string) {
   await signIn(page, company.employee);
   await expectTotal(page, todayTotal);
+  await waitForStoredDownload(page);
   await blockBackend(page);
   await page.reload();
 }
