@@ -4,5 +4,4 @@ export { useIs24HourClock, useIsOnline, useTimeZone, useToday } from "./deviceSt
 export * from "./entryHooks";
 export * from "./notificationHooks";
 export * from "./sessionHooks";
-export type { AppSession } from "./sessionStore";
 export { StoreProvider } from "./StoreProvider";

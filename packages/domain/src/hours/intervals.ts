@@ -25,7 +25,7 @@ export function splitInterval(interval: Interval, timeZone: string): WorkedTime[
   return parts;
 }
 
-export function isOvernight(startTime: ClockTime, endTime: ClockTime): boolean {
+function isOvernight(startTime: ClockTime, endTime: ClockTime): boolean {
   return endTime < startTime;
 }
 

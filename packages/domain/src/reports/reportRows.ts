@@ -111,7 +111,6 @@ export const entryRowSchema = z.object({
   entries: z.array(listedEntrySchema),
   timesheets: z.array(reportTimesheetSchema),
 });
-export type EntryRow = z.infer<typeof entryRowSchema>;
 
 /** The figures of a `Balance`, in days. */
 const balanceFiguresSchema = z.object({
