@@ -1,4 +1,4 @@
-import { cp, mkdir, readFile, rm, writeFile } from "node:fs/promises";
+import { cp, mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { bundleFunctions } from "../../scripts/bundleFunctions";
 import { resolveFromRoot } from "../../scripts/paths";
@@ -10,7 +10,7 @@ import { getBuildDirectory } from "./settings";
 export interface EmulatorSource {
   /** Returns text that differs whenever the source does. */
   build: () => Promise<string>;
-  /** Copies the last build to where the emulator reads it. */
+  /** Puts the last build where the emulator reads it. */
   install: () => Promise<void>;
   /** Needed where the emulator does not notice an install by itself. */
   requestReload?: () => Promise<void>;
@@ -21,12 +21,17 @@ export interface EmulatorSource {
 export function listEmulatorSources(portBase: number): EmulatorSource[] {
   const buildDirectory = getBuildDirectory(portBase);
   const bundleDirectory = path.join(buildDirectory, "functions-bundle");
+  const stagedRulesPath = path.join(buildDirectory, "staged.rules");
   return [
     {
-      build: readRules,
       // The Firebase CLI refuses a rules file outside the directory of its firebase.json.
-      install: async () =>
-        writeFile(path.join(buildDirectory, "firestore.rules"), await readRules()),
+      build: async () => {
+        const rules = await readRules();
+        await writeFile(stagedRulesPath, rules);
+        return rules;
+      },
+      // A rename is atomic, so the CLI's file watcher never reads a truncated file.
+      install: () => rename(stagedRulesPath, path.join(buildDirectory, "firestore.rules")),
       reloadedPattern: /Rules updated/,
     },
     {
