@@ -7,6 +7,7 @@ import {
   Linking,
   NativeModules,
   Platform,
+  VirtualizedList,
 } from "react-native";
 import BootSplash from "react-native-bootsplash";
 import Share from "react-native-share";
@@ -129,6 +130,14 @@ test("a screen that crashes offers a way back", async () => {
 });
 
 if (Platform.OS === "android") {
+  test("a list does not detach its off-screen rows", async () => {
+    await launchSignedIn();
+
+    await pressTab("Time off");
+
+    expect(screen.UNSAFE_getByType(VirtualizedList).props.removeClippedSubviews).toBe(false);
+  });
+
   describe("the back button", () => {
     const pressBackButton = () => act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 

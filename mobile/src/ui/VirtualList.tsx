@@ -6,5 +6,13 @@ const WINDOW_SIZE = 5;
 
 /** FlashList 2.3 is no substitute: it can throw when its data shrinks (Shopify/flash-list#2291). */
 export function VirtualList<Item>(listProps: FlatListProps<Item>): ReactNode {
-  return <FlatList windowSize={WINDOW_SIZE} keyboardShouldPersistTaps="handled" {...listProps} />;
+  return (
+    <FlatList
+      windowSize={WINDOW_SIZE}
+      keyboardShouldPersistTaps="handled"
+      // Android's default of true can blank rows, and crash Fabric when rows are added or removed.
+      removeClippedSubviews={false}
+      {...listProps}
+    />
+  );
 }
