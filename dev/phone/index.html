@@ -4,20 +4,10 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Hourtide</title>
-    <link rel="icon" href="../../mobile/assets/icon.svg" />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../../mobile/assets/fonts/Figtree-Regular.ttf"
-    />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../../mobile/assets/fonts/Figtree-SemiBold.ttf"
-    />
-    <link rel="preload" as="font" crossorigin href="../../mobile/assets/fonts/Figtree-Bold.ttf" />
+    <link rel="icon" href="/icon.svg" />
+    <link rel="preload" as="font" crossorigin href="/fonts/Figtree-Regular.ttf" />
+    <link rel="preload" as="font" crossorigin href="/fonts/Figtree-SemiBold.ttf" />
+    <link rel="preload" as="font" crossorigin href="/fonts/Figtree-Bold.ttf" />
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>

@@ -2,21 +2,21 @@
   font-family: Figtree;
   font-weight: 400;
   font-display: swap;
-  src: url("../../mobile/assets/fonts/Figtree-Regular.ttf");
+  src: url("/fonts/Figtree-Regular.ttf");
 }
 
 @font-face {
   font-family: Figtree;
   font-weight: 600;
   font-display: swap;
-  src: url("../../mobile/assets/fonts/Figtree-SemiBold.ttf");
+  src: url("/fonts/Figtree-SemiBold.ttf");
 }
 
 @font-face {
   font-family: Figtree;
   font-weight: 700;
   font-display: swap;
-  src: url("../../mobile/assets/fonts/Figtree-Bold.ttf");
+  src: url("/fonts/Figtree-Bold.ttf");
 }
 
 html,

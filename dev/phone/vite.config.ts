@@ -71,11 +71,14 @@ export default defineConfig(({ mode }) => {
       createPrecompilationPlugin(),
     ],
     define,
+    publicDir: "../../mobile/assets",
     resolve: {
       alias: [{ find: /^react-native$/, replacement: "react-native-web" }],
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
+      // React Compiler adds this import after the dependency scan.
+      include: ["react/compiler-runtime"],
       rolldownOptions: {
         plugins: [compileLibraries],
         moduleTypes: MODULE_TYPES,
