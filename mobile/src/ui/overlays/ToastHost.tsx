@@ -37,7 +37,7 @@ export function ToastHost(): ReactNode {
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}
-      style={[styles.toast, !action && styles.passThrough, { top: insets.top + spacing.sm }]}
+      style={[styles.toast, !action && styles.passThrough, { top: insets.top + spacing.xs }]}
     >
       <Icon icon={TONE_ICONS[tone]} color="onInverseSurface" />
       <Text variant="bodyStrong" color="onInverseSurface" style={styles.message}>
@@ -64,9 +64,9 @@ export function ToastHost(): ReactNode {
 const useStyles = createStyles(({ colors, shadows }) => ({
   toast: {
     position: "absolute",
-    left: spacing.ms,
-    right: spacing.ms,
-    minHeight: 52,
+    left: spacing.sm,
+    right: spacing.sm,
+    minHeight: 56,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.ms,
