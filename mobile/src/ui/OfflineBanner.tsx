@@ -2,16 +2,22 @@ import { radii, spacing } from "@hourtide/tokens";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useIsOnline } from "../store";
+import { useIsDamaged, useIsDownloaded, useIsOnline } from "../store";
 import { MAX_PINNED_FONT_SCALE } from "./HeaderTitle";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { createStyles } from "./theme";
 
 export function OfflineBanner(): ReactNode {
-  const styles = useStyles();
   const isOnline = useIsOnline();
-  if (isOnline) return null;
+  return isOnline ? null : <OfflineMessage />;
+}
+
+function OfflineMessage(): ReactNode {
+  const styles = useStyles();
+  const isDownloaded = useIsDownloaded();
+  const isDamaged = useIsDamaged();
+  const canLogHours = isDownloaded || isDamaged;
   return (
     <View aria-live="polite" style={styles.banner}>
       <Icon icon={CloudOff} size="sm" color="neutral" />
@@ -21,7 +27,7 @@ export function OfflineBanner(): ReactNode {
         maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.message}
       >
-        You're offline. Hours still save.
+        {canLogHours ? "You're offline. Hours still save." : "You're offline."}
       </Text>
     </View>
   );
