@@ -2,8 +2,14 @@ import type { Page } from "@playwright/test";
 import { COPY_NAMES } from "../../../packages/sync/src/copy/copyLayouts";
 import { expect } from "../../support/browser";
 
-/** Runs in the page. Returns the texts whose keys match `pattern`, then stores any `newText`. */
-async function accessStorage({ pattern, newText }: { pattern: string; newText?: string }) {
+interface StorageAccess {
+  pattern: string;
+  /** Replaces each matching text. Null deletes it. */
+  newText?: string | null;
+}
+
+/** Runs in the page. Returns the texts whose keys match `pattern`, then applies any `newText`. */
+async function accessStorage({ pattern, newText }: StorageAccess) {
   const awaitResult = (request) =>
     new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
   const database = await awaitResult(indexedDB.open("hourtide"));
@@ -12,6 +18,7 @@ async function accessStorage({ pattern, newText }: { pattern: string; newText?: 
   const keys = (await awaitResult(store.getAllKeys())).filter((key) => key.match(pattern));
   const texts = await Promise.all(keys.map((key) => awaitResult(store.get(key))));
   if (newText) keys.forEach((key) => store.put(newText, key));
+  if (newText === null) keys.forEach((key) => store.delete(key));
   await new Promise((resolve) => (store.transaction.oncomplete = resolve));
   return texts;
 }
@@ -33,4 +40,10 @@ export async function damageCollection(page: Page, collectionName: string) {
     newText: "{",
   });
   expect(texts).not.toEqual([]);
+}
+
+/** Leaves storage as it is before the first download, with the user and their memberships. */
+export async function deleteStoredDownload(page: Page) {
+  await waitForStoredDownload(page);
+  await page.evaluate(accessStorage, { pattern: "/copy/[^/]+/", newText: null });
 }

@@ -1,12 +1,16 @@
 import { addDays, addMonths, getWeekday, listDates } from "@hourtide/domain";
 import type { Page } from "@playwright/test";
 import { createTestCompany, expect, signIn, type InspectView } from "../../support/browser";
+import { damageCollection, deleteStoredDownload } from "./deviceStorage";
 import {
   addHours,
+  blockBackend,
   fillNewEntry,
   fillSheet,
   getEntryRow,
+  getRunningTimer,
   getTimesheetStatus,
+  getTotal,
   goOffline,
   openTimesheetLink,
   runTimerFor,
@@ -88,6 +92,7 @@ async function tourTimer(page: Page, inspectView: InspectView) {
   await getButton(page, "Back").click();
 
   await runTimerFor(page, 1.2345);
+  await expect(getRunningTimer(page)).toContainText("1:14:04");
   await inspectView("today-running");
   await getButton(page, "Timer, running").click();
   await inspectView("timer-running");
@@ -204,6 +209,35 @@ async function tourEmptyStates(page: Page, inspectView: InspectView) {
   await inspectView("today-no-projects");
 }
 
+async function tourFirstDownload(page: Page, inspectView: InspectView) {
+  await signIn(page, (await createTestCompany()).employee);
+  await expect(getTotal(page)).toBeVisible();
+  await blockBackend(page);
+  await deleteStoredDownload(page);
+  await page.reload();
+  await inspectView("today-downloading", { isLoading: true });
+
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, /^You're offline/)).toHaveText("You're offline.");
+  await inspectView("today-not-downloaded");
+  await openTab(page, "Time off");
+  await inspectView("time-off-not-downloaded");
+  await openFromMore(page, "Holidays");
+  await inspectView("holidays-not-downloaded");
+}
+
+async function tourDamagedStorage(page: Page, inspectView: InspectView) {
+  const company = await createTestCompany();
+  await company.addEntry(company.employee);
+  await signIn(page, company.employee);
+  await expect(getTotal(page)).toBeVisible();
+  await blockBackend(page);
+  await damageCollection(page, "timeEntries");
+  await page.reload();
+  await expect(getVisibleText(page, "Totals are hidden for now")).toBeVisible();
+  await inspectView("today-damaged");
+}
+
 export const HOURS_TOURS = {
   "Today and the entry editor": tourToday,
   Timer: tourTimer,
@@ -211,4 +245,6 @@ export const HOURS_TOURS = {
   "A member's timesheet": tourMemberTimesheet,
   Reports: tourReports,
   "Today, Timesheet and Reports while empty": tourEmptyStates,
+  "First download": tourFirstDownload,
+  "Damaged storage": tourDamagedStorage,
 };

@@ -1,6 +1,14 @@
 import { addMonths } from "@hourtide/domain";
 import type { Page } from "@playwright/test";
-import { createTestCompany, expect, signIn, type InspectView } from "../../support/browser";
+import {
+  createTestCompany,
+  expect,
+  REFUSAL_ERRORS,
+  signIn,
+  type AllowErrors,
+  type InspectView,
+} from "../../support/browser";
+import { fillSheet, goOffline, saveSheet } from "./hoursActions";
 import {
   createMidYearCompany,
   fillDates,
@@ -117,6 +125,26 @@ async function tourHolidays(page: Page, inspectView: InspectView) {
   await inspectView("holidays-offline");
 }
 
+async function tourRefusedHoliday(page: Page, inspectView: InspectView, allowErrors: AllowErrors) {
+  allowErrors(REFUSAL_ERRORS);
+  const company = await createTestCompany();
+  await signIn(page, company.employee);
+  await goOffline(page);
+  await openFromMore(page, "Holidays");
+  await getButton(page, "Add holiday").click();
+  await fillSheet(page, { Name: LONG_HOLIDAY_NAME });
+  await saveSheet(page);
+
+  const nextCompany = await createTestCompany({ name: "Southwind" });
+  await nextCompany.addMembership(company.employee);
+  await company.updateRecord("memberships", company.employee.id, { active: false });
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, "Southwind")).toBeVisible();
+  await openFromMore(page, "Holidays");
+  await expect(getButton(page, "Discard change")).toBeVisible();
+  await inspectView("holiday-refused");
+}
+
 async function tourTeamTimesheets(page: Page, inspectView: InspectView) {
   const company = await createTourCompany();
   await signIn(page, company.supervisor);
@@ -183,6 +211,7 @@ async function tourEmptyStates(page: Page, inspectView: InspectView) {
 export const LEAVE_TOURS = {
   "Time off": tourTimeOff,
   Holidays: tourHolidays,
+  "Refused holiday": tourRefusedHoliday,
   "Team's timesheets": tourTeamTimesheets,
   "Team's leave": tourTeamLeave,
   "Team and Time off while empty or offline": tourEmptyStates,

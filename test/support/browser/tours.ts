@@ -12,8 +12,13 @@ const MAX_SCREENSHOT_HEIGHT = 2400;
 
 export const SMALLEST_VIEWPORT = { width: 320, height: 640 };
 
+interface ViewOptions {
+  /** The view is a loading placeholder, so the inspection does not wait for its content. */
+  isLoading?: boolean;
+}
+
 /** Called once for each screen, sheet, page or dialog, while it is shown. */
-export type InspectView = (viewName: string) => Promise<void>;
+export type InspectView = (viewName: string, options?: ViewOptions) => Promise<void>;
 
 export type AllowErrors = (...patterns: RegExp[]) => void;
 
@@ -38,13 +43,18 @@ function defineTourTests(
   for (const [tourName, runTour] of Object.entries(suite.toursByName)) {
     test(`${titlePrefix}: ${tourName}`, async ({ page, allowErrors }) => {
       allowErrors(...suite.allowedErrors);
-      async function inspectAndRestore(viewName: string) {
+      async function inspectAndRestore(viewName: string, { isLoading }: ViewOptions = {}) {
         const viewport = page.viewportSize();
-        await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
+        const placeholders = page.getByRole("progressbar", { name: "Loading" });
+        await expect(placeholders).toHaveCount(isLoading ? 1 : 0);
         await inspectView(page, viewName);
         await resizeViewport(page, viewport);
       }
-      await runTour(page, (name) => test.step(name, () => inspectAndRestore(name)), allowErrors);
+      await runTour(
+        page,
+        (name, options) => test.step(name, () => inspectAndRestore(name, options)),
+        allowErrors,
+      );
     });
   }
 }
