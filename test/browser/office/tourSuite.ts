@@ -5,10 +5,13 @@ import { PAYROLL_TOURS } from "./payrollTours";
 import { SETUP_TOURS } from "./setupTours";
 import { STATE_TOURS } from "./stateTours";
 
-/** A focusable region, such as the calendar, scrolls sideways by design. */
+/**
+ * A focusable region, such as the calendar, scrolls sideways by design. Sonner's invisible list
+ * element is wider than the toasts inside it, which are checked.
+ */
 function listClippedElements(page: Page) {
   return page
-    .locator("body *:not(svg *, [role=region][tabindex] *)")
+    .locator("body *:not(svg *, [role=region][tabindex] *, [data-sonner-toaster])")
     .evaluateAll((elements) =>
       elements
         .filter((element) => element.getBoundingClientRect().right > window.innerWidth + 1)

@@ -2,13 +2,16 @@ import { CircleAlert, CircleCheck } from "lucide-react";
 import type { ReactElement } from "react";
 import { Toaster as SonnerToaster } from "sonner";
 
+/** Clears the page header, which is 4rem high. */
+const TOAST_OFFSET = { top: "4.5rem" };
+
 /** Draws the messages of sonner's `toast`. Clicks pass through to the page below. */
 export function Toaster(): ReactElement {
   return (
     <SonnerToaster
       position="top-center"
-      offset={10}
-      mobileOffset={10}
+      offset={TOAST_OFFSET}
+      mobileOffset={TOAST_OFFSET}
       className="pointer-events-none"
       icons={{
         success: <CircleCheck className="size-5" />,
