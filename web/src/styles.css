@@ -15,8 +15,8 @@
 @layer base {
   :root {
     color-scheme: light dark;
-    /* Keeps a focused control from scrolling under the sticky header. */
-    scroll-padding-top: 5rem;
+    /* Keeps a focused control from scrolling under a sticky header or footer. */
+    scroll-padding-block: 5rem;
   }
 
   * {
