@@ -55,9 +55,11 @@ export function DashboardPage(): ReactElement {
       title="Dashboard"
       description={formatDateAs(today, "dddd D MMMM YYYY")}
       actions={
-        <ButtonLink to={getPeriodPath(period.id)} icon={ArrowRight}>
-          Close the period
-        </ButtonLink>
+        period.endDate < today && (
+          <ButtonLink to={getPeriodPath(period.id)} icon={ArrowRight}>
+            Close the period
+          </ButtonLink>
+        )
       }
     >
       {/* The boundary lets `query` start while the collections are still loading. */}

@@ -44,7 +44,7 @@ export function OverviewStats({ period, overview, leaveRequests }: OverviewProps
       <StatCard
         label="Awaiting decision"
         value={formatCount(overview.submittedCount)}
-        caption="Timesheets"
+        caption={overview.submittedCount === 1 ? "Timesheet" : "Timesheets"}
         icon={Hourglass}
         tone="info"
         to={getPeriodPath(overview.oldestSubmitted[0]?.periodId ?? period.id, "submitted")}
@@ -59,7 +59,7 @@ export function OverviewStats({ period, overview, leaveRequests }: OverviewProps
       <StatCard
         label="Leave to decide"
         value={formatCount(overview.pendingLeaveCount)}
-        caption="Requests"
+        caption={overview.pendingLeaveCount === 1 ? "Request" : "Requests"}
         icon={CalendarClock}
         tone="warning"
         to="/leave"
