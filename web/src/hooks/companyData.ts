@@ -21,7 +21,7 @@ import {
   type UseQueryResult,
   type UseSuspenseQueryOptions,
 } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useClient } from "./useClient";
 import { useMembership } from "./useMembership";
 
@@ -88,6 +88,25 @@ export function usePreload(...collectionNames: SmallCollectionName[]): void {
   useSuspenseQueries({
     queries: collectionNames.map((name) => createCollectionOptions(client, companyId, name)),
   });
+}
+
+/**
+ * Reads a company and its periods before the user is known to be a member, so the reads may be
+ * denied. A failed read leaves the cache, and the page that needs it repeats it.
+ */
+export function useSpeculativePreload(companyId: string | null): void {
+  const client = useClient();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    function preloadQuery<Data>(options: UseSuspenseQueryOptions<Data>): void {
+      queryClient
+        .fetchQuery(options)
+        .catch(() => queryClient.removeQueries({ queryKey: options.queryKey }));
+    }
+    if (companyId === null) return;
+    preloadQuery(createCompanyOptions(client, companyId));
+    preloadQuery(createCollectionOptions(client, companyId, "periods"));
+  }, [client, queryClient, companyId]);
 }
 
 /**

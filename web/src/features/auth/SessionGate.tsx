@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
+import { useSpeculativePreload } from "../../hooks/companyData";
 import { useClient } from "../../hooks/useClient";
 import { MembershipContext } from "../../hooks/useMembership";
 import { CompanyLayout } from "../../layouts/CompanyLayout";
@@ -13,6 +14,8 @@ import { TwoStepPage } from "./TwoStepPage";
 export function SessionGate(): ReactElement {
   const state = useStore(useClient().session.store);
   const preferredCompanyId = usePreferencesStore(({ companyId }) => companyId);
+  const isLoadingMemberships = state.status === "signed-in" && !state.memberships;
+  useSpeculativePreload(isLoadingMemberships ? preferredCompanyId : null);
 
   if (state.status === "signed-out") return <SignInPage notice={state.notice} />;
   if (state.status === "two-step") return <TwoStepPage email={state.email} />;
