@@ -2,7 +2,7 @@ import { createClient, type Client, type FirebaseConnection } from "@hourtide/cl
 import { getRefusalCode } from "@hourtide/domain";
 import type { SyncEngine, SyncState } from "@hourtide/sync";
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
-import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
+import { focusManager, notifyManager, onlineManager, QueryClient } from "@tanstack/react-query";
 import type { StoreApi } from "zustand";
 import { deviceStore, watchDevice } from "./deviceStore";
 import { createSessionStore, type AppSession } from "./sessionStore";
@@ -19,6 +19,8 @@ export interface AppServices {
 const servicesByConnection = new WeakMap<FirebaseConnection, AppServices>();
 
 function createQueryClient(): QueryClient {
+  // By default a reply is drawn after a timeout, one frame later than its confirmation.
+  notifyManager.setScheduler((callback) => queueMicrotask(callback));
   // With "always", a request made offline fails with a message. By default it would be paused.
   return new QueryClient({
     defaultOptions: {
