@@ -33,7 +33,9 @@ function parseOptions(): z.infer<typeof optionsSchema> {
       optionNames.map((optionName) => [optionName, { type: "string" } as const]),
     ),
   });
-  const result = optionsSchema.safeParse(values);
+  const result = optionsSchema.safeParse(values, {
+    error: ({ input }) => (input === undefined ? "This option is required." : undefined),
+  });
   if (result.success) return result.data;
   const problems = result.error.issues.map(
     ({ path, message }) => `--${path.join(".")}: ${message}`,
@@ -68,7 +70,8 @@ async function createFirstCompany(): Promise<void> {
 }
 
 try {
-  await createFirstCompany();
+  if (process.argv.includes("--help")) console.log(USAGE);
+  else await createFirstCompany();
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
