@@ -175,8 +175,17 @@ describe("carry-over", () => {
       ],
       18,
     ],
+    [
+      "an opening balance that was corrected",
+      [
+        ["2027-01-15", -12, "opening-0"],
+        ["2027-01-16", 10, "opening-1"],
+      ],
+      16,
+    ],
   ])("lapses only as far as it is left after %s", (_description, changes, expected) => {
-    const adjustments = changes.map(([date, days]) => ({
+    const adjustments = changes.map(([date, days, id = "manual"]) => ({
+      id,
       leaveTypeId: "vacation",
       date,
       days,
@@ -281,6 +290,7 @@ describe("for any allowance and requests", () => {
       }),
     );
   const adjustments = fc.record({
+    id: fc.constantFrom("manual", "opening-0"),
     leaveTypeId: fc.constant("vacation"),
     date: dates,
     days: fc.integer({ min: -500, max: 500 }).map((hundredths) => hundredths / 100),

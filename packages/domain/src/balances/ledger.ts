@@ -19,6 +19,9 @@ import { findEarlierAllowance } from "./earlierAllowances";
 import { calculateGrantedDays } from "./grants";
 import { findDateInLeaveYear, getLeaveYear, getLeaveYearNumber } from "./leaveYears";
 
+/** Marks the adjustments that an import makes to reach an opening balance. */
+export const OPENING_BALANCE_ID_PREFIX = "opening-";
+
 export interface BalanceInput {
   company: Pick<Company, "leaveYearStart">;
   member: Employment &
@@ -65,10 +68,16 @@ function countDaysUsedBy(ledger: Ledger, date: IsoDate): Decimal {
   return countPortionDays(ledger.portions.filter((portion) => portion.date <= date));
 }
 
-/** Returns the days that adjustments remove up to `date`. An adjustment's opposite undoes it. */
+/**
+ * Returns the days that adjustments remove up to `date`. An adjustment's opposite undoes it, and
+ * opening balances correct one another.
+ */
 function countDaysRemovedBy(ledger: Ledger, date: IsoDate): Decimal {
   const adjustments = ledger.adjustments.filter((adjustment) => adjustment.date <= date);
-  const netChanges = [...groupBy(adjustments, ({ days }) => Math.abs(days)).values()].map((group) =>
+  const groups = groupBy(adjustments, ({ id, days }) =>
+    id.startsWith(OPENING_BALANCE_ID_PREFIX) ? OPENING_BALANCE_ID_PREFIX : Math.abs(days),
+  );
+  const netChanges = [...groups.values()].map((group) =>
     sumDecimals(group.map(({ days }) => new Decimal(days))),
   );
   return sumDecimals(netChanges.filter((days) => days.isNegative())).abs();

@@ -2,7 +2,8 @@ import Decimal from "decimal.js";
 import { calculateBalance, type Balance } from "../balances/balances";
 import { recordEarlierAllowance } from "../balances/earlierAllowances";
 import { getLeaveYearNumber } from "../balances/leaveYears";
-import { getLaterDate } from "../dates/calendarDates";
+import { OPENING_BALANCE_ID_PREFIX } from "../balances/ledger";
+import { getDayDifference, getLaterDate } from "../dates/calendarDates";
 import type { Company, Schedule } from "../model/company";
 import type { IsoDate } from "../model/fields";
 import type { CompanyHoliday } from "../model/holiday";
@@ -12,7 +13,8 @@ import { createWorkCalendar, getWeekdayHundredths } from "../schedules/workCalen
 import { compareKeys } from "../utilities/compareKeys";
 import { EARLIEST_IMPORT_DATE, type PersonImport } from "./importRows";
 
-const OPENING_BALANCE_ID_PREFIX = "opening-";
+/** After this many days, new terms in a file are a raise or a departure, not a correction. */
+const CORRECTION_DAY_COUNT = 7;
 
 /** The membership fields that an import reads or sets. A new person's `userId` is their address. */
 export type ImportedPerson = PersonDetails &
@@ -102,7 +104,7 @@ function calculatePersonBalance(
 
 /**
  * Adds the adjustments that make the days left equal the file's figures. A figure that was
- * imported before is not applied again, because that would give back the days taken since. Its
+ * imported before is not applied again, because that would give back the days taken since. A recent
  * adjustment instead offsets whatever the row changes in the entitlement on that adjustment's date.
  */
 function applyOpeningBalances(
@@ -119,6 +121,7 @@ function applyOpeningBalances(
     const opening = findOpeningBalance(person, leaveType.id);
 
     if (stored && opening?.reason === reason) {
+      if (getDayDifference(opening.date, state.today) > CORRECTION_DAY_COUNT) continue;
       const before = calculatePersonBalance(stored, leaveType, opening.date, state);
       const after = calculatePersonBalance(person, leaveType, opening.date, state);
       if (!before || !after) continue;
