@@ -65,14 +65,18 @@ export function getEmploymentChanges(
 ): Partial<Employment> {
   const { employmentStart, employmentEnd } = member;
   if (active === member.active) return {};
-  if (!active)
-    return { employmentEnd: employmentEnd ?? getLaterDate(today, employmentStart ?? today) };
+  if (!active) {
+    const hasStarted = employmentStart === null || employmentStart <= today;
+    return { employmentEnd: hasStarted ? (employmentEnd ?? today) : employmentStart };
+  }
   if (!employmentEnd) return {};
   // A last day that equals a future first day was set by the deactivation, not by an administrator.
   if (employmentEnd > today && employmentEnd !== employmentStart) return {};
   if (employmentEnd >= addDays(today, -1)) return { employmentEnd: null };
   return {
-    earlierEmployments: listEmploymentRanges(member),
+    earlierEmployments: listEmploymentRanges(member).filter(
+      ({ startDate, endDate }) => startDate < endDate,
+    ),
     employmentStart: today,
     employmentEnd: null,
   };
