@@ -1,10 +1,16 @@
-import { createClient, type Client, type FirebaseConnection } from "@hourtide/client";
+import {
+  createClient,
+  createTransport,
+  type Client,
+  type FirebaseConnection,
+} from "@hourtide/client";
 import { getRefusalCode } from "@hourtide/domain";
 import type { SyncEngine, SyncState } from "@hourtide/sync";
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import { focusManager, notifyManager, onlineManager, QueryClient } from "@tanstack/react-query";
 import type { StoreApi } from "zustand";
 import { deviceStore, watchDevice } from "./deviceStore";
+import { createRefetchingTransport, refetchQueries } from "./refetchQueries";
 import { createSessionStore, type AppSession } from "./sessionStore";
 
 const STORAGE_NAME = "hourtide";
@@ -43,8 +49,10 @@ export function getAppServices(connection: FirebaseConnection): AppServices {
   let services = servicesByConnection.get(connection);
   if (!services) {
     const client = createClient(connection);
-    const sessionStore = createSessionStore(client, createAsyncStorage(STORAGE_NAME));
     const queryClient = createQueryClient();
+    const sessionStore = createSessionStore(client, createAsyncStorage(STORAGE_NAME), (userId) =>
+      createRefetchingTransport(createTransport(client, userId), queryClient),
+    );
     sessionStore.subscribe((_, previous) => {
       if (previous.status === "signed-in") queryClient.clear();
     });
@@ -69,11 +77,6 @@ export function connectDevice(): () => void {
 
 /** Passes device events to `engine`, and its events to `queryClient`. Returns the stop function. */
 export function connectEngine(engine: SyncEngine, queryClient: QueryClient): () => void {
-  function countMemberEntries({ queue }: SyncState): number {
-    return queue.filter((item) => item.kind === "entry" && item.record.userId !== engine.userId)
-      .length;
-  }
-
   function getLatestNotificationTime({ copies }: SyncState): number {
     const notifications = Object.values(copies).flatMap(
       (copy) => copy.notifications?.records ?? [],
@@ -86,13 +89,10 @@ export function connectEngine(engine: SyncEngine, queryClient: QueryClient): () 
     engine.setOnline(device.isOnline);
     if (device.isForeground && !previous.isForeground) engine.refresh();
   });
-  // Both events mean that team data on the server has changed.
+  // A notification means that team data on the server has changed.
   const unsubscribeFromEngine = engine.store.subscribe((state, previous) => {
-    if (
-      countMemberEntries(state) < countMemberEntries(previous) ||
-      getLatestNotificationTime(state) > getLatestNotificationTime(previous)
-    ) {
-      void queryClient.invalidateQueries();
+    if (getLatestNotificationTime(state) > getLatestNotificationTime(previous)) {
+      void refetchQueries(queryClient);
     }
   });
   return () => {

@@ -1,4 +1,4 @@
-import { createTransport, type Client, type SessionState } from "@hourtide/client";
+import type { Client, SessionState } from "@hourtide/client";
 import { idSchema } from "@hourtide/domain";
 import {
   clearLocalCopy,
@@ -8,6 +8,7 @@ import {
   systemClock,
   type KeyValueStorage,
   type SyncEngine,
+  type Transport,
 } from "@hourtide/sync";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createId } from "./createId";
@@ -23,7 +24,11 @@ export type AppSession =
  * Keeps one sync engine open for the signed-in user. Firebase Auth makes a request before it reports
  * a restored sign-in, so until it has, the last user stored on the device counts as signed in.
  */
-export function createSessionStore(client: Client, storage: KeyValueStorage): StoreApi<AppSession> {
+export function createSessionStore(
+  client: Client,
+  storage: KeyValueStorage,
+  createTransport: (userId: string) => Transport,
+): StoreApi<AppSession> {
   const store = createStore<AppSession>(() => ({ status: "starting" }));
   const deviceRecords = new RecordStore(storage, "device/");
   const runExclusive = createMutex();
@@ -43,7 +48,7 @@ export function createSessionStore(client: Client, storage: KeyValueStorage): St
   }
 
   async function openUser(userId: string): Promise<SyncEngine> {
-    const transport = createTransport(client, userId);
+    const transport = createTransport(userId);
     engine ??= await openSyncEngine({ userId, storage, transport, clock: systemClock, createId });
     return engine;
   }
