@@ -134,6 +134,7 @@ if (Platform.OS === "android") {
     await launchSignedIn();
 
     await pressTab("Time off");
+    await screen.findByRole("button", { name: "New request" });
 
     expect(screen.UNSAFE_getByType(VirtualizedList).props.removeClippedSubviews).toBe(false);
   });
