@@ -18,8 +18,11 @@ export const NETWORK_ERRORS =
   /net::ERR_|Could not reach Cloud Firestore backend|HTTP error has no status/;
 /** What Chromium logs for a refused callable or sign-in. */
 export const REFUSAL_ERRORS = /the server responded with a status of 4\d\d/;
-/** The emulator answers 400 when the Firestore SDK closes a stream that has already ended. */
-const ENDED_STREAM_ERRORS = /status of 400 .*\/channel\?.*&TYPE=terminate/;
+/**
+ * The emulator answers 400 to a request on a Firestore stream that has ended, as during a reload.
+ * The SDK then probes the network with an image, and reconnects.
+ */
+const ENDED_STREAM_ERRORS = /status of 400 .*\/channel\?|\/images\/cleardot\.gif/;
 
 /** Opens an app in a new browser context, signed in as `person` if one is given. */
 type OpenApp = (person?: Credentials | null, options?: BrowserContextOptions) => Promise<Page>;
