@@ -38,7 +38,7 @@ export type SessionState =
 /** Every action rejects with a RefusalError. */
 export interface Session {
   store: StoreApi<SessionState>;
-  /** Begins to observe Firebase Auth, for the life of the process. Call it once. */
+  /** Begins to observe Firebase Auth, for the life of the process. A second call has no effect. */
   start: () => void;
   signIn: (credentials: Credentials) => Promise<void>;
   verifyCode: (code: string) => Promise<void>;
@@ -59,6 +59,7 @@ export function createSession(
   const store = createStore<SessionState>(() => ({ status: "starting" }));
   let stopWatchingAccess: (() => void) | undefined;
   let runningTransitionCount = 0;
+  let hasStarted = false;
 
   /** Auth events that `transition` causes are ignored, because it sets the state itself. */
   async function runTransition(transition: () => Promise<void>): Promise<void> {
@@ -161,7 +162,10 @@ export function createSession(
 
   return {
     store,
-    start: () => void onAuthStateChanged(auth, handleAuthChange),
+    start() {
+      if (!hasStarted) onAuthStateChanged(auth, handleAuthChange);
+      hasStarted = true;
+    },
     signIn: (credentials) => runTransition(() => signIn(credentials)),
     verifyCode: (code) => runTransition(() => verifyCode(code)),
     resendCode,
