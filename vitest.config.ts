@@ -22,7 +22,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: "emulator",
-          include: ["test/{functions,rules,stored-data}/**/*.test.ts"],
+          include: ["test/{functions,rules}/**/*.test.ts"],
           globalSetup: "test/support/vitestGlobalSetup.ts",
           // The emulator sometimes ends a contended transaction with an error that the Admin SDK
           // does not retry. A callable reports it as an unexpected error.
@@ -33,7 +33,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: "sync",
-          include: ["test/sync/**/*.test.ts"],
+          include: ["test/{sync,stored-data}/**/*.test.ts"],
           globalSetup: "test/support/vitestGlobalSetup.ts",
           // Under load, a gRPC stream to the emulator occasionally closes and a download times out.
           retry: 2,
