@@ -24,9 +24,13 @@ export default defineConfig({
           name: "emulator",
           include: ["test/{functions,rules}/**/*.test.ts"],
           globalSetup: "test/support/vitestGlobalSetup.ts",
-          // The emulator sometimes ends a contended transaction with an error that the Admin SDK
+          // The emulator sometimes ends a commit with an error that the Admin SDK
           // does not retry. A callable reports it as an unexpected error.
-          retry: { count: 2, condition: /Transaction is invalid or closed|Something went wrong/ },
+          retry: {
+            count: 2,
+            condition:
+              /Transaction is invalid or closed|call already cancelled|Something went wrong/,
+          },
         },
       },
       {
@@ -35,6 +39,10 @@ export default defineConfig({
           name: "sync",
           include: ["test/{sync,stored-data}/**/*.test.ts"],
           globalSetup: "test/support/vitestGlobalSetup.ts",
+          // These tests cut their listeners' streams, which can fail another test's write on the
+          // emulator. So they run last, one file at a time.
+          sequence: { groupOrder: 1 },
+          maxWorkers: 1,
           // Under load, a gRPC stream to the emulator occasionally closes and a download times out.
           retry: 2,
         },
