@@ -2,18 +2,10 @@ import { fetchCollection, refreshCollection } from "@hourtide/client/office";
 import { randomUUID } from "node:crypto";
 import { MILLISECONDS_PER_MINUTE } from "@hourtide/domain";
 import { expect, test } from "vitest";
-import { connectOfficeToEmulators } from "../../dev/connectOfficeToEmulators";
 import { writeRecords } from "../../dev/records/writeRecords";
-import { admin, createTestCompany, ports } from "../support";
+import { admin, createTestCompany } from "../support";
 import { buildProject } from "../support/buildRecords";
-import { openTestClient } from "./openTestPhone";
-
-async function openOfficeClient(person) {
-  const { client, connection } = await openTestClient();
-  await client.session.signIn({ email: person.email, password: person.password });
-  const { liteFirestore } = connectOfficeToEmulators(connection, ports.firestore);
-  return { ...client, liteFirestore };
-}
+import { openOfficeClient } from "./openOfficeClient";
 
 /** Reads 150 projects that were all imported an hour ago. */
 async function readImportedProjects() {

@@ -13,6 +13,7 @@ import {
 import { expect, test } from "vitest";
 import { writeRecords } from "../../dev/records/writeRecords";
 import { admin, createTestCompany } from "../support";
+import { openOfficeClient } from "./openOfficeClient";
 import { openTestClient } from "./openTestPhone";
 
 async function openCompanyAs(role) {
@@ -37,7 +38,8 @@ test.each(["cut", "stall"])(
 );
 
 test("an operation's refusal keeps the server's code", async () => {
-  const { company, client } = await openCompanyAs("employee");
+  const company = await createTestCompany();
+  const client = await openOfficeClient(company.employee);
   await expect(
     client.callOperation("disableTwoStep", { companyId: company.id }),
   ).rejects.toMatchObject({ name: "RefusalError", code: "administrator-required" });
@@ -117,7 +119,8 @@ test("audit pages of one category skip no event when times are equal", async () 
 });
 
 test("an error on the server is not reported as no-connection", async () => {
-  const { company, client } = await openCompanyAs("administrator");
+  const company = await createTestCompany();
+  const client = await openOfficeClient(company.administrator);
   await company.updateRecord("memberships", company.employee.id, { role: "unparsable" });
   const request = { companyId: company.id, date: company.today };
   await expect(client.callOperation("listBalances", request)).rejects.toMatchObject({

@@ -2,6 +2,7 @@ import { fetchCompany } from "@hourtide/client";
 import { selectIsDownloaded } from "@hourtide/sync";
 import { expect, test } from "vitest";
 import { admin, createTestCompany, waitForTwoStepCode } from "../support";
+import { openOfficeClient } from "./openOfficeClient";
 import { openStoredEngine, openTestClient, openTestPhone } from "./openTestPhone";
 
 async function openPhoneWithQueuedEntry(company) {
@@ -41,11 +42,12 @@ test("a two-step company holds no credentials until the code is verified", async
 
 test("the administrator who turns two-step on stays signed in", async () => {
   const { id: companyId, administrator } = await createTestCompany();
-  const { client } = await openTestClient();
-  await client.session.signIn(administrator);
+  const client = await openOfficeClient(administrator);
   const { challengeId } = await client.callOperation("sendTwoStepTestCode", { companyId });
   const code = await waitForTwoStepCode(administrator.email);
-  await client.session.enableTwoStep({ companyId, challengeId, code });
+  await client.session.replaceToken(() =>
+    client.callOperation("enableTwoStep", { companyId, challengeId, code }),
+  );
   await expect
     .poll(client.session.store.getState)
     .toMatchObject({ status: "signed-in", memberships: [{ requireTwoStep: true }] });

@@ -1,4 +1,4 @@
-import type { CallOperation, Client, Session } from "@hourtide/client";
+import type { Client, Session } from "@hourtide/client";
 import { leaveRequestSchema, timesheetSchema, type Membership } from "@hourtide/domain";
 import {
   selectActiveMemberships,
@@ -55,10 +55,10 @@ export function useQueueSummary(): QueueSummary {
 }
 
 /** Like `client.callOperation`, but also applies the reply to the local copy. */
-export function useCallOperation(): CallOperation {
+export function useCallOperation(): Client["callOperation"] {
   const client = useClient();
   const engine = useEngine();
-  return useCallback<CallOperation>(
+  return useCallback<Client["callOperation"]>(
     async (name, request) => {
       const reply = await client.callOperation(name, request);
       if ("companyId" in request) {

@@ -1,7 +1,6 @@
 import {
-  getCallableName,
-  operations,
   RefusalError,
+  type OperationAccess,
   type OperationName,
   type OperationReply,
   type OperationRequest,
@@ -11,51 +10,65 @@ import type { z } from "zod";
 import type { FirebaseConnection } from "./connection";
 import { BULK_TIMEOUT_MILLISECONDS, runRequest, toRefusalError } from "./runRequest";
 
-export type CallOperation = <Name extends OperationName>(
+export type CallOperation<Names extends OperationName = OperationName> = <Name extends Names>(
   name: Name,
   request: OperationRequest<Name>,
 ) => Promise<OperationReply<Name>>;
 
-const replyDefinitions: { [Name in OperationName]: { reply: z.ZodType<OperationReply<Name>> } } =
-  operations;
+interface Definition<Name extends OperationName> {
+  access: OperationAccess;
+  reply: z.ZodType<OperationReply<Name>>;
+}
+
+type DefinitionsByCallable = Record<string, { [Name in OperationName]?: Definition<Name> }>;
 
 const BULK_CALLABLE_NAMES = ["setup", "reports", "imports"];
 
-function isBulkOperation(name: OperationName): boolean {
-  return BULK_CALLABLE_NAMES.includes(getCallableName(name)) || name === "changeTimesheets";
+function getDefinition<Name extends OperationName>(
+  definitionsByCallable: DefinitionsByCallable,
+  name: Name,
+): Definition<Name> & { callableName: string } {
+  for (const [callableName, definitions] of Object.entries(definitionsByCallable)) {
+    const definition = definitions[name];
+    if (definition) return { ...definition, callableName };
+  }
+  throw new Error(`definitionsByCallable has no operation "${name}".`);
 }
 
-export function createCallOperation({ auth, functions }: FirebaseConnection): CallOperation {
-  async function postRequest(name: OperationName, request: unknown): Promise<unknown> {
-    const callable = httpsCallable(functions, getCallableName(name), {
-      timeout: BULK_TIMEOUT_MILLISECONDS,
-    });
+/** The result can call the operations in `definitionsByCallable`. */
+export function createCallOperation(
+  { auth, functions }: FirebaseConnection,
+  definitionsByCallable: DefinitionsByCallable,
+): CallOperation {
+  async function postRequest(callableName: string, body: unknown): Promise<unknown> {
+    const callable = httpsCallable(functions, callableName, { timeout: BULK_TIMEOUT_MILLISECONDS });
     // The SDK encodes an undefined property as null, which optional fields refuse. JSON omits it.
-    const body: unknown = JSON.parse(JSON.stringify({ operation: name, request }));
-    return (await callable(body)).data;
+    return (await callable(JSON.parse(JSON.stringify(body)))).data;
   }
 
-  async function postSignedInRequest(name: OperationName, request: unknown): Promise<unknown> {
+  async function postSignedInRequest(callableName: string, body: unknown): Promise<unknown> {
     await auth.authStateReady();
     const user = auth.currentUser;
     if (!user) throw new RefusalError("session-expired");
     // The SDK omits a token that it cannot refresh, which would make no signal look like expiry.
     await user.getIdToken();
     try {
-      return await postRequest(name, request);
+      return await postRequest(callableName, body);
     } catch (error) {
       if (toRefusalError(error).code !== "session-expired") throw error;
       // The SDK judges expiry by the device clock. A refused refresh also ends the session.
       await user.getIdToken(true);
-      return postRequest(name, request);
+      return postRequest(callableName, body);
     }
   }
 
   return (name, request) => {
-    const post = operations[name].access === "public" ? postRequest : postSignedInRequest;
+    const { callableName, access, reply } = getDefinition(definitionsByCallable, name);
+    const post = access === "public" ? postRequest : postSignedInRequest;
+    const isBulk = BULK_CALLABLE_NAMES.includes(callableName) || name === "changeTimesheets";
     return runRequest(
-      async () => replyDefinitions[name].reply.parse(await post(name, request)),
-      isBulkOperation(name) ? BULK_TIMEOUT_MILLISECONDS : undefined,
+      async () => reply.parse(await post(callableName, { operation: name, request })),
+      isBulk ? BULK_TIMEOUT_MILLISECONDS : undefined,
     );
   };
 }

@@ -1,10 +1,12 @@
+import { authOperations, staffOperations } from "@hourtide/domain";
 import { createCallOperation, type CallOperation } from "./callOperation";
 import type { FirebaseConnection } from "./connection";
 import { createDatabase, type Database } from "./database";
 import { createSession, type Session } from "./session/session";
 
 export interface Client {
-  callOperation: CallOperation;
+  /** Leaves out the back office's operations, so that a phone never builds their schemas. */
+  callOperation: CallOperation<keyof typeof authOperations | keyof typeof staffOperations>;
   session: Session;
   database: Database;
 }
@@ -12,7 +14,10 @@ export interface Client {
 /** Call once for each connection. The session stays "starting" until `session.start`. */
 export function createClient(connection: FirebaseConnection): Client {
   const database = createDatabase(connection.createFirestore);
-  const callOperation = createCallOperation(connection);
+  const callOperation = createCallOperation(connection, {
+    auth: authOperations,
+    staff: staffOperations,
+  });
   return {
     callOperation,
     database,

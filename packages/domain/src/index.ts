@@ -24,8 +24,6 @@ export * from "./hours/projects";
 export * from "./hours/sumHoursBy";
 export * from "./hours/timer";
 export * from "./imports/importBatches";
-export * from "./imports/importOutcomes";
-export * from "./imports/importRows";
 export * from "./imports/matching";
 export * from "./imports/planHistoryLock";
 export * from "./imports/planHolidayImport";
@@ -53,13 +51,6 @@ export * from "./model/membership";
 export * from "./model/notification";
 export * from "./model/timesheet";
 export * from "./notifications/notifications";
-export * from "./operations/authOperations";
-export * from "./operations/definitions";
-export * from "./operations/importOperations";
-export * from "./operations/operations";
-export * from "./operations/reportOperations";
-export * from "./operations/setupOperations";
-export * from "./operations/staffOperations";
 export * from "./payroll/lockDifferences";
 export * from "./payroll/payrollFigures";
 export * from "./payroll/payrollItems";
@@ -70,7 +61,6 @@ export * from "./refusals";
 export * from "./reports/balanceRows";
 export * from "./reports/hoursRows";
 export * from "./reports/reportRanges";
-export * from "./reports/reportRows";
 export * from "./schedules/workCalendar";
 export * from "./timesheets/daySummaries";
 export * from "./timesheets/overdue";
@@ -83,3 +73,44 @@ export * from "./utilities/joinDetails";
 export * from "./utilities/text";
 export type { PeopleImportState } from "./imports/applyPersonRow";
 export type { BalanceInput, BalanceLine, Lapse } from "./balances/ledger";
+
+// These build schemas that the phone's start does not need. Metro evaluates a module at once for
+// `export *`, but on first use for a named export.
+export type * from "./imports/importOutcomes";
+export { isWrittenOutcome } from "./imports/importOutcomes";
+export type * from "./imports/importRows";
+export { EARLIEST_IMPORT_DATE, personImportSchema } from "./imports/importRows";
+export type * from "./operations/authOperations";
+export {
+  authOperations,
+  credentialsSchema,
+  newPasswordSchema,
+  RESEND_DELAY_MILLISECONDS,
+  secretTokenSchema,
+  TWO_STEP_CODE_LENGTH,
+  twoStepCodeSchema,
+} from "./operations/authOperations";
+export type * from "./operations/definitions";
+export { operationCallSchema } from "./operations/definitions";
+export type * from "./operations/importOperations";
+export { IMPORT_ROW_LIMITS } from "./operations/importOperations";
+export type * from "./operations/operations";
+export { getCallableName, operations, operationsByCallable } from "./operations/operations";
+export type * from "./operations/reportOperations";
+export { EXPORT_KIND_LABELS, exportFormatSchema } from "./operations/reportOperations";
+export type * from "./operations/setupOperations";
+export {
+  checkedPersonDetailsSchema,
+  MAX_INVITATION_COUNT,
+  newCompanySchema,
+} from "./operations/setupOperations";
+export type * from "./operations/staffOperations";
+export { MAX_BATCH_SIZE, staffOperations } from "./operations/staffOperations";
+export type * from "./reports/reportRows";
+export {
+  listedEntrySchema,
+  reportEntrySchema,
+  reportLeaveSchema,
+  reportPersonSchema,
+  reportTimesheetSchema,
+} from "./reports/reportRows";

@@ -1,4 +1,4 @@
-import { fetchCompany, type Client } from "@hourtide/client";
+import { fetchCompany } from "@hourtide/client";
 import {
   refreshCollection,
   type CollectionSnapshot,
@@ -33,7 +33,10 @@ type QueryScope = "setup" | "activity";
 
 const SETUP_CACHE_MILLISECONDS = 60 * 60_000;
 
-function createCompanyOptions(client: Client, companyId: string): UseSuspenseQueryOptions<Company> {
+function createCompanyOptions(
+  client: OfficeClient,
+  companyId: string,
+): UseSuspenseQueryOptions<Company> {
   return {
     queryKey: [companyId, "setup", "company"],
     queryFn: () => fetchCompany(client, companyId),
@@ -115,7 +118,7 @@ export function useSpeculativePreload(companyId: string | null): void {
  */
 export function useActivityQuery<Data>(
   key: readonly unknown[],
-  fetchData: (client: Client, companyId: string, signal: AbortSignal) => Promise<Data>,
+  fetchData: (client: OfficeClient, companyId: string, signal: AbortSignal) => Promise<Data>,
   { isEnabled = true, staleTime = 0 } = {},
 ): UseQueryResult<Data> {
   const client = useClient();

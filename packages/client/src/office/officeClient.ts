@@ -1,4 +1,6 @@
+import { operationsByCallable } from "@hourtide/domain";
 import { getFirestore, type Firestore } from "firebase/firestore/lite";
+import { createCallOperation, type CallOperation } from "../callOperation";
 import { createClient, type Client } from "../client";
 import type { FirebaseConnection } from "../connection";
 
@@ -8,7 +10,10 @@ interface LiteAccess {
 }
 
 export type OfficeConnection = FirebaseConnection & LiteAccess;
-export type OfficeClient = Client & LiteAccess;
+
+export interface OfficeClient extends Client, LiteAccess {
+  callOperation: CallOperation;
+}
 
 export function createOfficeConnection(connection: FirebaseConnection): OfficeConnection {
   return { ...connection, liteFirestore: getFirestore(connection.auth.app) };
@@ -17,5 +22,9 @@ export function createOfficeConnection(connection: FirebaseConnection): OfficeCo
 export function createOfficeClient(connection: OfficeConnection): OfficeClient {
   const client = createClient(connection);
   client.session.start();
-  return { ...client, liteFirestore: connection.liteFirestore };
+  return {
+    ...client,
+    callOperation: createCallOperation(connection, operationsByCallable),
+    liteFirestore: connection.liteFirestore,
+  };
 }

@@ -1,9 +1,9 @@
 import {
   RefusalError,
   RESEND_DELAY_MILLISECONDS,
+  type authOperations,
   type Credentials,
   type Membership,
-  type OperationRequest,
   type SessionClaims,
 } from "@hourtide/domain";
 import {
@@ -46,15 +46,15 @@ export interface Session {
   /** Also abandons a two-step challenge. Needs no connection. */
   signOut: () => Promise<void>;
   requestPasswordReset: (email: string) => Promise<void>;
-  /** Turns a company's two-step rule on and keeps the caller signed in. */
-  enableTwoStep: (request: OperationRequest<"enableTwoStep">) => Promise<void>;
+  /** Keeps the user signed in across `requestToken`, which ends the current token's access. */
+  replaceToken: (requestToken: () => Promise<{ token: string }>) => Promise<void>;
   getClaims: () => Promise<SessionClaims>;
 }
 
 export function createSession(
   auth: Auth,
   database: Database,
-  callOperation: CallOperation,
+  callOperation: CallOperation<keyof typeof authOperations>,
 ): Session {
   const store = createStore<SessionState>(() => ({ status: "starting" }));
   let stopWatchingAccess: (() => void) | undefined;
@@ -133,11 +133,11 @@ export function createSession(
     }
   }
 
-  async function enableTwoStep(request: OperationRequest<"enableTwoStep">): Promise<void> {
+  async function replaceToken(requestToken: () => Promise<{ token: string }>): Promise<void> {
     // The changed membership can arrive before the new token, and would end the session.
     stopWatchingAccess?.();
     try {
-      const { token } = await callOperation("enableTwoStep", request);
+      const { token } = await requestToken();
       await runRequest(() => signInWithCustomToken(auth, token));
     } finally {
       const state = store.getState();
@@ -173,7 +173,7 @@ export function createSession(
     async requestPasswordReset(email) {
       await callOperation("requestPasswordReset", { email });
     },
-    enableTwoStep,
+    replaceToken,
     getClaims: async () => readClaims(getCurrentUser()),
   };
 }

@@ -1,8 +1,9 @@
-import { fetchAllPages, type Client } from "@hourtide/client";
+import { fetchAllPages } from "@hourtide/client";
+import type { OfficeClient } from "@hourtide/client/office";
 import type { BalanceRow, IsoDate } from "@hourtide/domain";
 
 export function fetchBalances(
-  client: Client,
+  client: OfficeClient,
   companyId: string,
   date: IsoDate,
   signal?: AbortSignal,

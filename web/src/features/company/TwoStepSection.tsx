@@ -24,7 +24,9 @@ function EnableTwoStepDialog({ challengeId, onClose }: EnableTwoStepDialogProps)
   const form = useZodForm(codeFormSchema, { code: "" });
 
   async function enableTwoStep({ code }: { code: string }): Promise<void> {
-    await client.session.enableTwoStep({ companyId, challengeId, code });
+    await client.session.replaceToken(() =>
+      client.callOperation("enableTwoStep", { companyId, challengeId, code }),
+    );
     await refresh();
     toast.success("Two-step sign-in is on");
   }

@@ -1,11 +1,12 @@
-import { fetchAllPages, fetchMemberLeave, type Client } from "@hourtide/client";
+import { fetchAllPages, fetchMemberLeave } from "@hourtide/client";
+import type { OfficeClient } from "@hourtide/client/office";
 import type { DateRange, LeaveRequest, ReportLeave } from "@hourtide/domain";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useActivityQuery } from "../../hooks/companyData";
 
 /** Returns everyone's requests that overlap `range`, of every status. */
 export function fetchLeave(
-  client: Client,
+  client: OfficeClient,
   companyId: string,
   range: DateRange,
   signal: AbortSignal,

@@ -1,10 +1,11 @@
-import { fetchAllPages, type Client } from "@hourtide/client";
+import { fetchAllPages } from "@hourtide/client";
+import type { OfficeClient } from "@hourtide/client/office";
 import type { DateRange, HoursRow, PayrollRow } from "@hourtide/domain";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useActivityQuery } from "../../hooks/companyData";
 
 export function fetchPayroll(
-  client: Client,
+  client: OfficeClient,
   companyId: string,
   range: DateRange,
   signal?: AbortSignal,

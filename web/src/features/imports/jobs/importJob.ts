@@ -1,4 +1,4 @@
-import type { Client } from "@hourtide/client";
+import type { OfficeClient } from "@hourtide/client/office";
 import type { ImportReport } from "./importReport";
 
 export interface Progress {
@@ -18,7 +18,7 @@ export interface ImportJob {
 }
 
 export interface ImportTarget {
-  client: Client;
+  client: OfficeClient;
   companyId: string;
   sourceName: string;
 }
