@@ -1,5 +1,6 @@
 import { addDays, getDateInZone, idSchema, membershipSchema } from "@hourtide/domain";
 import { z } from "zod";
+import { decodeRecord } from "./storage/recordStore";
 import {
   ACTIVE_COMPANY_KEY,
   CLOCK_OFFSET_KEY,
@@ -34,15 +35,16 @@ export async function loadStoredState(
   storedKeys: readonly string[],
 ): Promise<void> {
   const { store, records, queue } = context;
-  const [memberships = null, activeCompanyId = null, clockOffset = 0, teamSummaries = {}] =
-    await Promise.all([
-      records.readRecord(MEMBERSHIPS_KEY, z.array(membershipSchema)),
-      records.readRecord(ACTIVE_COMPANY_KEY, idSchema),
-      records.readRecord(CLOCK_OFFSET_KEY, z.int()),
-      records.readRecord(TEAM_SUMMARIES_KEY, teamSummariesSchema),
-      queue.load(storedKeys),
-    ]);
-  store.setState({ memberships, activeCompanyId, clockOffset, teamSummaries });
+  const [texts] = await Promise.all([
+    records.readTexts([MEMBERSHIPS_KEY, ACTIVE_COMPANY_KEY, CLOCK_OFFSET_KEY, TEAM_SUMMARIES_KEY]),
+    queue.load(storedKeys),
+  ]);
+  store.setState({
+    memberships: decodeRecord(z.array(membershipSchema), texts.get(MEMBERSHIPS_KEY)) ?? null,
+    activeCompanyId: decodeRecord(idSchema, texts.get(ACTIVE_COMPANY_KEY)) ?? null,
+    clockOffset: decodeRecord(z.int(), texts.get(CLOCK_OFFSET_KEY)) ?? 0,
+    teamSummaries: decodeRecord(teamSummariesSchema, texts.get(TEAM_SUMMARIES_KEY)) ?? {},
+  });
   await loadCompanies(context);
 }
 

@@ -64,7 +64,7 @@ export class CollectionCopy<Name extends CopyName> {
 
   /** Loads `shardNames`, by default every shard. */
   loadShards(shardNames: readonly string[] = [...this.unloadedShards]): Promise<void> {
-    return this.runTask(() => this.readShards(shardNames));
+    return this.runTask(async () => undefined, shardNames);
   }
 
   /** Loads the shards that hold `recordIds`. */
@@ -109,10 +109,11 @@ export class CollectionCopy<Name extends CopyName> {
     });
   }
 
-  private runTask<T>(task: () => Promise<T>): Promise<T> {
+  /** Runs `task` once the manifest and `shardNames` are loaded. */
+  private runTask<T>(task: () => Promise<T>, shardNames: readonly string[] = []): Promise<T> {
     return this.runExclusive(async () => {
       try {
-        if (!this.savedManifest) await this.readManifest();
+        await this.readShards(shardNames);
         return await task();
       } finally {
         this.publishChanges();
@@ -120,9 +121,7 @@ export class CollectionCopy<Name extends CopyName> {
     });
   }
 
-  private async readManifest(): Promise<void> {
-    const key = this.options.keyPrefix + MANIFEST_NAME;
-    const text = (await this.options.records.readTexts([key])).get(key);
+  private setManifest(text: string | undefined): void {
     if (text !== undefined) {
       // A damaged manifest leaves the shards usable while they are fetched again.
       const fallback = { ...EMPTY_MANIFEST, isDownloaded: true };
@@ -132,13 +131,16 @@ export class CollectionCopy<Name extends CopyName> {
     this.savedManifest = this.manifest;
   }
 
+  /** The first call also reads the manifest, in the same storage request. */
   private async readShards(
     shardNames: readonly string[],
     isNeeded: (text: string) => boolean = () => true,
   ): Promise<void> {
     const { records, keyPrefix } = this.options;
     const names = [...new Set(shardNames)].filter((name) => this.unloadedShards.has(name));
-    const texts = await records.readTexts(names.map((name) => keyPrefix + name));
+    const keyNames = this.savedManifest ? names : [MANIFEST_NAME, ...names];
+    const texts = await records.readTexts(keyNames.map((name) => keyPrefix + name));
+    if (!this.savedManifest) this.setManifest(texts.get(keyPrefix + MANIFEST_NAME));
     for (const name of names) {
       const text = texts.get(keyPrefix + name) ?? "";
       if (isNeeded(text)) this.addShard(name, text);
