@@ -1,10 +1,15 @@
 import { MIN_TOUCH_TARGET, opacities, radii, spacing } from "@hourtide/tokens";
 import type { ReactNode } from "react";
 import { ActivityIndicator, type StyleProp, type ViewStyle } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { Icon, type IconComponent } from "./Icon";
 import { SpringPressable } from "./SpringPressable";
 import { Text } from "./Text";
 import { createStyles, getContentColor, useTheme, type ContentColor } from "./theme";
+import { useDelayedFlag } from "./useDelayedFlag";
+
+/** Longer than a usual round trip, for which a spinner would only flash. */
+const SPINNER_DELAY_MILLISECONDS = 400;
 
 const CONTENT_COLORS = {
   primary: "onPrimary",
@@ -29,7 +34,7 @@ interface ButtonProps extends Action {
   /** Shares the width of a row with its siblings. */
   fill?: boolean;
   disabled?: boolean;
-  /** Shows a spinner and ignores presses. */
+  /** Ignores presses at once, and shows a spinner if it lasts. */
   loading?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -43,19 +48,23 @@ export function Button({
   compact,
   fill,
   disabled,
-  loading,
+  loading = false,
   accessibilityLabel,
   style,
 }: ButtonProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
   const color = CONTENT_COLORS[variant];
+  const hasSpinner = useDelayedFlag(loading, SPINNER_DELAY_MILLISECONDS);
+  const handlePress = useLatestCallback(() => {
+    if (!loading) onPress();
+  });
   return (
     <SpringPressable
       aria-label={accessibilityLabel}
-      aria-busy={loading}
-      disabled={disabled || loading}
-      onPress={onPress}
+      aria-busy={hasSpinner}
+      disabled={disabled || hasSpinner}
+      onPress={handlePress}
       style={[
         styles.button,
         styles[variant],
@@ -66,8 +75,8 @@ export function Button({
       ]}
       pressedStyle={variant === "primary" ? styles.primaryPressed : styles.pressed}
     >
-      {loading && <ActivityIndicator aria-hidden color={getContentColor(theme, color)} />}
-      {!loading && icon && <Icon icon={icon} size={compact ? "sm" : "md"} color={color} />}
+      {hasSpinner && <ActivityIndicator aria-hidden color={getContentColor(theme, color)} />}
+      {!hasSpinner && icon && <Icon icon={icon} size={compact ? "sm" : "md"} color={color} />}
       <Text variant={compact ? "label" : "bodyStrong"} color={color} centered style={styles.label}>
         {label}
       </Text>

@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 
 /** Longer than a local save, which therefore does not re-render the whole form. */
-const SPINNER_DELAY_MILLISECONDS = 100;
+const SUBMITTING_STATE_DELAY_MILLISECONDS = 100;
 
 interface FormSubmit {
   /** Validates the form and runs `onValid`. Calls made while one is running are ignored. */
@@ -24,7 +24,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setError(null);
-    const timeoutId = setTimeout(() => setIsSubmitting(true), SPINNER_DELAY_MILLISECONDS);
+    const timeoutId = setTimeout(() => setIsSubmitting(true), SUBMITTING_STATE_DELAY_MILLISECONDS);
     try {
       await form.handleSubmit((values) => onValid(values))();
     } catch (thrownError) {
