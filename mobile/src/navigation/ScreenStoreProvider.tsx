@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useLayoutEffect, useState, type ReactNode } from "react";
 import { createStore } from "zustand";
 import { ScreenStoreContext, useEngine } from "../store/storeContext";
-import { useHasOpenOverlay } from "../ui";
+import { selectHasOpenOverlay, useOverlayStore } from "../ui";
 
 /** Longer than a sheet's or a screen's animation. */
 const COVERED_UPDATE_DELAY_MILLISECONDS = 500;
@@ -13,7 +13,7 @@ const COVERED_UPDATE_DELAY_MILLISECONDS = 500;
  */
 export function ScreenStoreProvider({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation();
-  const hasOpenOverlay = useHasOpenOverlay();
+  const overlayStore = useOverlayStore();
   const { store } = useEngine();
   const [screenStore] = useState(() => createStore(store.getState));
 
@@ -27,19 +27,21 @@ export function ScreenStoreProvider({ children }: { children: ReactNode }): Reac
     }
 
     function scheduleCopy(): void {
-      if (navigation.isFocused() && !hasOpenOverlay) copyState();
+      if (navigation.isFocused() && !selectHasOpenOverlay(overlayStore.getState())) copyState();
       else timeoutId = timeoutId ?? setTimeout(copyState, COVERED_UPDATE_DELAY_MILLISECONDS);
     }
 
     scheduleCopy();
     const removeFocusListener = navigation.addListener("focus", copyState);
-    const unsubscribe = store.subscribe(scheduleCopy);
+    const unsubscribeFromOverlays = overlayStore.subscribe(scheduleCopy);
+    const unsubscribeFromEngine = store.subscribe(scheduleCopy);
     return () => {
       clearTimeout(timeoutId);
       removeFocusListener();
-      unsubscribe();
+      unsubscribeFromOverlays();
+      unsubscribeFromEngine();
     };
-  }, [navigation, hasOpenOverlay, store, screenStore]);
+  }, [navigation, overlayStore, store, screenStore]);
 
   return <ScreenStoreContext value={screenStore}>{children}</ScreenStoreContext>;
 }

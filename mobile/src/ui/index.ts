@@ -37,7 +37,7 @@ export { Logo } from "./Logo";
 export { OfflineNotice } from "./OfflineNotice";
 export { CommentSheet } from "./overlays/CommentSheet";
 export { OverlayHost } from "./overlays/OverlayHost";
-export { useHasOpenOverlay } from "./overlays/overlayStore";
+export { selectHasOpenOverlay, useHasOpenOverlay, useOverlayStore } from "./overlays/overlayStore";
 export { SelectSheet } from "./overlays/SelectSheet";
 export { Sheet } from "./overlays/Sheet";
 export { ToastHost } from "./overlays/ToastHost";

@@ -33,7 +33,7 @@ export function LeaveFormSheet({ forTeamMember = false, onClose }: LeaveFormShee
   const isOnline = useIsOnline();
   const confirm = useConfirm();
   const refreshTeam = useRefreshTeam();
-  const { requestLeave } = useLeaveOperations();
+  const { requestLeave } = useLeaveOperations(onClose);
   const { form, requestId, people, leaveTypes, owner, preview } = useLeaveForm(forTeamMember);
   const { data: warnings, error: warningsError } = preview.warnings;
   const isOwnRequest = owner?.userId === viewerId;
@@ -50,7 +50,6 @@ export function LeaveFormSheet({ forTeamMember = false, onClose }: LeaveFormShee
       if (!isConfirmed) return;
     }
     await requestLeave(requestId, values);
-    onClose();
   });
 
   return (

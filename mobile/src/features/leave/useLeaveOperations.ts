@@ -21,8 +21,11 @@ interface LeaveOperations {
   changeLeave: (seenRequest: LeaveRequest, change: LeaveChangeInput) => Promise<void>;
 }
 
-/** Each operation resolves once the local copy and the team queries hold its reply. */
-export function useLeaveOperations(): LeaveOperations {
+/**
+ * Each operation resolves once the local copy and the team queries hold its reply. `onConfirmed`
+ * runs in the same tick as the toast, so that one render draws both.
+ */
+export function useLeaveOperations(onConfirmed?: () => void): LeaveOperations {
   const { companyId, userId } = useMembership();
   const callOperation = useCallOperation();
   const cacheRequests = useCacheReply("leaveRequests");
@@ -31,6 +34,7 @@ export function useLeaveOperations(): LeaveOperations {
   async function handleReply({ leaveRequest }: { leaveRequest: LeaveRequest }): Promise<void> {
     if (leaveRequest.userId !== userId) await cacheRequests([leaveRequest]);
     const action = leaveRequest.history.at(-1)?.action ?? "request";
+    onConfirmed?.();
     showToast(`Time off ${LEAVE_EVENT_LABELS[action].toLowerCase()}`);
   }
 

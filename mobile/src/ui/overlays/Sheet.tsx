@@ -19,8 +19,7 @@ interface SheetProps extends SheetContentProps {
 export function Sheet({ onClose, ...contentProps }: SheetProps): null {
   const id = useId();
   const confirm = useConfirm();
-  const showOverlay = useOverlayStore((state) => state.showOverlay);
-  const closeOverlay = useOverlayStore((state) => state.closeOverlay);
+  const { showOverlay, closeOverlay } = useOverlayStore().getState();
   const exitMilliseconds = useReducedMotion() ? 0 : motion.durations.normal;
 
   async function requestClose(): Promise<void> {

@@ -50,12 +50,16 @@ export const OverlayStoreContext = createContext<StoreApi<OverlayState> | null>(
 
 export const IsClosingContext = createContext(false);
 
-export function useOverlayStore<T>(selector: (state: OverlayState) => T): T {
+export function useOverlayStore(): StoreApi<OverlayState> {
   const store = useContext(OverlayStoreContext);
   if (!store) throw new Error("Sheets and dialogs require an OverlayHost ancestor.");
-  return useStore(store, selector);
+  return store;
+}
+
+export function selectHasOpenOverlay({ entries }: OverlayState): boolean {
+  return entries.some((entry) => !entry.isClosing);
 }
 
 export function useHasOpenOverlay(): boolean {
-  return useOverlayStore(({ entries }) => entries.some((entry) => !entry.isClosing));
+  return useStore(useOverlayStore(), selectHasOpenOverlay);
 }

@@ -6,8 +6,7 @@ import { useOverlayStore } from "./overlayStore";
 /** Returns a function that asks a question in a dialog. The dialog closes if the caller unmounts. */
 export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   const id = useId();
-  const showOverlay = useOverlayStore((state) => state.showOverlay);
-  const closeOverlay = useOverlayStore((state) => state.closeOverlay);
+  const { showOverlay, closeOverlay } = useOverlayStore().getState();
 
   useEffect(() => () => closeOverlay(id), [id, closeOverlay]);
 
