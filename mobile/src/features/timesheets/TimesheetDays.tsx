@@ -8,6 +8,7 @@ import {
 } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
 import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from "react";
+import { useHasBeenFocused } from "../../navigation/useHasBeenFocused";
 import { Stack } from "../../ui";
 import type { EditorTarget } from "../entries/editorForm";
 import { EntryEditor } from "../entries/EntryEditor";
@@ -56,9 +57,11 @@ export function TimesheetDays({ records, days, authority }: TimesheetDaysProps):
     [],
   );
   const isEditable = hasAuthority(authority) && isEditableStatus(timesheet.status);
-  // The days below the first screen follow in a background render.
+  // The days below the first screen follow in a background render, once the screen is open.
+  const hasBeenFocused = useHasBeenFocused();
   const isFirstRender = useDeferredValue(timesheet.id, "") !== timesheet.id;
-  const renderedDays = isFirstRender ? listFirstScreenDays(days, entriesByDate) : days;
+  const renderedDays =
+    hasBeenFocused && !isFirstRender ? days : listFirstScreenDays(days, entriesByDate);
 
   return (
     <Stack>

@@ -38,14 +38,21 @@ interface TimesheetViewProps {
   onChangePeriod: (period: Period) => void;
 }
 
-function useDaySummaries(records: TimesheetRecords | null): DaySummary[] {
+/** The result keeps its identity when only the timesheet's status changes. */
+function useDaySummaries(period: Period, records: TimesheetRecords | null): DaySummary[] {
+  const { owner, entries, leaveRequests } = records ?? {};
   const company = useCompany();
   const holidays = useRecords("companyHolidays");
   return useMemo(() => {
-    if (!records || !company) return [];
-    const calendar = createWorkCalendar(company, records.owner, holidays);
-    return summarizeDays(records.timesheet, { ...records, calendar });
-  }, [records, company, holidays]);
+    if (!owner || !entries || !leaveRequests || !company) return [];
+    const calendar = createWorkCalendar(company, owner, holidays);
+    return summarizeDays(period, { calendar, entries, leaveRequests });
+  }, [period, owner, entries, leaveRequests, company, holidays]);
+}
+
+/** A component, so that a change of focus does not render the timesheet. */
+function FocusedReadReceipt({ timesheetId }: { timesheetId: string }): ReactNode {
+  return useIsFocused() && <ReadReceipt key={timesheetId} targetIds={[timesheetId]} />;
 }
 
 /** One person's timesheet, for its owner and for whoever reviews it. */
@@ -55,12 +62,11 @@ export function TimesheetView({
   isDetail,
   onChangePeriod,
 }: TimesheetViewProps): ReactNode {
-  const isFocused = useIsFocused();
   const viewer = useMembership();
   const today = useToday();
   const periods = usePeriods();
   const { records, error, refetch } = useTimesheetRecords(userId, period);
-  const days = useDaySummaries(records);
+  const days = useDaySummaries(period, records);
   const [commentedAction, setCommentedAction] = useState<CommentedAction | null>(null);
 
   const title = isDetail ? "Timesheet" : undefined;
@@ -112,7 +118,7 @@ export function TimesheetView({
       footer={isDetail && actionButtons}
     >
       {stepper}
-      {isFocused && <ReadReceipt key={timesheet.id} targetIds={[timesheet.id]} />}
+      <FocusedReadReceipt timesheetId={timesheet.id} />
       <RefreshErrorBanner data={records} error={error} />
       <StatusBanners timesheet={timesheet} owner={owner} />
       <HoursSummaryCard figures={figures} accessory={<TimesheetStatus timesheet={timesheet} />}>

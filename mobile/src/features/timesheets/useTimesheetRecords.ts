@@ -67,14 +67,13 @@ function useMemberRecords(userId: string, period: Period | undefined): Timesheet
       : skipToken,
     staleTime: 0,
   });
-  const records = useMemo(() => {
-    if (!data) return null;
+  const confirmedEntries = data?.entries;
+  const entryView = useMemo(() => {
+    if (!period || !confirmedEntries) return null;
     const memberEntries = queuedEntries.filter((entry) => entry.userId === userId);
-    return {
-      ...data,
-      ...overlayEntries(companyId, data.timesheet, data.entries, memberEntries),
-    };
-  }, [data, queuedEntries, companyId, userId]);
+    return overlayEntries(companyId, period, confirmedEntries, memberEntries);
+  }, [period, confirmedEntries, queuedEntries, companyId, userId]);
+  const records = data && entryView ? { ...data, ...entryView } : null;
   return { records, error, refetch };
 }
 
