@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { createStyles, TAB_BAR_HEIGHT, TIMER_BUTTON_OVERHANG, useBottomMargin } from "../ui";
-import { TabButton } from "./TabButton";
+import { TabButton, TeamTabButton } from "./TabButton";
 import { TIMER_BUTTON_SIZE, TimerButton } from "./TimerButton";
 
 export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
@@ -15,15 +15,14 @@ export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarP
       <View style={[styles.scrim, { bottom: -bottom }]} />
       <View role="tablist" aria-label="Main" style={styles.bar}>
         {state.routes.map((route, index) => {
-          const { title, tabBarBadge } = descriptors[route.key]?.options ?? {};
+          const RouteButton = route.name === "Team" ? TeamTabButton : TabButton;
           return (
             <Fragment key={route.key}>
               {index === state.routes.length / 2 && <View style={styles.timerGap} />}
-              <TabButton
+              <RouteButton
                 navigation={navigation}
                 route={route}
-                title={title}
-                badgeCount={Number(tabBarBadge ?? 0)}
+                title={descriptors[route.key]?.options.title}
                 isSelected={index === state.index}
               />
             </Fragment>

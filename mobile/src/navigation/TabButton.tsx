@@ -8,6 +8,7 @@ import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useDevice } from "../device/deviceContext";
+import { useReviewCount } from "../features/team/useReviewCount";
 import { CountBadge, createStyles, Icon, TAB_ROLE, Text, type IconComponent } from "../ui";
 import type { TabParams } from "./routes";
 
@@ -22,7 +23,7 @@ const ICONS_BY_ROUTE_NAME: Record<string, IconComponent> = {
 interface TabButtonProps extends Pick<BottomTabBarProps, "navigation"> {
   route: { key: string; name: string };
   title: string | undefined;
-  badgeCount: number;
+  badgeCount?: number;
   isSelected: boolean;
 }
 
@@ -30,7 +31,7 @@ export function TabButton({
   navigation,
   route,
   title,
-  badgeCount,
+  badgeCount = 0,
   isSelected,
 }: TabButtonProps): ReactNode {
   const styles = useStyles();
@@ -66,6 +67,11 @@ export function TabButton({
       </Text>
     </Pressable>
   );
+}
+
+/** Reads the count itself, so that a change of it does not render the navigator. */
+export function TeamTabButton(props: TabButtonProps): ReactNode {
+  return <TabButton {...props} badgeCount={useReviewCount()} />;
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({

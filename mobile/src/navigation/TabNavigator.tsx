@@ -3,7 +3,6 @@ import { useDeferredValue, type ReactNode } from "react";
 import { TimeOffScreen } from "../features/leave/TimeOffScreen";
 import { MoreScreen } from "../features/more/MoreScreen";
 import { TeamScreen } from "../features/team/TeamScreen";
-import { useReviewCount } from "../features/team/useReviewCount";
 import { TimesheetScreen } from "../features/timesheets/TimesheetScreen";
 import { TodayScreen } from "../features/today/TodayScreen";
 import { useIsDownloaded, useMembership } from "../store";
@@ -16,7 +15,6 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
   const { role, displayName } = useMembership();
-  const reviewCount = useReviewCount();
   const greeting = `Hello, ${displayName.split(/\s/)[0]}`;
   // The other tabs mount in an interruptible background render, after Today.
   const isPreloading = useDeferredValue(useIsDownloaded(), false);
@@ -43,7 +41,7 @@ export function TabNavigator(): ReactNode {
           name="Team"
           getComponent={() => TeamScreen}
           // Mounting it costs server reads, so it is not preloaded.
-          options={{ title: "Team", tabBarBadge: reviewCount, lazy: true }}
+          options={{ title: "Team", lazy: true }}
         />
       ) : (
         <Tab.Screen
