@@ -38,20 +38,12 @@ function useQueuedEntries(owner: "self" | "team"): LocalEntry[] {
   return useMemo(() => listQueuedEntries(items), [items]);
 }
 
-/** The user's own entries. `isComplete` is false while any part of `range` is still missing. */
-export function useEntries(range: DateRange): EntryView & { isComplete: boolean } {
+/** Loads the user's entries in `range` from storage. False while any of them is still missing. */
+export function useIsRangeComplete(range: DateRange): boolean {
   const { startDate, endDate } = range;
   const { companyId } = useMembership();
   const { loadEntries } = useActions();
   const isDownloaded = useIsDownloaded();
-  const queuedEntries = useQueuedEntries("self");
-  const confirmedEntries = useSyncState(
-    useShallow((state) =>
-      selectCollection(state, companyId, "timeEntries").records.filter(({ date }) =>
-        containsDate(range, date),
-      ),
-    ),
-  );
   const isLoaded = useSyncState(
     (state) => selectMissingMonths(state, companyId, range).length === 0,
   );
@@ -61,12 +53,29 @@ export function useEntries(range: DateRange): EntryView & { isComplete: boolean 
     if (!isLoaded) loadEntries(companyId, { startDate, endDate }).catch(() => undefined);
   }, [isLoaded, loadEntries, companyId, startDate, endDate]);
 
+  return isDownloaded && isLoaded;
+}
+
+/** The user's own entries. `isComplete` is false while any part of `range` is still missing. */
+export function useEntries(range: DateRange): EntryView & { isComplete: boolean } {
+  const { startDate, endDate } = range;
+  const { companyId } = useMembership();
+  const isComplete = useIsRangeComplete(range);
+  const queuedEntries = useQueuedEntries("self");
+  const confirmedEntries = useSyncState(
+    useShallow((state) =>
+      selectCollection(state, companyId, "timeEntries").records.filter(({ date }) =>
+        containsDate(range, date),
+      ),
+    ),
+  );
+
   return useMemo(
     () => ({
       ...overlayEntries(companyId, { startDate, endDate }, confirmedEntries, queuedEntries),
-      isComplete: isDownloaded && isLoaded,
+      isComplete,
     }),
-    [companyId, startDate, endDate, confirmedEntries, queuedEntries, isDownloaded, isLoaded],
+    [companyId, startDate, endDate, confirmedEntries, queuedEntries, isComplete],
   );
 }
 

@@ -1,6 +1,7 @@
 import { addDays, indexById, listOpenProjects, type Account, type Project } from "@hourtide/domain";
 import memoizeOne from "memoize-one";
 import { useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
 import { useEntries, useRecords, useRecordsById, useToday } from "../../store";
 
 const RECENT_DAY_COUNT = 45;
@@ -24,7 +25,7 @@ export function useRecentProjects(): Project[] {
     startDate: addDays(today, -RECENT_DAY_COUNT),
     endDate: addDays(today, RECENT_DAY_COUNT),
   });
-  return useMemo(() => {
+  const recentProjects = useMemo(() => {
     const projectIds = [...entries]
       .sort((first, second) => first.updatedAt - second.updatedAt)
       .reverse()
@@ -33,6 +34,9 @@ export function useRecentProjects(): Project[] {
       .flatMap((projectId) => openProjects.get(projectId) ?? [])
       .slice(0, MAX_RECENT_PROJECT_COUNT);
   }, [entries, openProjects]);
+  // Most changes of the entries leave the list equal, and it then keeps its identity.
+  const reuseIfEqual = useShallow((projects: Project[]) => projects);
+  return reuseIfEqual(recentProjects);
 }
 
 /** Archived projects and accounts keep their names. Both are absent for another company's project. */

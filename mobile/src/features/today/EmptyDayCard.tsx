@@ -1,28 +1,29 @@
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
+import { useToday } from "../../store";
 import { Card, IconTile, Row, Stack, Text } from "../../ui";
+import { useOwnDays } from "../entries/useOwnDays";
+import { CopyDayButton } from "./CopyDayButton";
 
-interface EmptyDayCardProps {
-  isDayOff: boolean;
-  /** A quicker way to fill the day. */
-  children: ReactNode;
-}
-
-export function EmptyDayCard({ isDayOff, children }: EmptyDayCardProps): ReactNode {
+export function EmptyDayCard(): ReactNode {
+  const today = useToday();
+  const ownDays = useOwnDays({ startDate: today, endDate: today });
+  const day = ownDays?.days[0];
+  if (!day) return null;
   return (
     <Card>
       <Row gap="ms">
         <IconTile icon={Clock} />
         <Stack fill gap="xxs">
           <Text variant="bodyStrong">
-            {isDayOff ? "Working on your day off?" : "No hours yet today"}
+            {day.expectedHundredths === 0 ? "Working on your day off?" : "No hours yet today"}
           </Text>
           <Text variant="caption" color="muted">
             Start a timer or add hours
           </Text>
         </Stack>
       </Row>
-      {children}
+      <CopyDayButton day={day} failedEntries={ownDays.failedEntries} />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { containsDate, formatDateAs, getWeekRange, isEditableStatus } from "@hourtide/domain";
+import { containsDate, getWeekRange, isEditableStatus } from "@hourtide/domain";
 import type { LocalEntry } from "@hourtide/sync";
 import Lock from "lucide-react-native/icons/lock";
 import Play from "lucide-react-native/icons/play";
@@ -8,9 +8,8 @@ import { useAppNavigation } from "../../navigation/routes";
 import {
   useActions,
   useCompany,
-  useEntries,
-  useFailedEntries,
   useIsDamaged,
+  useIsRangeComplete,
   useMemberEntries,
   useMembership,
   useRecords,
@@ -18,25 +17,23 @@ import {
   useToday,
 } from "../../store";
 import { Button, Row, Screen } from "../../ui";
-import { AbsencePills } from "../entries/AbsencePills";
 import type { EditorTarget } from "../entries/editorForm";
 import { EntriesPlaceholder } from "../entries/EntriesPlaceholder";
 import { EntryEditor } from "../entries/EntryEditor";
-import { HoursSummaryCard } from "../entries/HoursSummaryCard";
 import { NoProjectsBanner } from "../entries/NoProjectsBanner";
 import { useOpenProjects } from "../entries/projectHooks";
-import { useOwnDays } from "../entries/useOwnDays";
 import { RecentProjects } from "../timer/RecentProjects";
 import { RunningTimerCard } from "../timer/RunningTimerCard";
 import { useTimerControls } from "../timer/useTimerControls";
-import { CopyDayButton } from "./CopyDayButton";
 import { DamagedCopyCard } from "./DamagedCopyCard";
 import { EmptyDayCard } from "./EmptyDayCard";
 import { EntrySection } from "./EntrySection";
+import { FailedEntries } from "./FailedEntries";
 import { LongTimerBanner } from "./LongTimerBanner";
 import { OverdueTimesheetBanner } from "./OverdueTimesheetBanner";
 import { ReminderBanner } from "./ReminderBanner";
-import { WeekBars } from "./WeekBars";
+import { TodayEntries } from "./TodayEntries";
+import { TodaySummary } from "./TodaySummary";
 
 export function TodayScreen(): ReactNode {
   const [editorTarget, setEditorTarget] = useState<EditorTarget | null>(null);
@@ -52,6 +49,7 @@ interface TodayContentProps {
   onOpenEditor: (target: EditorTarget) => void;
 }
 
+/** Its sections read the user's entries themselves, so that a save renders only those. */
 const TodayContent = memo(function TodayContent({ onOpenEditor }: TodayContentProps): ReactNode {
   const navigation = useAppNavigation();
   const { userId } = useMembership();
@@ -60,18 +58,13 @@ const TodayContent = memo(function TodayContent({ onOpenEditor }: TodayContentPr
   const timer = useTimer();
   const controls = useTimerControls();
   const weekRange = getWeekRange(today, useCompany()?.weekStart ?? 0);
-  const week = useOwnDays(weekRange);
+  const isWeekComplete = useIsRangeComplete(weekRange);
   const isDamaged = useIsDamaged();
-  const failedEntries = useFailedEntries();
   const memberEntries = useMemberEntries();
   const hasProjects = useOpenProjects().size > 0;
   const closedTimesheet = useRecords("timesheets").find(
     (timesheet) => containsDate(timesheet, today) && !isEditableStatus(timesheet.status),
   );
-
-  const day = week?.days.find(({ date }) => date === today);
-  // Newest first, so that a save shows without scrolling.
-  const entries = [...useEntries({ startDate: today, endDate: today }).entries].reverse();
 
   const openEntry = useCallback(
     (entry: LocalEntry) => {
@@ -113,18 +106,11 @@ const TodayContent = memo(function TodayContent({ onOpenEditor }: TodayContentPr
     <Screen onRefresh={sendNow}>
       {timer && <LongTimerBanner startedAt={timer.startedAt} />}
       {timer && <RunningTimerCard timer={timer} onStop={controls.stopTimer} />}
-      {!week && !isDamaged && <EntriesPlaceholder range={weekRange} />}
-      {!week && isDamaged && <DamagedCopyCard>{loggingButtons}</DamagedCopyCard>}
-      {week && day && (
+      {!isWeekComplete && !isDamaged && <EntriesPlaceholder range={weekRange} />}
+      {!isWeekComplete && isDamaged && <DamagedCopyCard>{loggingButtons}</DamagedCopyCard>}
+      {isWeekComplete && (
         <>
-          <HoursSummaryCard
-            title={formatDateAs(today, "dddd D MMM")}
-            figures={day}
-            accessory={<WeekBars days={week.days} />}
-          >
-            <AbsencePills day={day} />
-            {loggingButtons}
-          </HoursSummaryCard>
+          <TodaySummary weekRange={weekRange}>{loggingButtons}</TodaySummary>
           {!hasProjects && <NoProjectsBanner />}
           {closedTimesheet && (
             <ReminderBanner
@@ -140,21 +126,14 @@ const TodayContent = memo(function TodayContent({ onOpenEditor }: TodayContentPr
           <OverdueTimesheetBanner />
         </>
       )}
-      {(week || isDamaged) && (
+      {(isWeekComplete || isDamaged) && (
         <>
-          <EntrySection
-            title="Needs attention"
-            entries={failedEntries}
-            showContext
+          <FailedEntries onOpen={openEntry} />
+          <RecentProjects onStart={controls.startTimer} />
+          <TodayEntries
+            empty={isWeekComplete && !timer && hasProjects && !closedTimesheet && <EmptyDayCard />}
             onOpen={openEntry}
           />
-          <RecentProjects onStart={controls.startTimer} />
-          <EntrySection title="Today's hours" entries={entries} onOpen={openEntry} />
-          {week && day && entries.length === 0 && !timer && hasProjects && !closedTimesheet && (
-            <EmptyDayCard isDayOff={day.expectedHundredths === 0}>
-              <CopyDayButton day={day} failedEntries={week.failedEntries} />
-            </EmptyDayCard>
-          )}
           <EntrySection
             title="For your team"
             entries={memberEntries}
