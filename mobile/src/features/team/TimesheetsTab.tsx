@@ -97,6 +97,7 @@ export function TimesheetsTab(): ReactNode {
       <SectionListScreen
         onRefresh={refreshTeam}
         sections={[...submissionsByPeriod].map(createSection)}
+        initialNumToRender={7}
         keyExtractor={({ key }) => key}
         renderItem={(submission) => (
           <SubmissionCard
