@@ -1,32 +1,48 @@
-import type { ComponentType } from "react";
 import type { RouteObject } from "react-router";
+import { AuditLogPage } from "./features/audit/AuditLogPage";
 import { ForgotPasswordPage } from "./features/auth/ForgotPasswordPage";
 import { SessionGate } from "./features/auth/SessionGate";
 import { SetPasswordPage } from "./features/auth/SetPasswordPage";
+import { BalancesPage } from "./features/balances/BalancesPage";
+import { CalendarPage } from "./features/calendar/CalendarPage";
+import { HolidaysPage } from "./features/catalog/HolidaysPage";
+import { LeaveTypesPage } from "./features/catalog/LeaveTypesPage";
+import { ProjectsPage } from "./features/catalog/ProjectsPage";
+import { CompanyPage } from "./features/company/CompanyPage";
+import { DashboardPage } from "./features/dashboard/DashboardPage";
+import { LeavePage } from "./features/leave/LeavePage";
+import { PeoplePage } from "./features/people/PeoplePage";
+import { PersonPage } from "./features/people/PersonPage";
+import { PeriodClosePage } from "./features/periods/PeriodClosePage";
+import { TimesheetPage } from "./features/periods/timesheet/TimesheetPage";
+import { ReportsPage } from "./features/reports/ReportsPage";
 import { CrashPage } from "./layouts/CrashPage";
 import { NotFoundPage } from "./layouts/NotFoundPage";
 import { SplashPage } from "./layouts/SplashPage";
 
-/** The pages that need an administrator, by path. Each loads when it is first opened. */
-const PAGE_LOADERS: Record<string, () => Promise<ComponentType>> = {
-  "/": async () => (await import("./features/dashboard/DashboardPage")).DashboardPage,
-  "/periods": async () => (await import("./features/periods/PeriodClosePage")).PeriodClosePage,
-  "/periods/:periodId/:userId": async () =>
-    (await import("./features/periods/timesheet/TimesheetPage")).TimesheetPage,
-  "/leave": async () => (await import("./features/leave/LeavePage")).LeavePage,
-  "/calendar": async () => (await import("./features/calendar/CalendarPage")).CalendarPage,
-  "/balances": async () => (await import("./features/balances/BalancesPage")).BalancesPage,
-  "/reports": async () => (await import("./features/reports/ReportsPage")).ReportsPage,
-  "/people": async () => (await import("./features/people/PeoplePage")).PeoplePage,
-  "/people/:userId": async () => (await import("./features/people/PersonPage")).PersonPage,
-  "/projects": async () => (await import("./features/catalog/ProjectsPage")).ProjectsPage,
-  "/leave-types": async () => (await import("./features/catalog/LeaveTypesPage")).LeaveTypesPage,
-  "/holidays": async () => (await import("./features/catalog/HolidaysPage")).HolidaysPage,
-  "/company": async () => (await import("./features/company/CompanyPage")).CompanyPage,
-  "/audit-log": async () => (await import("./features/audit/AuditLogPage")).AuditLogPage,
-  "/imports": async () => (await import("./features/imports/ImportPage")).ImportPage,
-  "*": async () => NotFoundPage,
-};
+/** The pages are small beside the libraries, and a lazy page cannot request data until it loads. */
+const ADMINISTRATOR_ROUTES: RouteObject[] = [
+  { path: "/", Component: DashboardPage },
+  { path: "/periods", Component: PeriodClosePage },
+  { path: "/periods/:periodId/:userId", Component: TimesheetPage },
+  { path: "/leave", Component: LeavePage },
+  { path: "/calendar", Component: CalendarPage },
+  { path: "/balances", Component: BalancesPage },
+  { path: "/reports", Component: ReportsPage },
+  { path: "/people", Component: PeoplePage },
+  { path: "/people/:userId", Component: PersonPage },
+  { path: "/projects", Component: ProjectsPage },
+  { path: "/leave-types", Component: LeaveTypesPage },
+  { path: "/holidays", Component: HolidaysPage },
+  { path: "/company", Component: CompanyPage },
+  { path: "/audit-log", Component: AuditLogPage },
+  {
+    path: "/imports",
+    // The largest page, and the least used.
+    lazy: async () => ({ Component: (await import("./features/imports/ImportPage")).ImportPage }),
+  },
+  { path: "*", Component: NotFoundPage },
+];
 
 export const routes: RouteObject[] = [
   {
@@ -35,13 +51,7 @@ export const routes: RouteObject[] = [
     children: [
       { path: "/forgot-password", Component: ForgotPasswordPage },
       { path: "/set-password/:token?", Component: SetPasswordPage },
-      {
-        Component: SessionGate,
-        children: Object.entries(PAGE_LOADERS).map(([path, loadPage]) => ({
-          path,
-          lazy: async () => ({ Component: await loadPage() }),
-        })),
-      },
+      { Component: SessionGate, children: ADMINISTRATOR_ROUTES },
     ],
   },
 ];
