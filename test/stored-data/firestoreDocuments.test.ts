@@ -1,10 +1,12 @@
 // The fixture is what deployed projects hold. A schema change must keep reading it unchanged.
-import { fetchCompany, fetchRecord, fetchTimesheetEvents } from "@hourtide/client";
+import { fetchRecord, fetchTimesheetEvents } from "@hourtide/client";
+import { fetchCompany } from "@hourtide/client/office";
 import { collectionSchemas, twoStepChallengeSchema } from "@hourtide/domain";
 import { Timestamp } from "firebase-admin/firestore";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { admin } from "../support";
+import { openOfficeClient } from "../sync/openOfficeClient";
 import { openTestClient } from "../sync/openTestPhone";
 import fixture from "./fixtures/firestoreDocuments.json";
 
@@ -31,7 +33,7 @@ async function openFixtureAs(userName: "employee" | "supervisor") {
   const { client } = await openTestClient();
   await client.session.signIn({ email, password });
   const ids = { companyId: `${prefix}company`, employeeId: `${prefix}employee` };
-  return { ...ids, client, email, documentsByPath };
+  return { ...ids, client, email, password, documentsByPath };
 }
 
 test.each(Object.keys(collectionSchemas))("a stored %s document opens", async (name) => {
@@ -46,7 +48,8 @@ test.each(Object.keys(collectionSchemas))("a stored %s document opens", async (n
 });
 
 test("a stored company opens", async () => {
-  const { client, companyId } = await openFixtureAs("employee");
+  const { companyId, email, password } = await openFixtureAs("employee");
+  const client = await openOfficeClient({ email, password });
   expect(await fetchCompany(client, companyId)).toMatchObject({ name: "Müller & Söhne" });
 });
 

@@ -1,4 +1,5 @@
-import { fetchCompany } from "@hourtide/client";
+import { fetchRecord } from "@hourtide/client";
+import { fetchCompany } from "@hourtide/client/office";
 import { selectIsDownloaded } from "@hourtide/sync";
 import { expect, test } from "vitest";
 import { admin, createTestCompany, waitForTwoStepCode } from "../support";
@@ -37,7 +38,10 @@ test("a two-step company holds no credentials until the code is verified", async
   expect(connection.auth.currentUser).toBeNull();
 
   await client.session.verifyCode(await waitForTwoStepCode(company.employee.email));
-  expect(await fetchCompany(client, company.id)).toMatchObject({ name: company.name });
+  const { id: periodId } = company.currentPeriod;
+  expect(await fetchRecord(client, company.id, "periods", periodId)).toMatchObject({
+    id: periodId,
+  });
 });
 
 test("the administrator who turns two-step on stays signed in", async () => {

@@ -1,5 +1,5 @@
-import { fetchCompany } from "@hourtide/client";
 import {
+  fetchCompany,
   refreshCollection,
   type CollectionSnapshot,
   type OfficeClient,
@@ -13,6 +13,7 @@ import {
   type IsoDate,
 } from "@hourtide/domain";
 import {
+  queryOptions,
   usePrefetchQuery,
   useQuery,
   useQueryClient,
@@ -123,12 +124,16 @@ export function useActivityQuery<Data>(
 ): UseQueryResult<Data> {
   const client = useClient();
   const { companyId } = useMembership();
-  return useQuery({
+  const queryClient = useQueryClient();
+  const options = queryOptions({
     queryKey: [companyId, "activity", ...key],
     queryFn: ({ signal }) => fetchData(client, companyId, signal),
     staleTime,
-    enabled: isEnabled,
   });
+  // As `usePrefetchQuery`, which cannot be disabled. `useQuery` alone waits for the page's commit.
+  if (isEnabled && !queryClient.getQueryState(options.queryKey))
+    void queryClient.prefetchQuery(options);
+  return useQuery({ ...options, enabled: isEnabled });
 }
 
 /** Returns a function that resolves once the queries on screen have been read again. */

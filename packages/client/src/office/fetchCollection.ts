@@ -1,18 +1,6 @@
-import {
-  collectionSchemas,
-  parseDocument,
-  RefusalError,
-  type CollectionRecords,
-} from "@hourtide/domain";
-import {
-  collection,
-  getDocs,
-  query,
-  Timestamp,
-  where,
-  type FirestoreError,
-} from "firebase/firestore/lite";
-import { BULK_TIMEOUT_MILLISECONDS, runRequest } from "../runRequest";
+import { collectionSchemas, type CollectionRecords } from "@hourtide/domain";
+import { collection, query, Timestamp, where } from "firebase/firestore/lite";
+import { fetchLiteQuery } from "./liteDocuments";
 import type { OfficeClient } from "./officeClient";
 
 /** The collections that are small enough to read whole. */
@@ -30,13 +18,5 @@ export function fetchCollection<Name extends SmallCollectionName>(
     collection(client.liteFirestore, "companies", companyId, collectionName),
     where("changedAt", ">=", Timestamp.fromMillis(minChangedAt)),
   );
-  return runRequest(async () => {
-    const { docs } = await getDocs(source).catch((error: FirestoreError) => {
-      // Firestore Lite reports a failed fetch as "unknown".
-      throw error.code === "unknown" ? new RefusalError("no-connection") : error;
-    });
-    return docs.map((document) =>
-      parseDocument(collectionSchemas[collectionName], document.id, document.data()),
-    );
-  }, BULK_TIMEOUT_MILLISECONDS);
+  return fetchLiteQuery(collectionSchemas[collectionName], source);
 }

@@ -3,6 +3,7 @@ import { getFirestore, type Firestore } from "firebase/firestore/lite";
 import { createCallOperation, type CallOperation } from "../callOperation";
 import { createClient, type Client } from "../client";
 import type { FirebaseConnection } from "../connection";
+import { preloadMemberships } from "./preloadMemberships";
 
 interface LiteAccess {
   /** Firestore Lite reads a collection in one request, with no local cache to index it in. */
@@ -21,6 +22,14 @@ export function createOfficeConnection(connection: FirebaseConnection): OfficeCo
 
 export function createOfficeClient(connection: OfficeConnection): OfficeClient {
   const client = createClient(connection);
+  client.session.store.subscribe(
+    () =>
+      void preloadMemberships(
+        client.session,
+        connection.liteFirestore,
+        connection.auth.currentUser,
+      ),
+  );
   client.session.start();
   return {
     ...client,

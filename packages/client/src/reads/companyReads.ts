@@ -1,11 +1,4 @@
-import {
-  auditEventSchema,
-  companySchema,
-  RefusalError,
-  type AuditCategory,
-  type AuditEvent,
-  type Company,
-} from "@hourtide/domain";
+import { auditEventSchema, type AuditCategory, type AuditEvent } from "@hourtide/domain";
 import {
   getDocsFromServer,
   limit,
@@ -17,7 +10,7 @@ import {
 } from "firebase/firestore";
 import type { Client } from "../client";
 import { runRequest } from "../runRequest";
-import { fetchDocument, getCollection, getCompanyReference, parseDocuments } from "./documents";
+import { getCollection, parseDocuments } from "./documents";
 
 /** A page holds the events before this document or instant. */
 export type AuditCursor = QueryDocumentSnapshot | number;
@@ -32,12 +25,6 @@ export interface AuditPage {
   events: AuditEvent[];
   /** Null on the last page. */
   nextCursor: AuditCursor | null;
-}
-
-export async function fetchCompany(client: Client, companyId: string): Promise<Company> {
-  const company = await fetchDocument(companySchema, getCompanyReference(client, companyId));
-  if (!company) throw new RefusalError("not-found");
-  return company;
 }
 
 /** Newest first. A null `category` reads every category, and a null `cursor` the first page. */

@@ -49,10 +49,7 @@ export function fetchQuery<T>(
 }
 
 /** Returns null if the server has no such document. */
-export function fetchDocument<T>(
-  schema: z.ZodType<T>,
-  reference: DocumentReference,
-): Promise<T | null> {
+function fetchDocument<T>(schema: z.ZodType<T>, reference: DocumentReference): Promise<T | null> {
   return runRequest(async () => {
     let snapshot = await getDocFromServer(reference);
     // The SDK overlays unacknowledged writes even on a server read.

@@ -35,7 +35,7 @@ export async function readClaims(user: User): Promise<SessionClaims> {
   return toSessionClaims(claims);
 }
 
-async function toAccess(user: User, memberships: Membership[]): Promise<Access> {
+export async function toAccess(user: User, memberships: Membership[]): Promise<Access> {
   memberships.sort((first, second) => compareText(first.companyName, second.companyName));
   return { memberships, claims: await readClaims(user) };
 }
