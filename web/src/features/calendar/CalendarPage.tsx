@@ -3,11 +3,10 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { clsx } from "clsx";
 import { SearchX } from "lucide-react";
 import { useDeferredValue, useState, type ReactElement } from "react";
-import { usePreload } from "../../hooks/companyData";
+import { PreloadBoundary } from "../../layouts/PreloadBoundary";
 import { EmptyState } from "../../ui/EmptyState";
 import { Select } from "../../ui/forms/Select";
 import { Page } from "../../ui/Page";
-import { QueryBoundary } from "../../ui/QueryBoundary";
 import { QueryView } from "../../ui/QueryView";
 import { SearchInput } from "../../ui/SearchInput";
 import { useSearch } from "../../ui/useSearch";
@@ -58,7 +57,6 @@ interface CalendarContentProps {
 }
 
 function CalendarContent({ month, query }: CalendarContentProps): ReactElement {
-  usePreload("memberships", "leaveTypes", "companyHolidays");
   const [filter, setFilter] = useState(EVERYONE_FILTER);
   const [searchText, setSearchText] = useState("");
   const [openRow, setOpenRow] = useState<LeaveRow | null>(null);
@@ -116,10 +114,9 @@ export function CalendarPage(): ReactElement {
       description="Who is away, across the whole company."
       actions={<MonthStepper month={month} onChange={selectMonth} />}
     >
-      {/* The boundary lets `query` start while the people are still loading. */}
-      <QueryBoundary>
+      <PreloadBoundary collectionNames={["memberships", "leaveTypes", "companyHolidays"]}>
         <CalendarContent month={month} query={query} />
-      </QueryBoundary>
+      </PreloadBoundary>
     </Page>
   );
 }

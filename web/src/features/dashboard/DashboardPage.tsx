@@ -1,39 +1,18 @@
-import { formatDateAs, type Period } from "@hourtide/domain";
-import type { UseQueryResult } from "@tanstack/react-query";
+import { formatDateAs } from "@hourtide/domain";
 import { ArrowRight } from "lucide-react";
 import type { ReactElement } from "react";
 import { useActivityQuery, usePreload, useToday } from "../../hooks/companyData";
+import { PreloadBoundary } from "../../layouts/PreloadBoundary";
 import { ButtonLink } from "../../ui/Button";
 import { Page } from "../../ui/Page";
-import { QueryBoundary } from "../../ui/QueryBoundary";
 import { QueryView } from "../../ui/QueryView";
 import { fetchLeave } from "../leave/leaveQueries";
 import { getPeriodPath } from "../periods/periodPaths";
 import { usePeriodToClose } from "../periods/usePeriods";
-import { OverviewLists, OverviewStats, type OverviewProps } from "./Overview";
+import { OverviewLists, OverviewStats } from "./Overview";
 import { RecentHours } from "./RecentHours";
 import { RecentLockChanges } from "./RecentLockChanges";
 import { SetupPrompt } from "./SetupPrompt";
-
-interface DashboardContentProps {
-  period: Period;
-  query: UseQueryResult<Omit<OverviewProps, "period">>;
-}
-
-function DashboardContent({ period, query }: DashboardContentProps): ReactElement {
-  usePreload("memberships", "projects", "accounts", "leaveTypes", "companyHolidays");
-  return (
-    <>
-      <SetupPrompt />
-      <QueryView query={query}>{(data) => <OverviewStats {...data} period={period} />}</QueryView>
-      <RecentLockChanges />
-      <div className="grid grid-cols-1 gap-4 md:grid-cols-2">
-        <RecentHours />
-        {query.data && <OverviewLists {...query.data} />}
-      </div>
-    </>
-  );
-}
 
 export function DashboardPage(): ReactElement {
   usePreload("periods");
@@ -62,10 +41,17 @@ export function DashboardPage(): ReactElement {
         )
       }
     >
-      {/* The boundary lets `query` start while the collections are still loading. */}
-      <QueryBoundary>
-        <DashboardContent period={period} query={query} />
-      </QueryBoundary>
+      <PreloadBoundary
+        collectionNames={["memberships", "projects", "accounts", "leaveTypes", "companyHolidays"]}
+      >
+        <SetupPrompt />
+        <QueryView query={query}>{(data) => <OverviewStats {...data} period={period} />}</QueryView>
+        <RecentLockChanges />
+        <div className="grid grid-cols-1 gap-4 md:grid-cols-2">
+          <RecentHours />
+          {query.data && <OverviewLists {...query.data} />}
+        </div>
+      </PreloadBoundary>
     </Page>
   );
 }

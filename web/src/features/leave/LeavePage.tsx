@@ -1,7 +1,7 @@
 import { CalendarCheck, CalendarSearch } from "lucide-react";
 import type { ReactElement } from "react";
-import { usePreload } from "../../hooks/companyData";
 import { useSearchParameter } from "../../hooks/useSearchParameter";
+import { PreloadBoundary } from "../../layouts/PreloadBoundary";
 import { EmptyState } from "../../ui/EmptyState";
 import { Page } from "../../ui/Page";
 import { QueryView } from "../../ui/QueryView";
@@ -39,7 +39,6 @@ function MonthRequests(): ReactElement {
 }
 
 export function LeavePage(): ReactElement {
-  usePreload("memberships", "leaveTypes", "companyHolidays");
   const pendingQuery = usePendingLeaveQuery();
   const [tabParameter, setTab] = useSearchParameter("tab");
   const tab = tabParameter === "all" ? "all" : "pending";
@@ -52,27 +51,29 @@ export function LeavePage(): ReactElement {
       title="Leave"
       description="Supervisors decide on their phones. Here you can decide for anyone but yourself."
     >
-      <Tabs label="Leave requests" tabs={tabs} value={tab} onChange={setTab}>
-        {tab === "all" ? (
-          <MonthRequests />
-        ) : (
-          <QueryView query={pendingQuery}>
-            {(requests) => (
-              <LeaveTable
-                requests={requests}
-                isQueue
-                empty={
-                  <EmptyState
-                    icon={CalendarCheck}
-                    title="Nothing to review"
-                    message="Requests wait here until someone decides on them."
-                  />
-                }
-              />
-            )}
-          </QueryView>
-        )}
-      </Tabs>
+      <PreloadBoundary collectionNames={["memberships", "leaveTypes", "companyHolidays"]}>
+        <Tabs label="Leave requests" tabs={tabs} value={tab} onChange={setTab}>
+          {tab === "all" ? (
+            <MonthRequests />
+          ) : (
+            <QueryView query={pendingQuery}>
+              {(requests) => (
+                <LeaveTable
+                  requests={requests}
+                  isQueue
+                  empty={
+                    <EmptyState
+                      icon={CalendarCheck}
+                      title="Nothing to review"
+                      message="Requests wait here until someone decides on them."
+                    />
+                  }
+                />
+              )}
+            </QueryView>
+          )}
+        </Tabs>
+      </PreloadBoundary>
     </Page>
   );
 }

@@ -4,8 +4,10 @@ import { useParams } from "react-router";
 import { useCompany, usePreload, useRecordsById, useToday } from "../../hooks/companyData";
 import { useOperation } from "../../hooks/useOperation";
 import { NotFoundPage } from "../../layouts/NotFoundPage";
+import { PreloadBoundary } from "../../layouts/PreloadBoundary";
 import { Page } from "../../ui/Page";
 import { StatusPill } from "../../ui/StatusPill";
+import { useMemberLeaveQuery } from "../leave/leaveQueries";
 import { SchedulesSection } from "../schedules/SchedulesSection";
 import { AdjustmentsSection } from "./balances/AdjustmentsSection";
 import { BalancesSection } from "./balances/BalancesSection";
@@ -37,8 +39,18 @@ function PersonSchedules({ person }: { person: Membership }): ReactElement {
   );
 }
 
+function PersonBalances({ person }: { person: Membership }): ReactElement {
+  const leaveQuery = useMemberLeaveQuery(person.userId);
+  return (
+    <PreloadBoundary collectionNames={["leaveTypes", "companyHolidays"]}>
+      <BalancesSection person={person} leaveQuery={leaveQuery} />
+      <AdjustmentsSection person={person} />
+    </PreloadBoundary>
+  );
+}
+
 export function PersonPage(): ReactElement {
-  usePreload("memberships", "leaveTypes", "companyHolidays");
+  usePreload("memberships");
   const { userId = "" } = useParams();
   const person = useRecordsById("memberships").get(userId);
   if (!person) return <NotFoundPage />;
@@ -58,8 +70,7 @@ export function PersonPage(): ReactElement {
       <PersonDetailsSection person={person} />
       <TeamSection supervisor={person} />
       <PersonSchedules person={person} />
-      <BalancesSection person={person} />
-      <AdjustmentsSection person={person} />
+      <PersonBalances person={person} />
     </Page>
   );
 }

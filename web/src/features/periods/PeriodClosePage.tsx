@@ -2,6 +2,7 @@ import { Lock } from "lucide-react";
 import { useMemo, useState, type ReactElement } from "react";
 import { usePreload } from "../../hooks/companyData";
 import { useMembership } from "../../hooks/useMembership";
+import { PreloadBoundary } from "../../layouts/PreloadBoundary";
 import { Button } from "../../ui/Button";
 import { Page } from "../../ui/Page";
 import { QueryView } from "../../ui/QueryView";
@@ -18,7 +19,7 @@ import { PeriodTable } from "./PeriodTable";
 import { useSelectedPeriod } from "./usePeriods";
 
 export function PeriodClosePage(): ReactElement {
-  usePreload("periods", "leaveTypes", "memberships");
+  usePreload("periods");
   // Every other person can be approved by the signed-in administrator.
   const administrator = useMembership();
   const [period, selectPeriod] = useSelectedPeriod();
@@ -47,16 +48,18 @@ export function PeriodClosePage(): ReactElement {
         <PeriodPicker period={period} hidesLabel onChange={selectPeriod} />
         <OpenRequestLinks period={period} rows={rows} />
       </div>
-      <QueryView query={query}>
-        {() => (
-          <>
-            <PeriodStats period={period} rows={rows} />
-            <LockDifferences payrollRows={rows} startsCollapsed />
-            <PeriodTable period={period} rows={rows} />
-            <NoApproverBanner person={administrator} />
-          </>
-        )}
-      </QueryView>
+      <PreloadBoundary collectionNames={["leaveTypes", "memberships"]}>
+        <QueryView query={query}>
+          {() => (
+            <>
+              <PeriodStats period={period} rows={rows} />
+              <LockDifferences payrollRows={rows} startsCollapsed />
+              <PeriodTable period={period} rows={rows} />
+              <NoApproverBanner person={administrator} />
+            </>
+          )}
+        </QueryView>
+      </PreloadBoundary>
       {isLocking && (
         <LockAllDialog period={period} rows={rows} onClose={() => setIsLocking(false)} />
       )}

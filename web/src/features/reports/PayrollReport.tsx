@@ -2,6 +2,7 @@ import { splitLeaveByPay, type DateRange, type LeaveType, type PayrollRow } from
 import { Users } from "lucide-react";
 import type { ReactElement } from "react";
 import { useRecords } from "../../hooks/companyData";
+import { PreloadBoundary } from "../../layouts/PreloadBoundary";
 import { EmptyState } from "../../ui/EmptyState";
 import { QueryView } from "../../ui/QueryView";
 import type { DataColumn } from "../../ui/table/DataColumn";
@@ -36,32 +37,36 @@ function createColumns(leaveTypes: readonly LeaveType[]): DataColumn<PayrollRow>
   ];
 }
 
-export function PayrollReport({ range }: { range: DateRange }): ReactElement {
+function PayrollTable({ rows }: { rows: readonly PayrollRow[] }): ReactElement {
   const leaveTypes = useRecords("leaveTypes");
+  return (
+    <>
+      <LockDifferences payrollRows={rows} />
+      <DataTable
+        label="Payroll"
+        rows={rows}
+        columns={createColumns(leaveTypes)}
+        getRowId={({ person }) => person.userId}
+        getSearchText={getPersonSearchText}
+        initialSort={{ heading: "Person" }}
+        empty={
+          <EmptyState
+            icon={Users}
+            tone="neutral"
+            title="Nobody was employed on these dates"
+            message="Choose other dates."
+          />
+        }
+      />
+    </>
+  );
+}
+
+export function PayrollReport({ range }: { range: DateRange }): ReactElement {
   const query = usePayrollQuery(range);
   return (
-    <QueryView query={query}>
-      {(rows) => (
-        <>
-          <LockDifferences payrollRows={rows} />
-          <DataTable
-            label="Payroll"
-            rows={rows}
-            columns={createColumns(leaveTypes)}
-            getRowId={({ person }) => person.userId}
-            getSearchText={getPersonSearchText}
-            initialSort={{ heading: "Person" }}
-            empty={
-              <EmptyState
-                icon={Users}
-                tone="neutral"
-                title="Nobody was employed on these dates"
-                message="Choose other dates."
-              />
-            }
-          />
-        </>
-      )}
-    </QueryView>
+    <PreloadBoundary collectionNames={["leaveTypes"]}>
+      <QueryView query={query}>{(rows) => <PayrollTable rows={rows} />}</QueryView>
+    </PreloadBoundary>
   );
 }

@@ -1,6 +1,7 @@
 import type { DateRange } from "@hourtide/domain";
 import type { ReactElement } from "react";
 import { useSearchParameter } from "../../hooks/useSearchParameter";
+import { PreloadBoundary } from "../../layouts/PreloadBoundary";
 import { QueryView } from "../../ui/QueryView";
 import { Tabs } from "../../ui/Tabs";
 import { HoursReport } from "./HoursReport";
@@ -24,9 +25,11 @@ export function ReportTabs({ range }: { range: DateRange }): ReactElement {
       {tab === "payroll" ? (
         <PayrollReport range={range} />
       ) : (
-        <QueryView query={hoursQuery}>
-          {(rows) => <HoursReport range={range} dimension={tab} rows={rows} />}
-        </QueryView>
+        <PreloadBoundary collectionNames={["projects", "accounts"]}>
+          <QueryView query={hoursQuery}>
+            {(rows) => <HoursReport range={range} dimension={tab} rows={rows} />}
+          </QueryView>
+        </PreloadBoundary>
       )}
     </Tabs>
   );

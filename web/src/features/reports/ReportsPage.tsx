@@ -18,7 +18,7 @@ const RANGE_MODES = [
 ];
 
 export function ReportsPage(): ReactElement {
-  usePreload("periods", "leaveTypes", "projects", "accounts");
+  usePreload("periods");
   const [period, selectPeriod] = useSelectedPeriod();
   const [typedRange, setTypedRange] = useTypedRange();
   const range = reportRangeSchema.safeParse(typedRange ?? period).data;

@@ -4,24 +4,30 @@ import {
   createWorkCalendar,
   findLeaveYear,
   formatDateRange,
+  type LeaveRequest,
   type Membership,
 } from "@hourtide/domain";
+import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { Link } from "react-router";
 import { useCompany, useRecords, useToday } from "../../../hooks/companyData";
 import { QueryView } from "../../../ui/QueryView";
 import { Section } from "../../../ui/Section";
-import { useMemberLeaveQuery } from "../../leave/leaveQueries";
 import { BalanceCard } from "./BalanceCard";
 
-export function BalancesSection({ person }: { person: Membership }): ReactElement {
+interface BalancesSectionProps {
+  person: Membership;
+  /** All of the person's requests. */
+  leaveQuery: UseQueryResult<LeaveRequest[]>;
+}
+
+export function BalancesSection({ person, leaveQuery }: BalancesSectionProps): ReactElement {
   const company = useCompany();
   const today = useToday();
   const calendar = createWorkCalendar(company, person, useRecords("companyHolidays"));
   const leaveTypes = useRecords("leaveTypes")
     .filter(({ active, allowance }) => active && allowance)
     .sort((first, second) => compareText(first.name, second.name));
-  const leaveQuery = useMemberLeaveQuery(person.userId);
 
   return (
     <Section

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useParams } from "react-router";
 import { usePreload, useRecordsById } from "../../../hooks/companyData";
 import { NotFoundPage } from "../../../layouts/NotFoundPage";
+import { PreloadBoundary } from "../../../layouts/PreloadBoundary";
 import { Page } from "../../../ui/Page";
 import { QueryView } from "../../../ui/QueryView";
 import { StatusPill } from "../../../ui/StatusPill";
@@ -39,15 +40,17 @@ function PersonTimesheet({ person, period }: { person: Membership; period: Perio
         )
       }
     >
-      <QueryView query={query}>
-        {(records) => <TimesheetContent {...records} person={person} period={period} />}
-      </QueryView>
+      <PreloadBoundary collectionNames={["projects", "accounts", "leaveTypes", "companyHolidays"]}>
+        <QueryView query={query}>
+          {(records) => <TimesheetContent {...records} person={person} period={period} />}
+        </QueryView>
+      </PreloadBoundary>
     </Page>
   );
 }
 
 export function TimesheetPage(): ReactElement {
-  usePreload("periods", "memberships", "projects", "accounts", "leaveTypes", "companyHolidays");
+  usePreload("periods", "memberships");
   const { periodId, userId = "" } = useParams();
   const person = useRecordsById("memberships").get(userId);
   const period = usePeriods().find(({ id }) => id === periodId);
