@@ -1,10 +1,8 @@
 import {
   compareText,
-  createOpenTimesheet,
   getTimesheetId,
   leaveRequestSchema,
   membershipSchema,
-  timeEntrySchema,
   timesheetEventSchema,
   timesheetSchema,
   type DateRange,
@@ -12,14 +10,13 @@ import {
   type Membership,
   type OperationReply,
   type OperationRequest,
-  type Period,
   type TimeEntry,
   type Timesheet,
   type TimesheetEvent,
 } from "@hourtide/domain";
 import { collection, orderBy, query, where } from "firebase/firestore";
 import type { Client } from "../client";
-import { fetchQuery, fetchRecord, getCollection } from "./documents";
+import { fetchQuery, getCollection } from "./documents";
 
 /** Names are sorted on the device, because their order depends on its language. */
 function sortByName(members: readonly Membership[]): Membership[] {
@@ -78,43 +75,6 @@ export async function fetchTimesheetsInRange(
   return timesheets.filter(({ startDate }) => startDate <= range.endDate);
 }
 
-/** Omits deleted entries. Pass the result through `applyDailyLimit` before adding it up. */
-export async function fetchEntriesInRange(
-  client: Client,
-  companyId: string,
-  userId: string,
-  range: DateRange,
-): Promise<TimeEntry[]> {
-  const entries = await fetchQuery(
-    timeEntrySchema,
-    query(
-      getCollection(client, companyId, "timeEntries"),
-      where("userId", "==", userId),
-      where("date", ">=", range.startDate),
-      where("date", "<=", range.endDate),
-    ),
-  );
-  return entries.filter(({ deleted }) => !deleted);
-}
-
-/** Returns the requests of every status that overlap `range`. */
-export async function fetchLeaveInRange(
-  client: Client,
-  companyId: string,
-  userId: string,
-  range: DateRange,
-): Promise<LeaveRequest[]> {
-  const requests = await fetchQuery(
-    leaveRequestSchema,
-    query(
-      getCollection(client, companyId, "leaveRequests"),
-      where("userId", "==", userId),
-      where("endDate", ">=", range.startDate),
-    ),
-  );
-  return requests.filter(({ startDate }) => startDate <= range.endDate);
-}
-
 /** Returns all of one person's requests, as a balance needs them. */
 export function fetchMemberLeave(
   client: Client,
@@ -125,18 +85,6 @@ export function fetchMemberLeave(
     leaveRequestSchema,
     query(getCollection(client, companyId, "leaveRequests"), where("userId", "==", userId)),
   );
-}
-
-/** Returns an open timesheet if none is stored. */
-export async function fetchTimesheet(
-  client: Client,
-  companyId: string,
-  userId: string,
-  period: Pick<Period, "id" | "startDate" | "endDate">,
-): Promise<Timesheet> {
-  const timesheetId = getTimesheetId(userId, period.id);
-  const timesheet = await fetchRecord(client, companyId, "timesheets", timesheetId);
-  return timesheet ?? createOpenTimesheet(userId, period);
 }
 
 /** Oldest first. */
@@ -150,4 +98,30 @@ export function fetchTimesheetEvents(
     timesheetEventSchema,
     query(collection(timesheets, timesheetId, "events"), orderBy("revision")),
   );
+}
+
+export interface TimesheetRecords {
+  timesheet: Timesheet;
+  events: TimesheetEvent[];
+  entries: TimeEntry[];
+  leaveRequests: LeaveRequest[];
+}
+
+/** None of the records is older than the timesheet's revision, which a decision names. */
+export async function fetchTimesheetRecords(
+  client: Client,
+  request: OperationRequest<"getMemberTimesheet">,
+): Promise<TimesheetRecords> {
+  const { companyId, userId, periodId } = request;
+  const timesheetId = getTimesheetId(userId, periodId);
+  const [{ timesheet, entries, leaveRequests }, firstEvents] = await Promise.all([
+    client.callOperation("getMemberTimesheet", request),
+    fetchTimesheetEvents(client, companyId, timesheetId),
+  ]);
+  // A transition can commit between the two reads.
+  const hasEveryEvent = (firstEvents.at(-1)?.revision ?? 0) >= timesheet.revision;
+  const events = hasEveryEvent
+    ? firstEvents
+    : await fetchTimesheetEvents(client, companyId, timesheetId);
+  return { timesheet, events, entries, leaveRequests };
 }

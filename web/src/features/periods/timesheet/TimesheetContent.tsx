@@ -1,3 +1,4 @@
+import type { TimesheetRecords } from "@hourtide/client";
 import {
   buildPayrollRow,
   calculateTimesheetFigures,
@@ -21,7 +22,6 @@ import { StatCard, StatGrid } from "../../../ui/StatCard";
 import { NoApproverBanner } from "../../people/NoApproverBanner";
 import { LockDifferences } from "../../reports/LockDifferences";
 import { DaysSection } from "./DaysSection";
-import type { TimesheetRecords } from "./useTimesheetQuery";
 
 interface TimesheetContentProps extends TimesheetRecords {
   person: Membership;
