@@ -9,7 +9,7 @@ import {
 import { useVirtualizer } from "@tanstack/react-virtual";
 import { clsx } from "clsx";
 import { memo, useRef, type ReactElement } from "react";
-import { useRecords, useToday } from "../../hooks/companyData";
+import { useCompany, useRecords, useRecordsById, useToday } from "../../hooks/companyData";
 import type { LeaveRow } from "../leave/useLeaveRows";
 import { CalendarRow } from "./CalendarRow";
 import { NAME_CELL_CLASSES } from "./calendarStyles";
@@ -71,6 +71,9 @@ export function CalendarGrid({
   requestsByUserId,
   onOpenLeave,
 }: CalendarGridProps): ReactElement {
+  const company = useCompany();
+  const holidays = useRecords("companyHolidays");
+  const leaveTypesById = useRecordsById("leaveTypes");
   const scrollRef = useRef<HTMLDivElement>(null);
   const virtualizer = useVirtualizer({
     count: people.length,
@@ -108,6 +111,9 @@ export function CalendarGrid({
                   index={index}
                   person={person}
                   month={month}
+                  company={company}
+                  holidays={holidays}
+                  leaveTypesById={leaveTypesById}
                   requests={requestsByUserId.get(person.userId)}
                   onOpenLeave={onOpenLeave}
                 />

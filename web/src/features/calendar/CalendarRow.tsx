@@ -2,14 +2,16 @@ import {
   createWorkCalendar,
   formatDateRange,
   isApprovedPortion,
+  type Company,
+  type CompanyHoliday,
   type DateRange,
   type LeavePortion,
+  type LeaveType,
   type Membership,
   type ReportLeave,
 } from "@hourtide/domain";
 import { clsx } from "clsx";
 import { memo, type ReactElement, type Ref } from "react";
-import { useCompany, useRecords, useRecordsById } from "../../hooks/companyData";
 import type { LeaveRow } from "../leave/useLeaveRows";
 import {
   APPROVED_CLASSES,
@@ -30,6 +32,9 @@ interface CalendarRowProps {
   index: number;
   person: Membership;
   month: DateRange;
+  company: Company;
+  holidays: readonly CompanyHoliday[];
+  leaveTypesById: ReadonlyMap<string, LeaveType>;
   requests?: readonly ReportLeave[];
   onOpenLeave: (row: LeaveRow) => void;
   ref: Ref<HTMLTableRowElement>;
@@ -39,12 +44,14 @@ export const CalendarRow = memo(function CalendarRow({
   index,
   person,
   month,
+  company,
+  holidays,
+  leaveTypesById,
   requests = [],
   onOpenLeave,
   ref,
 }: CalendarRowProps): ReactElement {
-  const calendar = createWorkCalendar(useCompany(), person, useRecords("companyHolidays"));
-  const leaveTypesById = useRecordsById("leaveTypes");
+  const calendar = createWorkCalendar(company, person, holidays);
 
   function renderPortion(
     cell: CalendarCell,
@@ -97,7 +104,9 @@ export const CalendarRow = memo(function CalendarRow({
           key={cell.startDate}
           colSpan={cell.dayCount}
           className={clsx(
-            "relative border-r border-b border-r-border/50",
+            "border-r border-b border-r-border/50",
+            // The browser gives each positioned cell a paint layer, and most cells are empty.
+            cell.portions.length > 0 && "relative",
             getBackgroundClasses(cell),
           )}
         >

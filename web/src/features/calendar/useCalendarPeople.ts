@@ -29,12 +29,13 @@ export function useCalendarPeople(
   filter: string,
 ): CalendarPeople {
   const members = useRecords("memberships");
+  const sortedMembers = useMemo(
+    () => [...members].sort((first, second) => compareText(first.displayName, second.displayName)),
+    [members],
+  );
   return useMemo(() => {
-    const sortedMembers = [...members].sort((first, second) =>
-      compareText(first.displayName, second.displayName),
-    );
     const requestsByUserId = groupBy(requests?.filter(isActiveLeave) ?? [], ({ userId }) => userId);
-    const supervisorIds = new Set(members.map(({ supervisorId }) => supervisorId));
+    const supervisorIds = new Set(sortedMembers.map(({ supervisorId }) => supervisorId));
 
     function matchesFilter({ userId, supervisorId }: Membership): boolean {
       if (filter === AWAY_FILTER) return requestsByUserId.has(userId);
@@ -54,5 +55,5 @@ export function useCalendarPeople(
           .map(({ userId, displayName }) => ({ value: userId, label: `Team of ${displayName}` })),
       ],
     };
-  }, [members, month, requests, filter]);
+  }, [sortedMembers, month, requests, filter]);
 }
