@@ -1,8 +1,9 @@
 import { fetchAllPages } from "@hourtide/client";
-import { addMonths } from "@hourtide/domain";
+import { addMonths, findPeriod } from "@hourtide/domain";
 import type { ReactElement } from "react";
 import { useActivityQuery, useToday } from "../../hooks/companyData";
 import { Banner } from "../../ui/Banner";
+import { usePeriods } from "../periods/usePeriods";
 import { LockDifferences } from "../reports/LockDifferences";
 
 const LOOKBACK_MONTH_COUNT = 2;
@@ -12,7 +13,10 @@ const RECHECK_MILLISECONDS = 15 * 60_000;
 /** Leave that is decided or cancelled on a phone can change a period that was already paid. */
 export function RecentLockChanges(): ReactElement {
   const today = useToday();
-  const range = { startDate: addMonths(today, -LOOKBACK_MONTH_COUNT), endDate: today };
+  const lookbackDate = addMonths(today, -LOOKBACK_MONTH_COUNT);
+  // The server uses a whole period's stored totals, but reads every entry for a part of one.
+  const startDate = findPeriod(usePeriods(), lookbackDate)?.startDate ?? lookbackDate;
+  const range = { startDate, endDate: today };
   const query = useActivityQuery(
     ["lockChanges", today],
     (client, companyId, signal) =>
