@@ -51,6 +51,9 @@ export * from "./model/membership";
 export * from "./model/notification";
 export * from "./model/timesheet";
 export * from "./notifications/notifications";
+export * from "./operations/authOperations";
+export * from "./operations/definitions";
+export * from "./operations/staffOperations";
 export * from "./payroll/lockDifferences";
 export * from "./payroll/payrollFigures";
 export * from "./payroll/payrollItems";
@@ -74,24 +77,12 @@ export * from "./utilities/text";
 export type { PeopleImportState } from "./imports/applyPersonRow";
 export type { BalanceInput, BalanceLine, Lapse } from "./balances/ledger";
 
-// These build schemas that the phone's start does not need. Metro evaluates a module at once for
+// These build schemas that the phone app does not need. Metro evaluates a module at once for
 // `export *`, but on first use for a named export.
 export type * from "./imports/importOutcomes";
 export { isWrittenOutcome } from "./imports/importOutcomes";
 export type * from "./imports/importRows";
 export { EARLIEST_IMPORT_DATE, personImportSchema } from "./imports/importRows";
-export type * from "./operations/authOperations";
-export {
-  authOperations,
-  credentialsSchema,
-  newPasswordSchema,
-  RESEND_DELAY_MILLISECONDS,
-  secretTokenSchema,
-  TWO_STEP_CODE_LENGTH,
-  twoStepCodeSchema,
-} from "./operations/authOperations";
-export type * from "./operations/definitions";
-export { operationCallSchema } from "./operations/definitions";
 export type * from "./operations/importOperations";
 export { IMPORT_ROW_LIMITS } from "./operations/importOperations";
 export type * from "./operations/operations";
@@ -104,8 +95,6 @@ export {
   MAX_INVITATION_COUNT,
   newCompanySchema,
 } from "./operations/setupOperations";
-export type * from "./operations/staffOperations";
-export { MAX_BATCH_SIZE, staffOperations } from "./operations/staffOperations";
 export type * from "./reports/reportRows";
 export {
   listedEntrySchema,
