@@ -179,6 +179,22 @@ describe("importHours", () => {
     );
   });
 
+  test("a row before the first period is kept when it is imported again", async () => {
+    const date = addMonths(company.today, -9);
+    await importEntries({ date });
+
+    expect(listActions(await importEntries({ date }))).toEqual(["keep"]);
+  });
+
+  test("a request that starts before the first period finds the entries of its first day", async () => {
+    const [{ startDate }] = listActivePeriods(company.periods);
+    await importEntries({ date: startDate });
+
+    const outcomes = await importEntries({ date: addDays(startDate, -1) }, { date: startDate });
+
+    expect(listActions(outcomes)).toEqual(["add", "keep"]);
+  });
+
   test("an earlier period awaits no submission", async () => {
     const [{ periodId }] = await importEntries({ date: addMonths(company.today, -9) });
 

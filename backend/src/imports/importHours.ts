@@ -12,7 +12,6 @@ import {
   RefusalError,
   sumHundredths,
   type EntryImport,
-  type IsoDate,
   type OperationReply,
   type ParsedRequest,
   type Period,
@@ -20,26 +19,18 @@ import {
   type Unstamped,
 } from "@hourtide/domain";
 import { FieldValue } from "firebase-admin/firestore";
-import { loadPeriodsInRange } from "../periods/readPeriods";
+import { loadPeriodsInRange, requireActivePeriod } from "../periods/readPeriods";
 import { CompanyReader, runCompanyTransaction } from "../platform/companyStore";
 import type { MemberContext } from "../platform/handlers";
 import { hashText } from "../platform/secrets";
 import { loadBatchEntries, loadBatchTimesheets } from "./loadBatchRecords";
 import { recordImport } from "./recordImport";
 
-async function planMissingPeriods(
-  reader: CompanyReader,
-  earliestDate: IsoDate,
-): Promise<Unstamped<Period>[]> {
-  const [company, [firstPeriod]] = await Promise.all([
-    reader.getCompany(),
-    reader.list("periods", (query) =>
-      query.where("retired", "==", false).orderBy("endDate").limit(1),
-    ),
-  ]);
-  if (!firstPeriod) throw new RefusalError("no-such-period");
-  const startDate = getLaterDate(earliestDate, EARLIEST_IMPORT_DATE);
-  return planEarlierPeriods(company, startDate, firstPeriod.startDate);
+async function getFirstPeriod(reader: CompanyReader): Promise<Period> {
+  const [firstPeriod] = await reader.list("periods", (query) =>
+    query.where("retired", "==", false).orderBy("endDate").limit(1),
+  );
+  return requireActivePeriod(firstPeriod);
 }
 
 async function planBatch(
@@ -48,18 +39,24 @@ async function planBatch(
 ): Promise<{ plan: PlannedEntry[]; missingPeriods: Unstamped<Period>[] }> {
   const range = getBatchRange(batch);
   const entries = identifyEntries(batch, hashText);
-  const [storedPeriods, missingPeriods, entriesInRange] = await Promise.all([
+  const firstPeriod = await getFirstPeriod(reader);
+  // An entry is only ever stored in a period, and the first period is never retired. So a row with
+  // an earlier date was never imported, and its day is empty.
+  const entriesToLookUp = entries.filter(({ date }) => date >= firstPeriod.startDate);
+  const [company, storedPeriods, entriesInRange] = await Promise.all([
+    reader.getCompany(),
     loadPeriodsInRange(reader, range),
-    planMissingPeriods(reader, range.startDate),
-    loadBatchEntries(reader, listBatchUserIds(batch), range),
+    loadBatchEntries(reader, listBatchUserIds(entriesToLookUp), getBatchRange(entriesToLookUp)),
   ]);
   const idsInRange = new Set(entriesInRange.map(({ id }) => id));
-  const otherIds = entries.map(({ id }) => id).filter((id) => !idsInRange.has(id));
+  const otherIds = entriesToLookUp.map(({ id }) => id).filter((id) => !idsInRange.has(id));
   const [timesheets, movedEntries] = await Promise.all([
     loadBatchTimesheets(reader, batch, storedPeriods),
     // An imported entry may since have been moved to a date outside the range.
     reader.findMany("timeEntries", otherIds),
   ]);
+  const earliestDate = getLaterDate(range.startDate, EARLIEST_IMPORT_DATE);
+  const missingPeriods = planEarlierPeriods(company, earliestDate, firstPeriod.startDate);
   const plan = planHoursImport(entries, {
     entries: [...entriesInRange, ...movedEntries.values()],
     periods: [...missingPeriods, ...storedPeriods],

@@ -8,18 +8,20 @@ import {
   type Timesheet,
 } from "@hourtide/domain";
 import type { CompanyReader } from "../platform/companyStore";
+import { queryInChunks } from "../platform/queryLimits";
 
-/** `userIds` has at most `MAX_IMPORT_BATCH_PEOPLE` items, which is Firestore's limit for "in". */
 export function loadBatchEntries(
   reader: CompanyReader,
   userIds: readonly string[],
   { startDate, endDate }: DateRange,
 ): Promise<TimeEntry[]> {
-  return reader.list("timeEntries", (query) =>
-    query
-      .where("userId", "in", userIds)
-      .where("date", ">=", startDate)
-      .where("date", "<=", endDate),
+  return queryInChunks(userIds, (chunk) =>
+    reader.list("timeEntries", (query) =>
+      query
+        .where("userId", "in", chunk)
+        .where("date", ">=", startDate)
+        .where("date", "<=", endDate),
+    ),
   );
 }
 
