@@ -1,5 +1,6 @@
 import {
   getProjectKey,
+  IMPORT_ROW_LIMITS,
   personImportSchema,
   RefusalError,
   splitIntoImportBatches,
@@ -24,11 +25,13 @@ import { listMissingHours } from "./listMissingHours";
 import { lockHistory } from "./lockHistory";
 import { sendBatches } from "./sendBatches";
 
-const ENTRY_BATCH_SIZE = 500;
+const IMPORT_BATCH_SIZE = 500;
+/** A preview holds no locks and writes nothing, so it uses the largest allowed request. */
+const PREVIEW_BATCH_SIZE = IMPORT_ROW_LIMITS.entries;
 
 function sendEntries(
   label: string,
-  entries: readonly AssignedEntry[],
+  batches: readonly AssignedEntry[][],
   projects: readonly ProjectResult<KeyedProject>[],
   onProgress: ProgressListener,
   sendBatch: (entries: EntryImport[]) => Promise<{ outcomes: EntryResult["outcome"][] }>,
@@ -43,7 +46,6 @@ function sendEntries(
     return { userId, projectId, projectKey, date, hundredths, startAt, endAt, timeZone, note };
   }
 
-  const batches = splitIntoImportBatches(entries, ENTRY_BATCH_SIZE);
   return sendBatches(label, batches, onProgress, (batch) => sendBatch(batch.map(toEntryImport)));
 }
 
@@ -67,7 +69,7 @@ export function createHoursJob(
   async function previewImport(onProgress: ProgressListener): Promise<ImportReport> {
     const results = await sendEntries(
       "Checking entries",
-      previewEntries,
+      splitIntoImportBatches(previewEntries, PREVIEW_BATCH_SIZE),
       plannedProjects,
       onProgress,
       (entries) => client.callOperation("previewHoursImport", { companyId, entries }),
@@ -86,9 +88,10 @@ export function createHoursJob(
         throw new RefusalError("item-changed", `${item.person.email}: ${outcome.detail}`);
       newUserIds.set(item.person.email, outcome.userId);
     }
+    const assignedEntries = assignEntries(people, (email) => newUserIds.get(email));
     const results = await sendEntries(
       "Importing entries",
-      assignEntries(people, (email) => newUserIds.get(email)),
+      splitIntoImportBatches(assignedEntries, IMPORT_BATCH_SIZE),
       [...plannedProjects, ...(await sendProjects(target, requiredProjects, onProgress))],
       onProgress,
       (entries) => client.callOperation("importHours", { companyId, sourceName, entries }),
