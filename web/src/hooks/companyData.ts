@@ -94,6 +94,15 @@ export function usePreload(...collectionNames: SmallCollectionName[]): void {
   });
 }
 
+/** Returns a function that begins to read a collection, unless its cached copy is fresh. */
+export function useCollectionPrefetch(): (collectionName: SmallCollectionName) => void {
+  const client = useClient();
+  const queryClient = useQueryClient();
+  const { companyId } = useMembership();
+  return (collectionName) =>
+    void queryClient.prefetchQuery(createCollectionOptions(client, companyId, collectionName));
+}
+
 /**
  * Reads a company and its periods before the user is known to be a member, so the reads may be
  * denied. A failed read leaves the cache, and the page that needs it repeats it.

@@ -11,12 +11,22 @@ import { NavigationDrawer } from "./NavigationDrawer";
 import { Sidebar } from "./Sidebar";
 import { UserMenu } from "./UserMenu";
 
+/** Apart from the layout, so that a navigation does not render the sidebar and header again. */
+function CurrentPage(): ReactElement {
+  const { companyId } = useMembership();
+  const { pathname } = useLocation();
+  return (
+    <QueryBoundary key={`${companyId}${pathname}`}>
+      <Outlet />
+    </QueryBoundary>
+  );
+}
+
 /** `memberships` are those in which the user is an administrator. */
 export function CompanyLayout({ memberships }: { memberships: Membership[] }): ReactElement {
   // Starts reading the company, on whose time zone most pages' first request depends.
   usePreload();
   const { companyId } = useMembership();
-  const { pathname } = useLocation();
   const mainRef = useRef<HTMLElement>(null);
   const selectCompany = usePreferencesStore((state) => state.selectCompany);
   // Without a stored choice the first company by name opens, so a rename could switch company.
@@ -46,9 +56,7 @@ export function CompanyLayout({ memberships }: { memberships: Membership[] }): R
           tabIndex={-1}
           className="mx-auto max-w-360 p-4 pb-12 outline-none sm:p-6 sm:pb-12 lg:p-8 lg:pb-12"
         >
-          <QueryBoundary key={`${companyId}${pathname}`}>
-            <Outlet />
-          </QueryBoundary>
+          <CurrentPage />
         </main>
       </div>
       {/* Every address that is typed or pasted has the same key. */}

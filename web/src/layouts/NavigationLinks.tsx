@@ -1,7 +1,11 @@
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { NavLink } from "react-router";
+import { useCollectionPrefetch } from "../hooks/companyData";
 import { NAVIGATION_GROUPS } from "./navigation";
+
+/** The pages that wait for the memberships, which are the largest collection. */
+const MEMBERSHIP_PAGE_PATHS = ["/", "/periods", "/leave", "/calendar", "/people"];
 
 interface NavigationLinksProps {
   hidesLabels?: boolean;
@@ -12,6 +16,13 @@ export function NavigationLinks({
   hidesLabels = false,
   onNavigate,
 }: NavigationLinksProps): ReactElement {
+  const prefetchCollection = useCollectionPrefetch();
+
+  function handleLinkClick(path: string): void {
+    if (MEMBERSHIP_PAGE_PATHS.includes(path)) prefetchCollection("memberships");
+    onNavigate?.();
+  }
+
   return (
     <nav
       aria-label="Main"
@@ -33,7 +44,7 @@ export function NavigationLinks({
                 <NavLink
                   to={path}
                   title={hidesLabels ? label : undefined}
-                  onClick={onNavigate}
+                  onClick={() => handleLinkClick(path)}
                   className="sidebar-item group aria-[current]:bg-sidebar-active aria-[current]:font-semibold aria-[current]:text-sidebar-text"
                 >
                   <Icon className="size-5 shrink-0 group-aria-[current]:text-accent" />

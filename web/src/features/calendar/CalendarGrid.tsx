@@ -15,6 +15,8 @@ import { CalendarRow } from "./CalendarRow";
 import { NAME_CELL_CLASSES } from "./calendarStyles";
 
 const ESTIMATED_ROW_HEIGHT = 50;
+/** Without it, the first render has no rows and the browser lays the table out twice. */
+const ESTIMATED_GRID_HEIGHT = 448;
 
 const CalendarHeader = memo(function CalendarHeader({ month }: { month: DateRange }): ReactElement {
   const today = useToday();
@@ -79,6 +81,7 @@ export function CalendarGrid({
     count: people.length,
     getScrollElement: () => scrollRef.current,
     estimateSize: () => ESTIMATED_ROW_HEIGHT,
+    initialRect: { width: 0, height: ESTIMATED_GRID_HEIGHT },
     overscan: 4,
   });
   const virtualRows = virtualizer.getVirtualItems();
