@@ -15,6 +15,7 @@ import {
 import {
   queryOptions,
   usePrefetchQuery,
+  useQueries,
   useQuery,
   useQueryClient,
   useSuspenseQueries,
@@ -91,6 +92,19 @@ export function usePreload(...collectionNames: SmallCollectionName[]): void {
   usePrefetchQuery(createCompanyOptions(client, companyId));
   useSuspenseQueries({
     queries: collectionNames.map((name) => createCollectionOptions(client, companyId, name)),
+  });
+}
+
+/** Neither suspends nor starts a read. */
+export function useAreCollectionsLoaded(collectionNames: readonly SmallCollectionName[]): boolean {
+  const client = useClient();
+  const { companyId } = useMembership();
+  return useQueries({
+    queries: collectionNames.map((name) => ({
+      ...createCollectionOptions(client, companyId, name),
+      enabled: false,
+    })),
+    combine: (results) => results.every(({ data }) => data !== undefined),
   });
 }
 

@@ -4,7 +4,7 @@ import { usePreload } from "../hooks/companyData";
 import { QueryBoundary } from "../ui/QueryBoundary";
 
 interface PreloadBoundaryProps {
-  collectionNames: SmallCollectionName[];
+  collectionNames: readonly SmallCollectionName[];
   children: ReactNode;
 }
 

@@ -1,6 +1,6 @@
 import { Lock } from "lucide-react";
 import { useMemo, useState, type ReactElement } from "react";
-import { usePreload } from "../../hooks/companyData";
+import { useAreCollectionsLoaded, usePreload } from "../../hooks/companyData";
 import { useMembership } from "../../hooks/useMembership";
 import { PreloadBoundary } from "../../layouts/PreloadBoundary";
 import { Button } from "../../ui/Button";
@@ -18,6 +18,8 @@ import { PeriodStats } from "./PeriodStats";
 import { PeriodTable } from "./PeriodTable";
 import { useSelectedPeriod } from "./usePeriods";
 
+const CONTENT_COLLECTION_NAMES = ["leaveTypes", "memberships"] as const;
+
 export function PeriodClosePage(): ReactElement {
   usePreload("periods");
   // Every other person can be approved by the signed-in administrator.
@@ -25,6 +27,7 @@ export function PeriodClosePage(): ReactElement {
   const [period, selectPeriod] = useSelectedPeriod();
   const query = usePayrollQuery(period);
   const rows = useMemo(() => toPeriodRows(query.data ?? []), [query.data]);
+  const isContentLoaded = useAreCollectionsLoaded(CONTENT_COLLECTION_NAMES);
   const [isLocking, setIsLocking] = useState(false);
 
   return (
@@ -36,7 +39,7 @@ export function PeriodClosePage(): ReactElement {
           <ExportMenu kinds={["payroll-summary", "detailed-list"]} range={period} />
           <Button
             icon={Lock}
-            disabled={filterPeriodRows(rows, "approved").length === 0}
+            disabled={!isContentLoaded || filterPeriodRows(rows, "approved").length === 0}
             onClick={() => setIsLocking(true)}
           >
             Lock approved
@@ -48,7 +51,7 @@ export function PeriodClosePage(): ReactElement {
         <PeriodPicker period={period} hidesLabel onChange={selectPeriod} />
         <OpenRequestLinks period={period} rows={rows} />
       </div>
-      <PreloadBoundary collectionNames={["leaveTypes", "memberships"]}>
+      <PreloadBoundary collectionNames={CONTENT_COLLECTION_NAMES}>
         <QueryView query={query}>
           {() => (
             <>

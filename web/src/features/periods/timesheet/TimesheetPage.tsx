@@ -1,7 +1,7 @@
 import { formatDateRange, type Membership, type Period } from "@hourtide/domain";
 import type { ReactElement } from "react";
 import { useParams } from "react-router";
-import { usePreload, useRecordsById } from "../../../hooks/companyData";
+import { useAreCollectionsLoaded, usePreload, useRecordsById } from "../../../hooks/companyData";
 import { NotFoundPage } from "../../../layouts/NotFoundPage";
 import { PreloadBoundary } from "../../../layouts/PreloadBoundary";
 import { Page } from "../../../ui/Page";
@@ -16,10 +16,14 @@ import { TimesheetActions } from "./TimesheetActions";
 import { TimesheetContent } from "./TimesheetContent";
 import { useTimesheetQuery } from "./useTimesheetQuery";
 
+const CONTENT_COLLECTION_NAMES = ["projects", "accounts", "leaveTypes", "companyHolidays"] as const;
+
 function PersonTimesheet({ person, period }: { person: Membership; period: Period }): ReactElement {
   const query = useTimesheetQuery(person.userId, period);
   const [filterName] = usePeriodFilter();
   const timesheet = query.data?.timesheet;
+  // A decision must not precede the hours on screen.
+  const isContentLoaded = useAreCollectionsLoaded(CONTENT_COLLECTION_NAMES);
   return (
     <Page
       title={person.displayName}
@@ -32,7 +36,8 @@ function PersonTimesheet({ person, period }: { person: Membership; period: Perio
         </div>
       }
       actions={
-        timesheet && (
+        timesheet &&
+        isContentLoaded && (
           <>
             <RemindButton period={period} rows={[{ person, timesheet }]} />
             <TimesheetActions person={person} timesheet={timesheet} />
@@ -40,7 +45,7 @@ function PersonTimesheet({ person, period }: { person: Membership; period: Perio
         )
       }
     >
-      <PreloadBoundary collectionNames={["projects", "accounts", "leaveTypes", "companyHolidays"]}>
+      <PreloadBoundary collectionNames={CONTENT_COLLECTION_NAMES}>
         <QueryView query={query}>
           {(records) => <TimesheetContent {...records} person={person} period={period} />}
         </QueryView>
