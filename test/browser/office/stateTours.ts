@@ -48,7 +48,7 @@ async function tourOffline(page: Page, inspectView: InspectView, allowErrors: Al
   await expect(getButton(page, "Try again")).toBeVisible();
   await inspectView("load-failed");
 
-  await openNavigationLink(page, "Holidays");
+  await openNavigationLink(page, "Import");
   await inspectPage(page, "This page could not be opened", "page-failed", inspectView);
 }
 
