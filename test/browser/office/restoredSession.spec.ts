@@ -63,7 +63,8 @@ test("the last company stays closed to a former administrator", async ({ page, c
 });
 
 test("the dashboard does not wait for the listen stream", async ({ page }) => {
-  await delayRequests(page, LISTEN_URL_PATTERN, getFirstFigure(page).waitFor());
+  // A request whose handler never continues it stays pending.
+  await page.route(LISTEN_URL_PATTERN, () => undefined);
 
   await page.goto("/");
 
